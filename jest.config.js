@@ -1,0 +1,34 @@
+const packagesToTransform = [
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@sentry',
+  'crypto-es',
+  'expo',
+  '@expo',
+  'react-native',
+  'standard-navigation',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/viewer'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  clearMocks: true,
+  // The first render in a test file transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${packagesToTransform.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // Metro loads these through their `react-native` field; their compiled output lacks worklets.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+};
