@@ -73,7 +73,9 @@ export function isInteriorView(view: View): view is InteriorView {
 export function parseMessage<Message extends HostMessage | ViewerMessage>(
   data: unknown,
 ): Message | null {
-  if (typeof data !== 'string') return null;
+  if (typeof data !== 'string') {
+    return null;
+  }
   try {
     const message = JSON.parse(data) as Message | null;
     return typeof message?.type === 'string' ? message : null;

@@ -23,8 +23,12 @@ function getNodeName(node: Object3D): string | undefined {
 function normalizeTransform(root: Object3D): void {
   const size = measureBounds(root).getSize(new Vector3());
   const length = Math.max(size.x, size.z);
-  if (length === 0) throw new Error('The GLB scene contains no geometry');
-  if (size.z > size.x) root.rotation.y = Math.PI / 2;
+  if (length === 0) {
+    throw new Error('The GLB scene contains no geometry');
+  }
+  if (size.z > size.x) {
+    root.rotation.y = Math.PI / 2;
+  }
   if (length < MIN_LENGTH || length > MAX_LENGTH) {
     root.scale.setScalar(DEFAULT_LENGTH / length);
   }
@@ -61,21 +65,29 @@ export class Car {
     this.size = measureBounds(this.root).getSize(new Vector3());
     gltfScene.traverse(node => {
       const name = getNodeName(node);
-      if (name) this.namedNodes.push([name, node]);
+      if (name) {
+        this.namedNodes.push([name, node]);
+      }
     });
 
     this.paints = this.findMaterials(definition.paintMaterialNames).map(
       source => this.replaceMaterial(source, addClearcoat(source)),
     );
-    this.upholsteries = this.findMaterials(definition.upholsteryMaterialNames);
-    for (const material of this.upholsteries) material.userData.hasGrain = true;
+    this.upholsteries = this.findMaterials(
+      definition.upholsteryMaterialNames,
+    ).map(source => this.replaceMaterial(source, source.clone()));
+    for (const material of this.upholsteries) {
+      material.userData.hasGrain = true;
+    }
   }
 
   /** Changes only uniforms and visibility, so it shows on the next frame. */
   applySelection(selection: Selection): void {
     const { bodyColour, interiorColour, gradeNodeNames } = selection;
     const paintValues = getPaintValues(bodyColour.hex, bodyColour.finish);
-    for (const material of this.paints) material.setValues(paintValues);
+    for (const material of this.paints) {
+      material.setValues(paintValues);
+    }
     for (const material of this.upholsteries) {
       material.color.copy(getAlbedo(interiorColour.hex));
     }
@@ -106,12 +118,15 @@ export class Car {
     );
   }
 
+  /** The sources stay unchanged, so another definition can use the same GLB. */
   private replaceMaterial(
     source: MeshStandardMaterial,
     replacement: MeshStandardMaterial,
   ): MeshStandardMaterial {
     for (const mesh of listMeshes(this.root)) {
-      if (mesh.material === source) mesh.material = replacement;
+      if (mesh.material === source) {
+        mesh.material = replacement;
+      }
     }
     return replacement;
   }

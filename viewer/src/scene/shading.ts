@@ -114,14 +114,20 @@ function getMirrorLayer(material: MeshStandardMaterial): string | false {
     material instanceof MeshPhysicalMaterial &&
     material.clearcoat > 0 &&
     material.clearcoatRoughness <= MAX_MIRROR_ROUGHNESS;
-  if (hasPolishedClearcoat) return 'clearcoatRadiance';
+  if (hasPolishedClearcoat) {
+    return 'clearcoatRadiance';
+  }
   return isPolished(material) && 'radiance';
 }
 
 /** Transmission draws the scene twice, and cannot refract the host's backdrop. */
 function replaceTransmission(material: MeshStandardMaterial): void {
-  if (!(material instanceof MeshPhysicalMaterial)) return;
-  if (material.transmission === 0) return;
+  if (!(material instanceof MeshPhysicalMaterial)) {
+    return;
+  }
+  if (material.transmission === 0) {
+    return;
+  }
   material.setValues({ transmission: 0, transparent: true, opacity: 0.55 });
   material.depthWrite = false;
   material.color.multiplyScalar(0.1);
@@ -131,7 +137,9 @@ function replaceTransmission(material: MeshStandardMaterial): void {
 export function applyStudioShading(material: MeshStandardMaterial): void {
   replaceTransmission(material);
   for (const texture of [material.map, material.emissiveMap]) {
-    if (texture) texture.anisotropy = TEXTURE_ANISOTROPY;
+    if (texture) {
+      texture.anisotropy = TEXTURE_ANISOTROPY;
+    }
   }
   if (isGlass(material)) {
     // Premultiplied blending keeps reflections at full strength at any opacity.

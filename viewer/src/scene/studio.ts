@@ -62,10 +62,19 @@ export class Studio {
     this.updateGlass();
   }
 
-  setLighting(name: LightingName): void {
+  /** Renders the environment on first use. */
+  prepareLighting(name: LightingName): Environment {
     const environment =
       this.environments.get(name) ?? createEnvironment(this.renderer, name);
     this.environments.set(name, environment);
+    return environment;
+  }
+
+  setLighting(name: LightingName): void {
+    if (name === this.lightingName) {
+      return;
+    }
+    const environment = this.prepareLighting(name);
     this.lightingName = name;
     this.scene.environment = environment.filteredMap;
     studioUniforms.mirrorMap.value = environment.mirrorMap;

@@ -15,7 +15,9 @@ export type SingleMaterialMesh = Mesh<Mesh['geometry'], Material>;
 export function listMeshes(root: Object3D): SingleMaterialMesh[] {
   const meshes: SingleMaterialMesh[] = [];
   root.traverse(node => {
-    if (node instanceof Mesh) meshes.push(node as SingleMaterialMesh);
+    if (node instanceof Mesh) {
+      meshes.push(node as SingleMaterialMesh);
+    }
   });
   return meshes;
 }
@@ -32,7 +34,9 @@ export function measureBounds(root: Object3D): Box3 {
   root.updateWorldMatrix(true, true);
   const bounds = new Box3();
   for (const mesh of listMeshes(root)) {
-    if (mesh.name !== GROUND_SHADOW_NAME) bounds.expandByObject(mesh);
+    if (mesh.name !== GROUND_SHADOW_NAME) {
+      bounds.expandByObject(mesh);
+    }
   }
   return bounds;
 }
