@@ -37,7 +37,7 @@ async function startViewer(
 
   let errorCode: ViewerErrorCode = 'download_failed';
   try {
-    const modelUrl = new URLSearchParams(location.search).get('model');
+    const modelUrl = new URL(document.baseURI).searchParams.get('model');
     if (!modelUrl) {
       throw new Error('The query parameter "model" is missing');
     }
