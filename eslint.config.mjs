@@ -22,6 +22,8 @@ export default defineConfig(
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      // Playwright requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {

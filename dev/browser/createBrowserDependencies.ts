@@ -1,0 +1,44 @@
+import type { Dependencies } from '../../src/platform/dependencies';
+import { createFakeIdentityProvider } from '../fakes/createFakeIdentityProvider';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import {
+  BrowserAppleButton,
+  BrowserGoogleButton,
+} from './BrowserIdentityButtons';
+import { BrowserMapView } from './BrowserMapView';
+import { browserSecureStorage } from './browserSecureStorage';
+import {
+  browserCrashReporter,
+  browserDeviceInfo,
+  getBrowserLocation,
+  printInBrowser,
+  shareInBrowser,
+} from './browserServices';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
+import { BrowserWebView } from './BrowserWebView';
+
+export function createBrowserDependencies(apiBaseUrl: string): Dependencies {
+  return {
+    apiBaseUrl,
+    secureStorage: browserSecureStorage,
+    identityProviders: [
+      createFakeIdentityProvider(apiBaseUrl, {
+        name: 'apple',
+        Button: BrowserAppleButton,
+      }),
+      createFakeIdentityProvider(apiBaseUrl, {
+        name: 'google',
+        Button: BrowserGoogleButton,
+      }),
+    ],
+    MapView: BrowserMapView,
+    WebView: BrowserWebView,
+    SignaturePad: BrowserSignaturePad,
+    DatePicker: BrowserDatePicker,
+    shareContent: shareInBrowser,
+    printHtml: printInBrowser,
+    getCurrentLocation: getBrowserLocation,
+    deviceInfo: browserDeviceInfo,
+    crashReporter: browserCrashReporter,
+  };
+}

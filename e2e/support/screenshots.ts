@@ -1,0 +1,87 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { test } from './fixtures';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LOCALES = { ja: 'ja-JP', en: 'en-US' };
+const MAX_ATTEMPT_COUNT = 6;
+const SHEET_BACKGROUND = '#64748B';
+
+export interface ScreenshotContext {
+  page: Page;
+  language: keyof typeof LOCALES;
+  /** Writes the current state in both sizes and themes to `screenshots/<name>-<language>.png`. */
+  capture(name: string): Promise<void>;
+}
+
+async function waitForStableScreenshot(page: Page): Promise<Buffer> {
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images]
+        .filter(image => image.loading !== 'lazy')
+        .map(image => image.decode()),
+    ),
+  );
+  let screenshot = await page.screenshot({ animations: 'disabled' });
+  // A spinner or a video never becomes stable, so the last attempt is accepted.
+  for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    const previousScreenshot = screenshot;
+    screenshot = await page.screenshot({ animations: 'disabled' });
+    if (screenshot.equals(previousScreenshot)) {
+      break;
+    }
+  }
+  return screenshot;
+}
+
+async function captureContactSheet(
+  page: Page,
+  fileName: string,
+): Promise<void> {
+  const screenshots: Buffer[] = [];
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      screenshots.push(await waitForStableScreenshot(page));
+    }
+  }
+  await page.setViewportSize(VIEWPORTS[0]);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await sharp(screenshots, {
+    join: {
+      across: screenshots.length,
+      shim: 24,
+      background: SHEET_BACKGROUND,
+    },
+  }).toFile(path.join(OUTPUT_DIRECTORY, `${fileName}.png`));
+}
+
+/** Declares one Playwright test per language that runs `scenario`. */
+export function defineScreenshots(
+  title: string,
+  scenario: (context: ScreenshotContext) => Promise<void>,
+): void {
+  for (const language of ['ja', 'en'] as const) {
+    test.describe(() => {
+      test.use({ locale: LOCALES[language] });
+      test(`${title} (${language})`, ({ page }) =>
+        scenario({
+          page,
+          language,
+          capture: name => captureContactSheet(page, `${name}-${language}`),
+        }));
+    });
+  }
+}
