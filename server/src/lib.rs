@@ -1,0 +1,34 @@
+//! Ruri's HTTP API, background jobs and live updates.
+
+pub mod audit;
+pub mod auth;
+pub mod catalogue;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod id;
+pub mod input;
+pub mod jobs;
+pub mod language;
+pub mod live;
+pub mod mail;
+pub mod media;
+pub mod money;
+pub mod operators;
+pub mod orders;
+pub mod payments;
+pub mod postcodes;
+pub mod pricing;
+pub mod quotes;
+pub mod reconciliation;
+pub mod referrals;
+pub mod server;
+pub mod settings;
+pub mod shop;
+pub mod state;
+pub mod test_drives;
+pub mod users;
+pub mod videos;
+pub mod work_queue;

@@ -1,0 +1,8 @@
+use super::TestLogin;
+use crate::local_server::LocalServer;
+
+pub const TEST_LOGINS: &[TestLogin] = &[];
+
+pub async fn seed_shop(_server: &LocalServer) -> anyhow::Result<()> {
+    Ok(())
+}

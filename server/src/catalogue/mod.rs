@@ -1,0 +1,11 @@
+use crate::http::ApiRouter;
+#[derive(Default)]
+pub struct CatalogueCache {}
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}
+#[derive(Clone, Copy, Debug, PartialEq, Eq, serde::Serialize, utoipa::ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum CatalogueErrorCode {
+    PostcodeNotFound,
+}

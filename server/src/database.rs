@@ -1,0 +1,38 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use apalis_postgres::PostgresStorage;
+use sqlx::migrate::Migrator;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+pub const POOL_TIMEOUT: Duration = Duration::from_secs(5);
+const MAX_CONNECTIONS: u32 = 16;
+
+/// Opens one connection, with an error that names the cause and the setting.
+pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
+    let message = "cannot connect to PostgreSQL; start it, or set DATABASE_URL to its address";
+    let connection = tokio::time::timeout(POOL_TIMEOUT, PgConnection::connect_with(options));
+    connection.await.context(message)?.context(message)
+}
+
+pub async fn create_pool(options: PgConnectOptions) -> anyhow::Result<PgPool> {
+    // A pool retries a closed port until its timeout and then reports only PoolTimedOut.
+    open_connection(&options).await?.close().await?;
+    Ok(PgPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .acquire_timeout(POOL_TIMEOUT)
+        .connect_lazy_with(options))
+}
+
+pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    PostgresStorage::setup(pool)
+        .await
+        .context("job queue migration failed")?;
+    MIGRATOR
+        .run(pool)
+        .await
+        .context("database migration failed")
+}

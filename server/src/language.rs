@@ -1,0 +1,48 @@
+use chrono::NaiveDate;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+#[derive(
+    Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema,
+)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "language", rename_all = "snake_case")]
+pub enum Language {
+    #[default]
+    Ja,
+    En,
+}
+
+impl Language {
+    pub fn select<T>(self, japanese: T, english: T) -> T {
+        match self {
+            Self::Ja => japanese,
+            Self::En => english,
+        }
+    }
+
+    pub fn format_date(self, date: NaiveDate) -> String {
+        date.format(self.select("%Y年%-m月%-d日", "%-d %B %Y"))
+            .to_string()
+    }
+}
+
+/// Text in both languages. Requests use `input::LocalizedName` or `input::LocalizedNote`.
+#[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+pub struct LocalizedText {
+    pub ja: String,
+    pub en: String,
+}
+
+impl LocalizedText {
+    pub fn new(japanese: impl Into<String>, english: impl Into<String>) -> Self {
+        Self {
+            ja: japanese.into(),
+            en: english.into(),
+        }
+    }
+
+    pub fn get_text(&self, language: Language) -> &str {
+        language.select(&self.ja, &self.en)
+    }
+}

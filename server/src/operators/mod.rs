@@ -1,0 +1,39 @@
+use crate::auth::AccountErrorCode;
+use crate::error::{ApiError, ApiResult, ConstraintExt};
+use crate::http::ApiRouter;
+use crate::id::define_id;
+use crate::input::{Email, Name};
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+
+define_id!(OperatorId);
+
+pub async fn insert_operator(
+    connection: &mut PgConnection,
+    email: &Email,
+    name: &Name,
+    now: DateTime<Utc>,
+) -> ApiResult<OperatorId> {
+    let operator_id = OperatorId::generate();
+    sqlx::query!(
+        "INSERT INTO operators (id, email, name, created_at) VALUES ($1, $2, $3, $4)",
+        operator_id.0,
+        email.as_str(),
+        name.as_str(),
+        now,
+    )
+    .execute(connection)
+    .await
+    .on_constraint("operators_email_key", || {
+        ApiError::conflict(
+            AccountErrorCode::OperatorEmailTaken,
+            "an operator with this email exists",
+        )
+        .with_field("email")
+    })?;
+    Ok(operator_id)
+}
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

@@ -1,0 +1,44 @@
+//! The lifecycle of a server process.
+
+use std::io::IsTerminal;
+use std::net::SocketAddr;
+
+use axum::Router;
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
+use tracing_subscriber::EnvFilter;
+
+/// Serves requests until `shutdown`, then finishes those in progress.
+pub async fn serve_http(router: Router, listener: TcpListener, shutdown: CancellationToken) {
+    let service = router.into_make_service_with_connect_info::<SocketAddr>();
+    axum::serve(listener, service)
+        .with_graceful_shutdown(shutdown.cancelled_owned())
+        .await
+        .expect("axum::serve handles every I/O error itself");
+}
+
+/// Returns a token that is cancelled on SIGINT or SIGTERM.
+pub fn create_shutdown_token() -> anyhow::Result<CancellationToken> {
+    let shutdown = CancellationToken::new();
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    let trigger = shutdown.clone();
+    tokio::spawn(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        trigger.cancel();
+    });
+    Ok(shutdown)
+}
+
+pub fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,ruri=info".into());
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr)
+        .with_ansi(std::io::stderr().is_terminal())
+        .init();
+}

@@ -1,0 +1,5 @@
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

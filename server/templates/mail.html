@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="{{ mail.language.select("ja", "en") }}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>{{ mail.subject }}</title>
+</head>
+<body style="margin:0;padding:32px 16px;background:#F8FAFC;color:#0F172A;font:16px/1.7 -apple-system,'Hiragino Sans','Noto Sans JP',Roboto,sans-serif">
+  <div style="max-width:560px;margin:0 auto">
+    <p style="margin:0 0 20px;color:#4F46E5;font-size:22px;font-weight:800;letter-spacing:6px">RURI</p>
+    <div style="padding:28px;background:#FFFFFF;border:1px solid #E2E8F0;border-radius:20px">
+      <h1 style="margin:0 0 16px;font-size:20px;line-height:1.4">{{ mail.subject }}</h1>
+      {% for paragraph in mail.paragraphs %}
+      <p style="margin:0 0 16px;white-space:pre-line">{{ paragraph }}</p>
+      {% endfor %}
+      <table style="width:100%;border-collapse:collapse">
+        {% for (label, value) in mail.details %}
+        <tr style="border-top:1px solid #E2E8F0">
+          <th scope="row" style="padding:10px 16px 10px 0;color:#475569;font-size:14px;font-weight:400;text-align:left">{{ label }}</th>
+          <td style="padding:10px 0;font-weight:600;text-align:right">{{ value }}</td>
+        </tr>
+        {% endfor %}
+      </table>
+      {% if let Some((label, url)) = mail.action %}
+      <a href="{{ url }}" style="display:block;margin-top:20px;padding:14px;background:#4F46E5;border-radius:16px;color:#FFFFFF;font-weight:700;text-align:center;text-decoration:none">{{ label }}</a>
+      {% endif %}
+    </div>
+    <p style="margin:20px 0 0;color:#475569;font-size:13px">{{ mail.language.select("このメールは送信専用です。お問い合わせはアプリのマイページからお願いいたします。", "This address does not accept replies. Contact us from My Page in the app.") }}</p>
+  </div>
+</body>
+</html>

@@ -1,0 +1,3 @@
+mod mail;
+mod media;
+mod requests;

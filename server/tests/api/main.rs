@@ -1,0 +1,10 @@
+//! Tests of the HTTP API. Each test has its own server, database, S3 directory and inbox.
+
+mod accounts;
+mod catalogue;
+mod foundation;
+mod orders;
+mod reconciliation;
+mod shop;
+mod support;
+mod test_drives;
