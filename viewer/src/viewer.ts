@@ -116,6 +116,10 @@ export class Viewer {
     this.studio.setLighting(
       pose.distance < CABIN_DISTANCE ? 'interior' : state.theme,
     );
+    if (!this.hasReportedLoad) {
+      // Compiles all shaders in parallel, including those of hidden grades.
+      this.studio.renderer.compile(this.studio.scene, this.camera);
+    }
     this.studio.render(this.camera);
 
     if (!this.hasReportedLoad) {

@@ -116,5 +116,7 @@ export function createEnvironment(
   const filteredMap = generator.fromScene(scene).texture;
   generator.dispose();
   material.dispose();
+  // Start the GPU work now, and not when the first frame is presented.
+  renderer.getContext().flush();
   return { filteredMap, mirrorMap: mirrorTarget.texture };
 }
