@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+
+import { areas } from './areas';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const screens: Record<string, ComponentType> = Object.assign(
+  { Tabs },
+  ...areas.map(area => area.screens),
+);
+
+const screenOptions: Record<string, NativeStackNavigationOptions> =
+  Object.assign({}, ...areas.map(area => area.screenOptions));
+
+/** Screens draw their own header. None uses a native modal, which would cover sheets and toasts on iOS. */
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={screenOptions[name]}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import type { AreaDefinition } from './areaDefinition';
+
+export type PaymentRoutes = { DepositPayment: { orderId: string } };
+
+export const paymentArea: AreaDefinition<PaymentRoutes> = {
+  screens: {},
+};

@@ -1,0 +1,3 @@
+export * from './fakeDependencies';
+export * from './mockApi';
+export * from './render';

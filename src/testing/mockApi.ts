@@ -1,0 +1,42 @@
+import MockAdapter from 'axios-mock-adapter';
+
+import { httpClient } from '../services/httpClient';
+
+/** Answers the app's requests. A route without a handler answers 404. Reset after each test. */
+export const mockApi = new MockAdapter(httpClient);
+
+afterEach(() => mockApi.reset());
+
+interface ProblemOptions {
+  field?: string;
+  parameters?: Record<string, unknown>;
+}
+
+/** @example mockApi.onPost('/quotes').reply(...createProblem(422, 'postcode_not_found')) */
+export function createProblem(
+  status: number,
+  code: string,
+  { field, parameters = {} }: ProblemOptions = {},
+): [status: number, body: object] {
+  return [
+    status,
+    {
+      status,
+      title: code,
+      code,
+      detail: code,
+      field: field ?? null,
+      parameters,
+    },
+  ];
+}
+
+/** The JSON bodies sent so far to `url`, oldest first. */
+export function getRequestBodies(
+  method: 'post' | 'put' | 'patch',
+  url: string,
+): unknown[] {
+  return mockApi.history[method]
+    .filter(request => request.url === url)
+    .map(request => JSON.parse(request.data ?? 'null'));
+}
