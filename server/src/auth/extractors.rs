@@ -40,19 +40,22 @@ pub async fn authenticate_request(
     state: &AppState,
     headers: &HeaderMap,
 ) -> ApiResult<SessionOwner> {
-    let create_error = |detail| {
-        ApiError::new(
-            StatusCode::UNAUTHORIZED,
-            RequestErrorCode::Unauthenticated,
-            detail,
-        )
-    };
     let authorization = headers
         .typed_get::<Authorization<Bearer>>()
-        .ok_or_else(|| create_error("the Authorization header has no bearer token"))?;
+        .ok_or_else(|| {
+            create_unauthenticated_error("the Authorization header has no bearer token")
+        })?;
     find_session_owner(state, authorization.token())
         .await?
-        .ok_or_else(|| create_error("the bearer token is unknown or expired"))
+        .ok_or_else(|| create_unauthenticated_error("the bearer token is unknown or expired"))
+}
+
+pub fn create_unauthenticated_error(detail: &str) -> ApiError {
+    ApiError::new(
+        StatusCode::UNAUTHORIZED,
+        RequestErrorCode::Unauthenticated,
+        detail,
+    )
 }
 
 fn create_forbidden_error(role: &str) -> ApiError {

@@ -2,6 +2,7 @@
 
 mod address;
 mod amount;
+mod bank_account;
 mod contact;
 mod postcode;
 mod prefecture;
@@ -9,10 +10,14 @@ mod text;
 
 pub use address::{PostalAddress, validate_point_in_japan};
 pub use amount::Amount;
+pub use bank_account::{BankAccount, BankAccountType};
 pub use contact::{Email, Phone};
 pub use postcode::Postcode;
 pub use prefecture::{PREFECTURES, Prefecture};
-pub use text::{AddressLine, KanaName, LocalizedName, LocalizedNote, Name, Note, create_match_key};
+pub use text::{
+    AddressLine, KanaName, LocalizedDocument, LocalizedName, LocalizedNote, Name, Note,
+    create_match_key,
+};
 
 /// Defines a `String` newtype that `$parse`, a `fn(&str) -> Result<String, String>`, constructs.
 macro_rules! define_string {

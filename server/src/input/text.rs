@@ -7,6 +7,8 @@ use super::define_string;
 pub const MAX_NAME_LENGTH: usize = 100;
 pub const MAX_ADDRESS_LINE_LENGTH: usize = 200;
 pub const MAX_NOTE_LENGTH: usize = 2000;
+/// Both languages of a document fit in one JSON body.
+pub const MAX_DOCUMENT_LENGTH: usize = 15_000;
 
 // Names are not normalized: NFKC replaces old forms of kanji that are part of legal names.
 define_string!(
@@ -22,7 +24,12 @@ define_string!(
 define_string!(
     #[derive(ToSchema)]
     Note,
-    parse_note
+    |input| parse_lines(input, "MAX_NOTE_LENGTH", MAX_NOTE_LENGTH)
+);
+define_string!(
+    #[derive(ToSchema)]
+    DocumentText,
+    |input| parse_lines(input, "MAX_DOCUMENT_LENGTH", MAX_DOCUMENT_LENGTH)
 );
 define_string!(
     #[derive(ToSchema)]
@@ -42,6 +49,12 @@ pub struct LocalizedNote {
     pub en: Note,
 }
 
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+pub struct LocalizedDocument {
+    pub ja: DocumentText,
+    pub en: DocumentText,
+}
+
 /// Returns a key under which text compares equal regardless of width, case and spaces.
 pub fn create_match_key(text: &str) -> String {
     text.nfkc()
@@ -56,13 +69,9 @@ fn parse_line(input: &str, limit_name: &str, max_length: usize) -> Result<String
     Ok(text.to_owned())
 }
 
-fn parse_note(input: &str) -> Result<String, String> {
+fn parse_lines(input: &str, limit_name: &str, max_length: usize) -> Result<String, String> {
     let text = input.trim().replace("\r\n", "\n");
-    validate_text(
-        &text.replace(['\n', '\t'], " "),
-        "MAX_NOTE_LENGTH",
-        MAX_NOTE_LENGTH,
-    )?;
+    validate_text(&text.replace(['\n', '\t'], " "), limit_name, max_length)?;
     Ok(text)
 }
 
@@ -92,7 +101,7 @@ fn parse_kana_name(input: &str) -> Result<String, String> {
     parse_line(&name, "MAX_NAME_LENGTH", MAX_NAME_LENGTH)
 }
 
-fn convert_to_katakana(character: char) -> char {
+pub(super) fn convert_to_katakana(character: char) -> char {
     const KATAKANA_OFFSET: u32 = 'ァ' as u32 - 'ぁ' as u32;
     match character {
         'ぁ'..='ゖ' | 'ゝ' | 'ゞ' => {

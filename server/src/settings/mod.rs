@@ -1,5 +1,15 @@
+//! What operators configure: the seller, its bank account, legal documents and closed days.
+
+mod model;
+mod operator_routes;
+mod public_routes;
+mod store;
+
+pub use model::{ClosedDays, LegalDocumentKind, Seller};
+pub use store::{find_setting, load_legal_document, load_setting};
+
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
+    public_routes::build_routes().merge(operator_routes::build_routes())
 }

@@ -1,0 +1,1 @@
+pub use ruri_dev::seed::accounts::save_sample_settings;
