@@ -13,7 +13,12 @@ const packagesToTransform = [
 /** @type {import('jest').Config} */
 module.exports = {
   preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/viewer'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/viewer',
+    '<rootDir>/scripts',
+  ],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
@@ -25,9 +30,8 @@ module.exports = {
     `/node_modules/(?!(${packagesToTransform.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  // Metro loads these through their `react-native` field; their compiled output lacks worklets.
+  // Metro loads this through its `react-native` field; its compiled output lacks worklets.
   moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

@@ -62,7 +62,7 @@ export function defineServices(
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
-        EXPO_PUBLIC_API_BASE_URL: apiBaseUrl,
+        EXPO_PUBLIC_DEV_API_BASE_URL: apiBaseUrl,
       },
     };
   }

@@ -1,0 +1,67 @@
+import Geolocation from '@react-native-community/geolocation';
+import { printAsync } from 'expo-print';
+import NativeDeviceInfo from 'react-native-device-info';
+import Share from 'react-native-share';
+
+import { hasErrorCode } from './hasErrorCode';
+import type { DeviceInfo, LocationResult, ShareContent } from './types';
+
+const LOCATION_TIMEOUT_MS = 15_000;
+const LOCATION_MAX_AGE_MS = 10 * 60_000;
+const PERMISSION_DENIED_CODE = 1;
+// A nominal 2 GB device reports slightly less than this.
+const LOW_MEMORY_BYTES = 2 * 1024 ** 3;
+
+export async function shareContent(content: ShareContent): Promise<void> {
+  await Share.open({ ...content, failOnCancel: false });
+}
+
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS rejects when the user closes the dialog.
+    if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) {
+      throw error;
+    }
+  }
+}
+
+export function getCurrentLocation(): Promise<LocationResult> {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: false,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+  });
+  return new Promise(resolve => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) =>
+        resolve({
+          status: 'granted',
+          coordinate: { lat: coords.latitude, lng: coords.longitude },
+        }),
+      ({ code }) =>
+        resolve({
+          status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable',
+        }),
+      {
+        enableHighAccuracy: false,
+        timeout: LOCATION_TIMEOUT_MS,
+        maximumAge: LOCATION_MAX_AGE_MS,
+      },
+    );
+  });
+}
+
+export function readDeviceInfo(): DeviceInfo {
+  return {
+    appVersion: NativeDeviceInfo.getVersion(),
+    buildNumber: NativeDeviceInfo.getBuildNumber(),
+    model: NativeDeviceInfo.getModel(),
+    systemName: NativeDeviceInfo.getSystemName(),
+    systemVersion: NativeDeviceInfo.getSystemVersion(),
+    isLowMemory:
+      NativeDeviceInfo.isLowRamDevice() ||
+      NativeDeviceInfo.getTotalMemorySync() <= LOW_MEMORY_BYTES,
+  };
+}
