@@ -33,6 +33,7 @@ export const lightColors = {
   onMedia: '#FFFFFF',
   scrim: 'rgba(2, 6, 23, 0.6)',
   shadow: 'rgba(15, 23, 42, 0.06)',
+  swatchBorder: 'rgba(15, 23, 42, 0.2)',
 };
 
 export type Colors = typeof lightColors;
@@ -65,6 +66,7 @@ export const darkColors: Colors = {
   studioCenter: '#55657F',
   studioEdge: '#172033',
   shadow: 'rgba(0, 0, 0, 0.24)',
+  swatchBorder: 'rgba(255, 255, 255, 0.35)',
 };
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error';
@@ -77,3 +79,10 @@ export const toneColors = {
   warning: { foreground: 'warning', background: 'warningSurface' },
   error: { foreground: 'error', background: 'errorSurface' },
 } as const satisfies Record<Tone, Record<string, ColorName>>;
+
+/** A highlight and a shadow, laid over a swatch's own colour. */
+export const swatchShading = [
+  'rgba(255, 255, 255, 0.45)',
+  'rgba(255, 255, 255, 0)',
+  'rgba(0, 0, 0, 0.24)',
+] as const;
