@@ -1,0 +1,25 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { subscribeToToken } from '../session/token';
+import { ApiError } from './errors';
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: (failureCount, error) =>
+        failureCount < 1 && !(error instanceof ApiError),
+    },
+    mutations: { networkMode: 'always' },
+  },
+  // A page has few queries, so every change refetches all of them before it resolves.
+  mutationCache: new MutationCache({
+    onSuccess: () => queryClient.invalidateQueries(),
+    onError: error =>
+      error instanceof ApiError && error.status === 409
+        ? queryClient.invalidateQueries()
+        : undefined,
+  }),
+});
+
+subscribeToToken(() => queryClient.clear());

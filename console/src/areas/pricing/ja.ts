@@ -1,0 +1,6 @@
+import type { en } from './en';
+
+export const ja: typeof en = {
+  errors: {},
+  auditActions: {},
+};

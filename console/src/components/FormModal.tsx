@@ -1,0 +1,107 @@
+import { Button, Form, Modal, Typography, type ButtonProps } from 'antd';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import {
+  useFormSubmission,
+  type FormSubmissionOptions,
+} from './useFormSubmission';
+
+interface FormModalProps<Values> extends FormSubmissionOptions<Values> {
+  title: string;
+  description?: ReactNode;
+  submitLabel?: string;
+  isDestructive?: boolean;
+  width?: number;
+  onClose(): void;
+  /** The form's items. Without any, the modal is a confirmation. */
+  children?: ReactNode;
+}
+
+/** Open while it is mounted. */
+export function FormModal<Values>({
+  title,
+  description,
+  submitLabel,
+  isDestructive,
+  width = 520,
+  onClose,
+  children,
+  ...options
+}: FormModalProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
+  const { form, formProps, isSubmitting, errorAlert } = useFormSubmission(
+    options,
+    onClose,
+  );
+
+  async function requestClose(): Promise<void> {
+    if (!form.isFieldsTouched() || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Modal
+      open
+      centered
+      title={title}
+      width={width}
+      okText={submitLabel ?? t('common.save')}
+      cancelText={isDestructive ? t('common.back') : t('common.cancel')}
+      okButtonProps={{
+        danger: isDestructive,
+        htmlType: 'submit',
+        form: formProps.name,
+      }}
+      confirmLoading={isSubmitting}
+      onCancel={requestClose}
+    >
+      <Typography.Paragraph type="secondary">
+        {description}
+      </Typography.Paragraph>
+      {errorAlert}
+      <Form {...formProps}>{children}</Form>
+    </Modal>
+  );
+}
+
+export interface FormButtonProps<Values> extends Omit<
+  FormModalProps<Values>,
+  'onClose' | 'title'
+> {
+  label: string;
+  /** Defaults to `label`. */
+  title?: string;
+  buttonProps?: ButtonProps;
+}
+
+/** A button that opens a `FormModal`. */
+export function FormButton<Values>({
+  label,
+  title = label,
+  buttonProps,
+  ...modalProps
+}: FormButtonProps<Values>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        danger={modalProps.isDestructive}
+        {...buttonProps}
+        onClick={() => setIsOpen(true)}
+      >
+        {label}
+      </Button>
+      {isOpen && (
+        <FormModal
+          {...modalProps}
+          title={title}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import i18next from 'i18next';
+
+import { ApiError, NetworkError } from '../api/errors';
+import { en } from './en';
+
+/** Looks up a server-side identifier in the same section of every area's translations. */
+function translateIdentifier(
+  section: 'errors' | 'auditActions',
+  identifier: string,
+  defaultValue: string,
+  parameters: Record<string, unknown> = {},
+): string {
+  const keys = Object.keys(en).map(area => `${area}.${section}.${identifier}`);
+  return i18next.t(keys, { defaultValue, replace: parameters });
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return i18next.t('common.networkError');
+  }
+  if (!(error instanceof ApiError)) {
+    return i18next.t('common.errors.internal_error');
+  }
+  const defaultMessage = i18next.t('common.requestRefused', {
+    detail: error.message,
+  });
+  return translateIdentifier(
+    'errors',
+    error.code,
+    defaultMessage,
+    error.parameters,
+  );
+}
+
+export function getAuditActionLabel(action: string): string {
+  return translateIdentifier('auditActions', action, action);
+}

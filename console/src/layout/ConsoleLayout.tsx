@@ -1,0 +1,33 @@
+import { Layout } from 'antd';
+import type { ReactNode } from 'react';
+import { Link, Outlet, ScrollRestoration } from 'react-router';
+
+import styles from './ConsoleLayout.module.css';
+import { LanguageSwitch } from './LanguageSwitch';
+import { MainMenu } from './MainMenu';
+import { Wordmark } from './Wordmark';
+
+export function ConsoleLayout(): ReactNode {
+  return (
+    <Layout hasSider className={styles.layout}>
+      <Layout.Sider
+        width={232}
+        breakpoint="lg"
+        collapsedWidth={0}
+        className={styles.sidebar}
+      >
+        <div className={styles.sidebarContent}>
+          <Link to="/" className={styles.wordmark}>
+            <Wordmark />
+          </Link>
+          <MainMenu />
+          <LanguageSwitch />
+        </div>
+      </Layout.Sider>
+      <Layout.Content className={styles.content}>
+        <Outlet />
+      </Layout.Content>
+      <ScrollRestoration getKey={location => location.pathname} />
+    </Layout>
+  );
+}

@@ -1,0 +1,23 @@
+import { createBrowserRouter } from 'react-router';
+
+import { AREAS } from './areas';
+import { ConsoleLayout } from './layout/ConsoleLayout';
+import { CrashPage, NotFoundPage } from './layout/ErrorPages';
+
+export const router = createBrowserRouter(
+  [
+    {
+      element: <ConsoleLayout />,
+      children: [
+        {
+          errorElement: <CrashPage />,
+          children: [
+            ...AREAS.flatMap(area => area.routes),
+            { path: '*', element: <NotFoundPage /> },
+          ],
+        },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);
