@@ -97,4 +97,3 @@ CREATE TABLE audit_entries (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_entries (operator_id, id);
-CREATE INDEX ON audit_entries (subject, id);

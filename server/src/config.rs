@@ -6,6 +6,8 @@ use clap::Args;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::auth::AuthConfig;
+
 #[derive(Args, Clone)]
 pub struct Config {
     /// The HTTPS origin at which clients reach this server.
@@ -28,6 +30,8 @@ pub struct Config {
     pub console_directory: PathBuf,
     #[command(flatten)]
     pub s3: S3Config,
+    #[command(flatten)]
+    pub auth: AuthConfig,
 }
 
 #[derive(Args, Clone)]

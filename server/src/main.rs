@@ -4,12 +4,13 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use clap::{Args, Parser};
+use ruri_server::auth::IdentityEndpoints;
 use ruri_server::clock::SystemClock;
 use ruri_server::config::Config;
 use ruri_server::input::{Email, Name};
 use ruri_server::payments::PaymentProviders;
 use ruri_server::state::{AppState, Dependencies};
-use ruri_server::{database, http, jobs, operators, postcodes, server};
+use ruri_server::{database, http, jobs, live, operators, postcodes, server};
 use sqlx::PgPool;
 use tokio::net::TcpListener;
 
@@ -103,6 +104,7 @@ async fn serve_api(listen_address: SocketAddr, pool: PgPool, config: Config) -> 
     let dependencies = Dependencies {
         clock: Arc::new(SystemClock),
         payment_providers: PaymentProviders::default(),
+        identity_endpoints: IdentityEndpoints::default(),
     };
     let state = AppState::new(config, pool, dependencies)?;
     let listener = TcpListener::bind(listen_address)
@@ -116,6 +118,7 @@ async fn serve_api(listen_address: SocketAddr, pool: PgPool, config: Config) -> 
             listener,
             shutdown.clone()
         ),
+        live::run_live_listener(state.clone(), shutdown.clone()),
         jobs::run_job_worker(state.clone(), shutdown.clone()),
         jobs::run_scheduler(state, shutdown),
     );

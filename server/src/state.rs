@@ -4,9 +4,11 @@ use chrono::{DateTime, Utc};
 use derive_more::Deref;
 use sqlx::PgPool;
 
+use crate::auth::{IdentityClient, IdentityEndpoints};
 use crate::catalogue::CatalogueCache;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::live::LiveHub;
 use crate::mail::Mailer;
 use crate::media::MediaStore;
 use crate::payments::PaymentProviders;
@@ -15,6 +17,7 @@ use crate::payments::PaymentProviders;
 pub struct Dependencies {
     pub clock: Arc<dyn Clock>,
     pub payment_providers: PaymentProviders,
+    pub identity_endpoints: IdentityEndpoints,
 }
 
 #[derive(Clone, Deref)]
@@ -26,6 +29,8 @@ pub struct Services {
     pub pool: PgPool,
     pub clock: Arc<dyn Clock>,
     pub payment_providers: PaymentProviders,
+    pub identity_client: IdentityClient,
+    pub live_hub: LiveHub,
     pub mailer: Mailer,
     pub media: MediaStore,
     pub catalogue_cache: CatalogueCache,
@@ -37,6 +42,8 @@ impl AppState {
             pool,
             clock: dependencies.clock,
             payment_providers: dependencies.payment_providers,
+            identity_client: IdentityClient::new(dependencies.identity_endpoints),
+            live_hub: LiveHub::default(),
             mailer: Mailer::new(&config.smtp_url, config.mail_from.clone())?,
             media: MediaStore::new(&config.s3),
             catalogue_cache: CatalogueCache::default(),

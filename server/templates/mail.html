@@ -13,6 +13,9 @@
       {% for paragraph in mail.paragraphs %}
       <p style="margin:0 0 16px;white-space:pre-line">{{ paragraph }}</p>
       {% endfor %}
+      {% if let Some(code) = mail.verification_code %}
+      <p style="margin:0;padding:16px;background:#F1F5F9;border-radius:16px;color:#475569;font-size:14px;text-align:center">{{ mail.language.select("確認コード", "Verification code") }}<br><strong style="color:#0F172A;font-size:32px;letter-spacing:8px">{{ code }}</strong></p>
+      {% endif %}
       <table style="width:100%;border-collapse:collapse">
         {% for (label, value) in mail.details %}
         <tr style="border-top:1px solid #E2E8F0">

@@ -3,6 +3,7 @@
 pub mod api_client;
 pub mod clock;
 pub mod database;
+pub mod identity;
 pub mod local_server;
 pub mod payments;
 pub mod routes;

@@ -5,9 +5,10 @@ use std::path::{Path, PathBuf};
 use std::sync::Arc;
 
 use anyhow::Context;
+use ruri_server::auth::AuthConfig;
 use ruri_server::config::Config;
 use ruri_server::state::{AppState, Dependencies};
-use ruri_server::{database, http, jobs, server};
+use ruri_server::{database, http, jobs, live, server};
 use serde_json::json;
 use sqlx::postgres::PgConnectOptions;
 use tokio::net::TcpListener;
@@ -18,6 +19,7 @@ use url::Url;
 
 use crate::api_client::ApiClient;
 use crate::clock::FakeClock;
+use crate::identity::{self, FakeIdentityIssuer};
 use crate::{payments, routes, s3};
 
 /// A port of 0 selects a free one.
@@ -37,6 +39,7 @@ pub struct LocalServerOptions {
 pub struct LocalServer {
     pub state: AppState,
     pub clock: Arc<FakeClock>,
+    pub identity_issuer: Arc<FakeIdentityIssuer>,
     /// A client without a session.
     pub anonymous: ApiClient,
     shutdown: CancellationToken,
@@ -53,11 +56,19 @@ impl LocalServer {
         );
 
         let clock = Arc::new(FakeClock::default());
+        let identity_issuer = Arc::new(FakeIdentityIssuer::default());
+        let base_url = format!("http://127.0.0.1:{port}");
         let dependencies = Dependencies {
             clock: clock.clone(),
             payment_providers: payments::create_payment_providers(clock.clone()),
+            identity_endpoints: identity::create_endpoints(&base_url),
         };
-        let config = create_config(&options, port, s3_port)?;
+        let config = create_config(
+            &options,
+            port,
+            s3_port,
+            identity_issuer.create_auth_config(),
+        )?;
         let state = AppState::new(
             config,
             database::create_pool(options.database).await?,
@@ -66,6 +77,7 @@ impl LocalServer {
         // The browser preview has another origin. A phone needs no CORS, so production has none.
         let router = http::build_router(state.clone())
             .merge(routes::build_dev_router(state.clone()))
+            .merge(identity::build_identity_router(identity_issuer.clone()))
             .layer(CorsLayer::very_permissive());
 
         let shutdown = CancellationToken::new();
@@ -77,13 +89,15 @@ impl LocalServer {
         );
         let mut tasks = JoinSet::new();
         tasks.spawn(server::serve_http(router, listener, shutdown.clone()));
+        tasks.spawn(live::run_live_listener(state.clone(), shutdown.clone()));
         if options.should_run_jobs {
             tasks.spawn(jobs::run_job_worker(state.clone(), shutdown.clone()));
         }
-        let anonymous = ApiClient::new(format!("http://127.0.0.1:{port}"));
+        let anonymous = ApiClient::new(base_url);
         Ok(Self {
             state,
             clock,
+            identity_issuer,
             anonymous,
             shutdown,
             tasks,
@@ -128,7 +142,12 @@ pub async fn bind_port(host: IpAddr, port: u16, service_name: &str) -> anyhow::R
     })
 }
 
-fn create_config(options: &LocalServerOptions, port: u16, s3_port: u16) -> anyhow::Result<Config> {
+fn create_config(
+    options: &LocalServerOptions,
+    port: u16,
+    s3_port: u16,
+    auth: AuthConfig,
+) -> anyhow::Result<Config> {
     let public_host = &options.public_host;
     Ok(Config {
         public_url: format!("http://{public_host}:{port}").parse()?,
@@ -137,6 +156,7 @@ fn create_config(options: &LocalServerOptions, port: u16, s3_port: u16) -> anyho
         mail_from: "Ruri <no-reply@ruri.example>".parse()?,
         viewer_directory: get_repository_root().join("viewer/dist"),
         console_directory: get_repository_root().join("console/dist"),
+        auth,
         s3: s3::create_s3_config(
             format!("http://127.0.0.1:{s3_port}").parse()?,
             format!("http://{public_host}:{s3_port}").parse()?,

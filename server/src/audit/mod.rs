@@ -1,13 +1,20 @@
-use crate::error::ApiResult;
-use crate::http::ApiRouter;
-use crate::operators::OperatorId;
+//! The log of every change that an operator makes.
+
+mod routes;
+
+pub use routes::build_routes;
+
+use std::fmt::Display;
+
 use chrono::{DateTime, Utc};
 use serde_json::Value;
 use sqlx::PgConnection;
-use std::fmt::Display;
 use uuid::Uuid;
 
-/// Records an operator change in its own transaction. `action` is the name of the handler.
+use crate::error::ApiResult;
+use crate::operators::OperatorId;
+
+/// Records an operator change in the transaction that makes it. `action` is the name of the handler.
 pub async fn record_audit_entry(
     connection: &mut PgConnection,
     operator_id: OperatorId,
@@ -21,8 +28,4 @@ pub async fn record_audit_entry(
         Uuid::now_v7(), operator_id.0, action, subject.to_string(), details, now,
     ).execute(connection).await?;
     Ok(())
-}
-
-pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
 }

@@ -50,6 +50,12 @@ pub async fn authenticate_request(
         .ok_or_else(|| create_unauthenticated_error("the bearer token is unknown or expired"))
 }
 
+pub fn read_bearer_token(headers: &HeaderMap) -> ApiResult<Authorization<Bearer>> {
+    headers
+        .typed_get()
+        .ok_or_else(|| create_unauthenticated_error("the Authorization header has no bearer token"))
+}
+
 pub fn create_unauthenticated_error(detail: &str) -> ApiError {
     ApiError::new(
         StatusCode::UNAUTHORIZED,

@@ -1,22 +1,42 @@
-use crate::http::ApiRouter;
+//! Sign-in by email, Apple and Google, and the sessions that it creates.
+
+mod app_links;
+mod apple;
+mod client_address;
+mod config;
+mod email_requests;
+mod email_routes;
+mod email_verification;
+mod error_code;
 mod extractors;
+mod identity_routes;
+mod identity_tokens;
 mod sessions;
+mod sign_in_mail;
+mod sign_out;
+
+pub use app_links::build_link_routes;
+pub use apple::{revoke_apple_token, unlink_identities};
+pub use config::{AppleConfig, AuthConfig, IdentityEndpoints};
+pub use error_code::AccountErrorCode;
 pub use extractors::{
     AuthenticatedOperator, AuthenticatedUser, authenticate_request, create_unauthenticated_error,
 };
-pub use sessions::{SessionOwner, create_session};
+pub use identity_tokens::{IdentityClient, IdentityProvider};
+pub use sessions::{SessionOwner, create_session, find_session_owner};
+pub use sign_in_mail::send_sign_in_mail;
+
+use crate::error::ApiResult;
+use crate::http::ApiRouter;
+use crate::state::AppState;
+
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
+    email_routes::build_routes()
+        .merge(identity_routes::build_routes())
+        .merge(sign_out::build_routes())
 }
-pub async fn run_scheduled_tasks(_state: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
-#[derive(Clone, Copy, Debug, PartialEq, Eq, serde::Serialize, utoipa::ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum AccountErrorCode {
-    OperatorEmailTaken,
-    ProfileIncomplete,
-    AddressLimitReached,
-    AddressDuplicated,
-    SettingsMissing,
+
+pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
+    sessions::delete_expired_sessions(state).await?;
+    email_requests::delete_expired_requests(state).await
 }

@@ -1,12 +1,14 @@
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use chrono::{DateTime, TimeDelta, Utc};
+use serde::Serialize;
 use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
+use utoipa::ToSchema;
 
 use crate::error::ApiResult;
 use crate::operators::OperatorId;
 use crate::state::AppState;
-use crate::users::UserId;
+use crate::users::{User, UserId, load_user};
 
 const USER_SESSION_LIFETIME: TimeDelta = TimeDelta::days(90);
 const OPERATOR_SESSION_LIFETIME: TimeDelta = TimeDelta::hours(12);
@@ -17,6 +19,12 @@ const RENEWAL_INTERVAL: TimeDelta = TimeDelta::hours(1);
 pub enum SessionOwner {
     User(UserId),
     Operator(OperatorId),
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct CustomerSession {
+    token: String,
+    user: User,
 }
 
 pub fn generate_token() -> String {
@@ -45,6 +53,24 @@ pub async fn create_session(
     .execute(connection)
     .await?;
     Ok(token)
+}
+
+pub async fn create_customer_session(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    now: DateTime<Utc>,
+) -> ApiResult<CustomerSession> {
+    Ok(CustomerSession {
+        token: create_session(connection, SessionOwner::User(user_id), now).await?,
+        user: load_user(connection, user_id).await?,
+    })
+}
+
+pub async fn delete_expired_sessions(state: &AppState) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM sessions WHERE expires_at <= $1", state.now())
+        .execute(&state.pool)
+        .await?;
+    Ok(())
 }
 
 pub async fn find_session_owner(state: &AppState, token: &str) -> ApiResult<Option<SessionOwner>> {

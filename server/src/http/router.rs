@@ -54,6 +54,7 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
 pub fn build_router(state: AppState) -> Router {
     Router::from(build_api_routes())
         .route("/openapi.json", get(async || Json(build_openapi())))
+        .merge(auth::build_link_routes())
         .merge(build_page_routes(&state.config))
         .fallback(async |uri: Uri| ApiError::not_found("route", uri.path()))
         .method_not_allowed_fallback(reject_method)

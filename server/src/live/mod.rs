@@ -1,35 +1,11 @@
-use crate::error::{ApiError, ApiResult};
-use crate::http::ApiRouter;
-use crate::users::UserId;
-use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
-use utoipa::ToSchema;
+//! Live updates: PostgreSQL's NOTIFY reaches every instance, which forwards it to its WebSockets.
 
-const CHANNEL: &str = "live_updates";
+mod events;
+mod hub;
+mod listener;
+mod socket;
 
-/// The kind of resource that changed. The app refetches it, so an update carries no data.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum LiveTopic {
-    Orders,
-    Referrals,
-    ShopOrders,
-    TestDriveBookings,
-}
-
-/// Notifies every connected device of `user_id` when the transaction on `connection` commits.
-pub async fn publish_update(
-    connection: &mut PgConnection,
-    user_id: UserId,
-    topic: LiveTopic,
-) -> ApiResult<()> {
-    let payload = serde_json::to_string(&(user_id, topic)).map_err(ApiError::internal)?;
-    sqlx::query!("SELECT pg_notify($1, $2)", CHANNEL, payload)
-        .execute(connection)
-        .await?;
-    Ok(())
-}
-
-pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
-}
+pub use events::{LiveTopic, publish_session_revocation, publish_update};
+pub use hub::LiveHub;
+pub use listener::run_live_listener;
+pub use socket::build_routes;

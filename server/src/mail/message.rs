@@ -13,6 +13,8 @@ pub struct Mail {
     pub language: Language,
     pub subject: String,
     pub paragraphs: Vec<String>,
+    /// Shown in large type, below the paragraphs.
+    pub verification_code: Option<String>,
     /// A table of labels and values, below the paragraphs.
     pub details: Vec<(String, String)>,
     /// The label and address of the message's button.

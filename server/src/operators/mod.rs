@@ -1,10 +1,16 @@
-use crate::auth::AccountErrorCode;
-use crate::error::{ApiError, ApiResult, ConstraintExt};
-use crate::http::ApiRouter;
-use crate::id::define_id;
-use crate::input::{Email, Name};
+//! Staff accounts for the console.
+
+mod routes;
+
+pub use routes::build_routes;
+
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
+
+use crate::auth::AccountErrorCode;
+use crate::error::{ApiError, ApiResult, ConstraintExt};
+use crate::id::define_id;
+use crate::input::{Email, Name};
 
 define_id!(OperatorId);
 
@@ -32,8 +38,4 @@ pub async fn insert_operator(
         .with_field("email")
     })?;
     Ok(operator_id)
-}
-
-pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
 }

@@ -1,11 +1,15 @@
 //! A customer's account: profile, address book, payout account and deletion.
 
 mod addresses;
+mod deletion;
 mod profile;
 mod store;
 
 pub use profile::{User, load_user};
-pub use store::{Buyer, Recipient, find_or_create_user, find_recipient, lock_buyer};
+pub use store::{
+    Buyer, Recipient, create_user_if_absent, find_or_create_user, find_recipient, is_referral_code,
+    lock_buyer,
+};
 
 use crate::http::ApiRouter;
 use crate::id::define_id;
@@ -13,5 +17,7 @@ use crate::id::define_id;
 define_id!(UserId);
 
 pub fn build_routes() -> ApiRouter {
-    profile::build_routes().merge(addresses::build_routes())
+    profile::build_routes()
+        .merge(addresses::build_routes())
+        .merge(deletion::build_routes())
 }

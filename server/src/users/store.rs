@@ -33,14 +33,18 @@ pub async fn find_or_create_user(
     language: Language,
     now: DateTime<Utc>,
 ) -> ApiResult<UserId> {
-    let user_id = sqlx::query_scalar!(
-        "INSERT INTO users (id, email, language, referral_code, created_at) VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT (email) DO UPDATE SET language = excluded.language RETURNING id",
-        UserId::generate().0, email.as_str(), language as Language, generate_referral_code(), now,
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(user_id.into())
+    Ok(upsert_user(connection, email, language, now).await?.0)
+}
+
+/// Returns `None` if `email` already has an account.
+pub async fn create_user_if_absent(
+    connection: &mut PgConnection,
+    email: &Email,
+    language: Language,
+    now: DateTime<Utc>,
+) -> ApiResult<Option<UserId>> {
+    let (user_id, is_new) = upsert_user(connection, email, language, now).await?;
+    Ok(is_new.then_some(user_id))
 }
 
 /// Returns the user's complete profile. The lock excludes account deletion until the transaction
@@ -89,6 +93,31 @@ pub async fn find_recipient(
 /// For a request that was authenticated just before its account was deleted.
 pub(super) fn create_deleted_error() -> ApiError {
     create_unauthenticated_error("the account of this session is deleted")
+}
+
+/// Returns the user's id, and whether the user is new. The row is locked in both cases.
+async fn upsert_user(
+    connection: &mut PgConnection,
+    email: &Email,
+    language: Language,
+    now: DateTime<Utc>,
+) -> ApiResult<(UserId, bool)> {
+    let new_id = UserId::generate();
+    let id = sqlx::query_scalar!(
+        "INSERT INTO users (id, email, language, referral_code, created_at) VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (email) DO UPDATE SET language = users.language RETURNING id",
+        new_id.0, email.as_str(), language as Language, generate_referral_code(), now,
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok((id.into(), id == new_id.0))
+}
+
+pub fn is_referral_code(text: &str) -> bool {
+    text.len() == REFERRAL_CODE_LENGTH
+        && text
+            .bytes()
+            .all(|byte| REFERRAL_CODE_ALPHABET.contains(&byte))
 }
 
 fn generate_referral_code() -> String {
