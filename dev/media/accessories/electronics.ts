@@ -177,7 +177,7 @@ export function addEtcUnit(parts: AccessoryParts): void {
     max(
       getLength(getPeriodicOffset(x, 0.004), getPeriodicOffset(z, 0.004)) -
         0.001,
-      max(abs(x) - 0.022, abs(z + 0.026) - 0.01),
+      max(abs(x) - 0.022, abs(z + 0.028) - 0.01),
     ),
   );
   const letters = ETC_LETTERS.map(points =>

@@ -59,7 +59,7 @@ export async function generateAccessories(
       await encodeProp(parts.mergeParts(), ACCESSORY_MATERIALS),
     );
     const image = await renderer.renderImage({
-      camera: { ...angles, coverage: 0.8 },
+      camera: { ...angles, coverage: 0.76 },
       lighting: 'light',
       width: IMAGE_SIZE,
       height: IMAGE_SIZE,

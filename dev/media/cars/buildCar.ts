@@ -79,8 +79,14 @@ export async function buildCar(design: CarDesign): Promise<Uint8Array> {
     ...part,
     mesh: mirrorMesh(part.mesh),
   }));
+  // Unmirrored parts must not shade the half parts: the shade would be mirrored.
+  const symmetricOccluders = [...rightOccluders, ...leftOccluders];
   const sampleVisibility = createVisibilitySampler(
-    [...rightOccluders, ...leftOccluders, ...unmirroredParts],
+    symmetricOccluders,
+    materials,
+  );
+  const sampleUnmirroredVisibility = createVisibilitySampler(
+    [...symmetricOccluders, ...unmirroredParts],
     materials,
   );
 
@@ -128,7 +134,11 @@ export async function buildCar(design: CarDesign): Promise<Uint8Array> {
       ),
       {
         name: 'body_unmirrored',
-        parts: bakeOcclusion(unmirroredParts, materials, sampleVisibility),
+        parts: bakeOcclusion(
+          unmirroredParts,
+          materials,
+          sampleUnmirroredVisibility,
+        ),
       },
       ...grades.map(createGradeNode),
       shadow.node,

@@ -5,8 +5,8 @@ import { BODY_COLOURS, INTERIOR_COLOURS } from './colours';
 import type { BodyStyle, CarDesign, GradeDesign } from './types';
 
 const DRIVER_CAMERA: SeatCamera = {
-  position: [-0.2, 1.22, 0.36],
-  target: [0.7, 1.02, 0.2],
+  position: [-0.22, 1.19, 0.37],
+  target: [0.7, 0.96, 0.2],
 };
 const REAR_SEAT_CAMERA: SeatCamera = {
   position: [-0.92, 1.3, 0],

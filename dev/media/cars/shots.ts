@@ -54,7 +54,7 @@ function createHeroSelection({ grades, heroColours }: CarDesign): Selection {
 export function listHeroShots(design: CarDesign): Shot[] {
   const request: ImageRequest = {
     ...LARGE_SIZE,
-    camera: 'front',
+    camera: { azimuthDegrees: 44, elevationDegrees: 3, coverage: 0.82 },
     lighting: 'light',
     selection: createHeroSelection(design),
     steeringAngle: 0.22,
@@ -115,7 +115,7 @@ export function listGalleryShots(design: CarDesign): Shot[] {
     },
     {
       ...light,
-      camera: { azimuthDegrees: 35, elevationDegrees: 28, coverage: 0.76 },
+      camera: { azimuthDegrees: 35, elevationDegrees: 20, coverage: 0.8 },
       selection: selectPaint(BODY_COLOURS.white),
       steeringAngle: 0.25,
     },

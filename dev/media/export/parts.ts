@@ -74,7 +74,7 @@ export class PartCollector<Name extends string> {
     wallMaterial = material,
   ): void {
     // Simplifying first gives the face and the wall the same boundary.
-    const base = simplifyMesh(mesh, 0.0005, 0.015);
+    const base = simplifyMesh(mesh, 0.0005, 0.2);
     const face = offsetMesh(base, height);
     this.addExactPart(material, face);
     this.addExactPart(wallMaterial, buildWall(base, face));

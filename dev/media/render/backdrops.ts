@@ -24,3 +24,18 @@ export function drawBackdrop(
     <rect width="100%" height="100%" fill="url(#backdrop)"/>
   </svg>`);
 }
+
+/** An SVG mask that fades both ends of `axis`, where the frame would cut a shadow. */
+export function drawEdgeMask(
+  axis: 'x' | 'y',
+  width: number,
+  height: number,
+): Buffer {
+  return Buffer.from(`<svg width="${width}" height="${height}">
+    <linearGradient id="mask" ${axis === 'y' ? 'x2="0" y2="1"' : ''}>
+      <stop stop-opacity="0"/><stop offset=".06"/>
+      <stop offset=".94"/><stop offset="1" stop-opacity="0"/>
+    </linearGradient>
+    <rect width="100%" height="100%" fill="url(#mask)"/>
+  </svg>`);
+}

@@ -5,11 +5,11 @@ import { build } from 'esbuild';
 import sharp, { type Sharp } from 'sharp';
 import type { ModelDefinition } from '../../../viewer/src/protocol';
 import { findChromium } from '../../../e2e/support/environment';
-import { drawBackdrop, type BackdropName } from './backdrops';
+import { drawBackdrop, drawEdgeMask, type BackdropName } from './backdrops';
 import type { FrameRequest } from './request';
 
 export interface ImageRequest extends FrameRequest {
-  /** Without one, the background is transparent. */
+  /** Without one, the background is transparent and the edges fade. */
   backdrop?: BackdropName;
   /** Rendered pixels per output pixel along each axis. Default 1.5. */
   supersample?: number;
@@ -48,11 +48,14 @@ export class StillRenderer {
       width,
       height,
     );
-    return backdrop
-      ? image.composite([
-          { input: drawBackdrop(backdrop, width, height), blend: 'dest-over' },
-        ])
-      : image;
+    return image.composite(
+      backdrop
+        ? [{ input: drawBackdrop(backdrop, width, height), blend: 'dest-over' }]
+        : (['x', 'y'] as const).map(axis => ({
+            input: drawEdgeMask(axis, width, height),
+            blend: 'dest-in',
+          })),
+    );
   }
 }
 

@@ -10,8 +10,8 @@ import { addBootSpoiler, addRoofRail } from './optionalParts';
 import { addDoorHandles, addPanelGaps } from './panelGaps';
 
 // Reflections turn blotchy with a larger error or a smaller normal weight.
-const PAINT_MAX_ERROR = 0.0003;
-const PAINT_NORMAL_WEIGHT = 0.7;
+const PAINT_MAX_ERROR = 0.00024;
+const PAINT_NORMAL_WEIGHT = 0.85;
 
 function addPaint({ style, surface, shell, parts }: BodyContext): void {
   // The roof ends at the belt line on the A-pillar, and higher on the C-pillar.

@@ -88,7 +88,7 @@ export function createCabinFields(
     }
     // These limits keep the base of the cabin inside the lower body.
     const bottomLimit = centreBeltY - 0.15 - y;
-    const rearLimit = style.rearX + 0.17 + 0.4 * z * z - x;
+    const rearLimit = style.rearX + (tailgate ? 0.09 : 0.17) + 0.3 * z * z - x;
     return smoothMax(distance, Math.max(bottomLimit, rearLimit), 0.02);
   }
 

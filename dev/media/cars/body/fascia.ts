@@ -52,7 +52,7 @@ export class Fascia {
   /** Replaces the paint in `outline` with `material`, and returns that surface. */
   addPanel(material: MaterialName, outline: Outline): Mesh {
     const panel = this.extractPanel(outline);
-    this.context.parts.addPart(material, panel, { normalWeight: 0.15 });
+    this.context.parts.addPart(material, panel, { normalWeight: 0.5 });
     return panel;
   }
 
@@ -70,7 +70,7 @@ export class Fascia {
     housing: 'headlamp_housing' | 'tail_lens',
   ): Mesh {
     const cover = this.addRecess(housing, outline, depth);
-    this.context.parts.addPart('lamp_cover', cover, { normalWeight: 0.15 });
+    this.context.parts.addPart('lamp_cover', cover, { normalWeight: 0.5 });
     return cover;
   }
 
@@ -121,14 +121,14 @@ export class Fascia {
         'lens',
         [
           [0.8, -0.018],
-          [0.65, -0.012],
-          [0.4, -0.008],
+          [0.72, -0.014],
+          [0.6, -0.011],
         ],
       ],
       [
         'headlight',
         [
-          [0.4, -0.008],
+          [0.6, -0.011],
           [0, -0.007],
         ],
       ],
@@ -174,7 +174,7 @@ export class Fascia {
     { base, face, wallMaterial = material }: Extent,
   ): void {
     // Simplifying first gives the face and the wall the same boundary.
-    const simplified = simplifyMesh(mesh, 0.0005, 0.015);
+    const simplified = simplifyMesh(mesh, 0.0005, 0.04);
     const faceMesh = this.moveOutwards(simplified, face);
     this.context.parts.addExactPart(material, faceMesh);
     this.context.parts.addExactPart(

@@ -142,7 +142,7 @@ export function addGlazing(context: BodyContext): void {
     glass,
     regions.getClearGlassRegion,
   );
-  const glassOptions = { maxError: 0.0004, normalWeight: 0.15 };
+  const glassOptions = { maxError: 0.0004, normalWeight: 0.3 };
   parts.addPart('glass', clearGlass, glassOptions);
   parts.addPart('glass_tinted', tintedGlass, glassOptions);
 
@@ -155,5 +155,9 @@ export function addGlazing(context: BodyContext): void {
   );
   parts.addPart('gloss_black', sideFrame);
   parts.addExtrusion('accent', windowTrim, 0.002);
-  parts.addPart('gloss_black', extractCabinRegion(regions.getCanopyRegion));
+  parts.addPart(
+    'gloss_black',
+    extractCabinRegion(regions.getCanopyRegion),
+    glassOptions,
+  );
 }

@@ -56,7 +56,7 @@ export function createLowerFields(
     const weight =
       smoothStep(-0.1, 0.55, outlines.getArchDistance(x, y)) *
       smoothStep(0, 0.5, axleDistance);
-    return 0.36 * weight * height * exp(-height / 0.13);
+    return 0.48 * weight * height * exp(-height / 0.13);
   }
 
   function getSideDistance(x: number, y: number, z: number): number {

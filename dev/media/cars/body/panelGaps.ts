@@ -4,9 +4,10 @@ import { getRectangleDistance } from '../../geometry/distance';
 import { smoothMax, smoothMin } from '../../geometry/math';
 import type { Field } from '../../geometry/types';
 import type { BodyContext } from '../types';
+import { getFasciaU } from './outlines';
 
 const { max, sin } = Math;
-const GAP_WIDTH = 0.005;
+const GAP_WIDTH = 0.0042;
 
 export function addPanelGaps({
   style,
@@ -60,21 +61,21 @@ export function addPanelGaps({
         -surface.getDeckDistance(x, y, z) - 0.03,
       ),
   );
-  // Front bumper: a diagonal from the headlamp to the arch.
+  // Top edge of the front bumper, from the headlamp to the arch.
   addGap(
-    (x, y) => y - headlampY - 0.04 - 1.3 * (x - frontX + 0.5),
-    (x, y, z) => max(0.6 - z, frontAxleX + 0.15 - x, y - headlampY - 0.02),
+    (_x, y) => y - headlampY,
+    (x, _y, z) => max(0.84 - getFasciaU(style, 1, x, z), frontAxleX - x),
   );
   // Side and bottom edges of the tailgate or the boot lid.
   addGap(
     (_x, y, z) =>
-      smoothMax(z - 0.6 - 0.1 * (y - tailLampY), tailLampY - 0.4 - y, 0.08),
-    (x, y) => max(x - rearX - 0.55, y - tailLampY - 0.25),
+      smoothMax(z - 0.6 - 0.1 * (y - tailLampY), tailLampY - 0.312 - y, 0.08),
+    (x, y) => max(x - rearX - 0.55, y - tailLampY - 0.17),
   );
   // Top edge of the rear bumper.
   addGap(
-    (_x, y) => y - tailLampY + 0.3,
-    (x, _y, z) => max(x - rearAxleX, 0.57 - z),
+    (_x, y) => y - tailLampY + 0.312,
+    (x, _y, z) => max(x - rearAxleX, 0.53 - z),
   );
   // Charging flap.
   addGap(

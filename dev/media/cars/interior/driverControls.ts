@@ -13,7 +13,7 @@ const GRIP_SPACING = 0.022;
 
 export function addPedals({ unmirroredParts }: InteriorContext): void {
   for (const { x, y, z, halfHeight, halfWidth } of PEDALS) {
-    unmirroredParts.addBox('interior_metal', {
+    unmirroredParts.addBox('pedal', {
       centre: [x, y, z],
       halfSize: [0.006, halfHeight, halfWidth],
       radius: 0.005,

@@ -13,6 +13,8 @@ export interface Spoke {
 /** `spokes` repeats `count` times around the wheel. */
 interface SpokePattern {
   count: number;
+  /** Radial width of the bright ring at the rim's edge. */
+  lipWidth: number;
   spokes: Spoke[];
 }
 
@@ -30,16 +32,17 @@ function createCoverPattern(
     getAngle: u => sweep * u * u,
     getWidth: (u, radius) =>
       ((2 * PI * radius) / count) *
-      (1 - openFraction * smoothStep(0.15, 0.95, u)),
+      (1 - openFraction * smoothStep(0.1, 0.85, u)),
   };
-  return { count, spokes: [spoke] };
+  return { count, lipWidth: 0.04, spokes: [spoke] };
 }
 
 export const SPOKE_PATTERNS = {
-  petal: createCoverPattern(5, 0.42, 0),
+  petal: createCoverPattern(5, 0.5, 0),
   ripple: createCoverPattern(9, 0.55, 0.35),
   pinwheel: {
     count: 5,
+    lipWidth: 0.009,
     spokes: [
       { getAngle: u => 0.3 * u, getWidth: u => 0.024 + 0.085 * u ** 2.5 },
       { getAngle: u => 0.62 + 0.14 * u, getWidth: () => 0.011 },
@@ -47,24 +50,28 @@ export const SPOKE_PATTERNS = {
   },
   turbine: {
     count: 10,
+    lipWidth: 0.009,
     spokes: [
       { getAngle: u => 0.28 * u, getWidth: u => 0.016 + 0.034 * u ** 3 },
     ],
   },
   forked: {
     count: 7,
+    lipWidth: 0.009,
     spokes: createPair(side => ({
       getAngle: (u, radius) =>
         side * asin((0.006 + 0.085 * max(u - 0.3, 0)) / radius),
-      getWidth: () => 0.013,
+      getWidth: () => 0.015,
     })),
   },
   solid: {
     count: 6,
+    lipWidth: 0.009,
     spokes: [{ getAngle: () => 0, getWidth: u => 0.044 + 0.03 * u * u }],
   },
   twin: {
     count: 5,
+    lipWidth: 0.009,
     spokes: createPair(side => ({
       getAngle: (u, radius) => side * asin((0.013 + 0.036 * u) / radius),
       getWidth: u => 0.018 + 0.006 * u + 0.05 * max(u - 0.62, 0),

@@ -33,17 +33,18 @@ export function getWheelCentres(
 
 function addRim(
   parts: WheelParts,
-  { rimRadius, faceMaterial }: WheelDesign,
+  { rimRadius, faceMaterial, pattern }: WheelDesign,
 ): void {
+  const innerRadius = rimRadius - SPOKE_PATTERNS[pattern].lipWidth;
   const lip: Vector2[] = [
     [rimRadius + 0.002, -0.008],
     [rimRadius + 0.001, 0.001],
     [rimRadius - 0.003, 0.003],
-    [rimRadius - 0.009, 0.001],
+    [innerRadius, 0.003],
   ];
   const barrel: Vector2[] = [
-    [rimRadius - 0.009, 0.001],
-    [rimRadius - 0.02, -0.02],
+    [innerRadius, 0.003],
+    [innerRadius - 0.004, -0.02],
     [rimRadius - 0.03, -0.22],
     [0, -0.22],
   ];

@@ -101,7 +101,7 @@ export const front: FasciaDesign = {
     );
     const intakes = fascia.addRecess('cavity', getOpeningDistance, 0.05);
     const ripples = createStripes((u, y) => y - 0.05 * u * u, 0.036, 0.008);
-    fascia.addDetail('gloss_black', intakes, ripples, {
+    fascia.addDetail('satin_black', intakes, ripples, {
       base: -0.05,
       face: -0.012,
     });
@@ -145,7 +145,7 @@ function getTailLampDistance(u: number, y: number): number {
 export const rear: FasciaDesign = {
   // A full-width hollow under the lamp; a closed recess reflects a looped highlight.
   getRelief: (_u, y) =>
-    getStep(y, 0.55, 0.59, 0.035) - 0.03 * smoothStep(0.66, 0.9, y),
+    getStep(y, 0.56, 0.575, 0.016) - 0.022 * smoothStep(0.66, 0.9, y),
   plateY: 0.69,
   addTrim(fascia) {
     const lamp = fascia.addLamp(getTailLampDistance, 0.03, 'tail_lens');

@@ -23,7 +23,7 @@ export const nagi: CarDesign = {
     sideWindowEndX: -1.36,
     headerX: 0.3,
     roofGlassEndX: -1.3,
-    tailgate: { x: -1.93, y: 1.06, slope: 0.8, spoilerX: -1.8 },
+    tailgate: { x: -1.87, y: 1.06, slope: 0.72, spoilerX: -1.8 },
     interiorOffset: [0, -0.09],
     deckCurve: [
       [2.15, 0.785],
@@ -87,12 +87,12 @@ export const nagi: CarDesign = {
       },
       trim: {
         accent: 'satin_silver',
-        cladding: 'black_paint',
+        cladding: 'satin_black',
         roof: 'black_paint',
       },
     },
   ],
-  woodColors: { base: '#a98c68', dark: '#7a6044', light: '#cdb491' },
+  woodColors: { base: '#b8997e', dark: '#8a6a52', light: '#d8bea4' },
   rangeKm: 344,
   heroColours: { body: 'sand', interior: 'ivory' },
 };

@@ -51,7 +51,7 @@ export const front: FasciaDesign = {
       u => u,
       0.036,
       0.018,
-      createRectangle([0.27, HEADLAMP_Y + 0.012], [0.195, 0.005], 0.002),
+      createRectangle([0.288, HEADLAMP_Y + 0.012], [0.198, 0.005], 0.002),
     );
     fascia.addDetail('headlight', band, dots, { base: 0, face: 0.002 });
     fascia.addDetail(
@@ -97,7 +97,7 @@ const getValanceDistance = createRectangle([0, 0.3], [0.74, 0.17], 0.12);
 export const rear: FasciaDesign = {
   // A full-width hollow holds the plate; a closed recess reflects a looped highlight.
   getRelief: (_u, y) =>
-    getStep(y, 0.56, 0.6, 0.03) - 0.03 * smoothStep(0.66, 0.88, y),
+    getStep(y, 0.575, 0.59, 0.016) - 0.022 * smoothStep(0.66, 0.88, y),
   plateY: 0.705,
   addTrim(fascia) {
     const lamp = fascia.addLamp(getTailLampDistance, 0.035, 'tail_lens');
@@ -111,7 +111,7 @@ export const rear: FasciaDesign = {
       u => u,
       0.04,
       0.022,
-      (u, y) => getTailLampDistance(u, y) + 0.039,
+      createRectangle([0.68, TAIL_LAMP_Y], [0.14, 0.011], 0.002),
     );
     fascia.addDetail('taillight', lamp, dots, {
       base: -0.035,

@@ -23,7 +23,7 @@ export const takane: CarDesign = {
     sideWindowEndX: -1.86,
     headerX: 0.3,
     roofGlassEndX: -1.45,
-    tailgate: { x: -2.22, y: 1.17, slope: 0.95, spoilerX: -2.08 },
+    tailgate: { x: -2.17, y: 1.17, slope: 0.85, spoilerX: -2.08 },
     interiorOffset: [0, 0.02],
     deckCurve: [
       [2.45, 0.925],
@@ -87,7 +87,7 @@ export const takane: CarDesign = {
       },
       trim: {
         accent: 'satin_silver',
-        cladding: 'black_paint',
+        cladding: 'satin_black',
         roof: 'paint',
         roofRails: 'satin_silver',
       },

@@ -206,8 +206,8 @@ const getRearBumperDistance = createPolygonDistance(
 export const rear: FasciaDesign = {
   // A full-width hollow holds the plate; a closed recess reflects a looped highlight.
   getRelief: (_u, y) =>
-    getStep(y, 0.65, 0.69, 0.03) - 0.03 * smoothStep(0.78, 1, y),
-  plateY: 0.8,
+    getStep(y, 0.685, 0.7, 0.016) - 0.022 * smoothStep(0.78, 1, y),
+  plateY: 0.815,
   addTrim(fascia) {
     const lamp = fascia.addLamp(
       (u, y) =>
