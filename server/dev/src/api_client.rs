@@ -69,6 +69,11 @@ impl ApiClient {
         send_request(self.build_request(Method::PUT, path).json(&body)).await
     }
 
+    /// Posts `content` as the whole request body.
+    pub async fn upload(&self, path: &str, content: impl Into<reqwest::Body>) -> ApiResponse {
+        send_request(self.build_request(Method::POST, path).body(content)).await
+    }
+
     pub async fn delete(&self, path: &str) -> ApiResponse {
         send_request(self.build_request(Method::DELETE, path)).await
     }

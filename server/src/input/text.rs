@@ -3,6 +3,7 @@ use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 
 use super::define_string;
+use crate::language::LocalizedText;
 
 pub const MAX_NAME_LENGTH: usize = 100;
 pub const MAX_ADDRESS_LINE_LENGTH: usize = 200;
@@ -37,7 +38,7 @@ define_string!(
     parse_kana_name
 );
 
-#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct LocalizedName {
     pub ja: Name,
     pub en: Name,
@@ -53,6 +54,12 @@ pub struct LocalizedNote {
 pub struct LocalizedDocument {
     pub ja: DocumentText,
     pub en: DocumentText,
+}
+
+impl From<&LocalizedName> for LocalizedText {
+    fn from(name: &LocalizedName) -> Self {
+        Self::new(name.ja.as_str(), name.en.as_str())
+    }
 }
 
 /// Returns a key under which text compares equal regardless of width, case and spaces.
