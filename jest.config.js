@@ -8,6 +8,7 @@ const packagesToTransform = [
   '@expo',
   'react-native',
   'standard-navigation',
+  'three/',
 ];
 
 /** @type {import('jest').Config} */
@@ -30,9 +31,11 @@ module.exports = {
     `/node_modules/(?!(${packagesToTransform.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  // Metro loads this through its `react-native` field; its compiled output lacks worklets.
   moduleNameMapper: {
+    // Metro loads this through its `react-native` field; its compiled output lacks worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    // The CommonJS entry requires an ES module, which Jest cannot load.
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
   },
 };

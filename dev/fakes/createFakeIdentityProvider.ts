@@ -1,6 +1,9 @@
 import axios from 'axios';
 
-import type { IdentityProvider } from '../../src/platform/types';
+import type {
+  IdentityCredential,
+  IdentityProvider,
+} from '../../src/platform/types';
 
 /** Signs in as `<provider>-user@example.com` with a token from the dev server's issuer. */
 export function createFakeIdentityProvider(
@@ -11,11 +14,11 @@ export function createFakeIdentityProvider(
     name,
     Button,
     signIn: async () => {
-      const { data } = await axios.post<{ identityToken: string }>(
+      const { data } = await axios.post<IdentityCredential>(
         `${apiBaseUrl}/dev/identity-tokens`,
         { provider: name, email: `${name}-user@example.com` },
       );
-      return { identityToken: data.identityToken, authorizationCode: null };
+      return data;
     },
   };
 }

@@ -70,7 +70,16 @@ export function defineServices(
   function createWorkspaceBuild(workspace: string): Command {
     return {
       file: 'npm',
-      arguments: ['run', '--silent', 'build', '--workspace', workspace],
+      arguments: [
+        'run',
+        '--silent',
+        'build',
+        '--workspace',
+        workspace,
+        '--',
+        '--logLevel',
+        'error',
+      ],
     };
   }
 
@@ -114,7 +123,6 @@ export function defineServices(
   };
   const builtConsole = {
     portNames: [],
-    buildCommand: createWorkspaceBuild('console'),
     url: `${origin('server')}/console/`,
   };
 
@@ -136,6 +144,8 @@ export function defineServices(
     },
     console: {
       label: 'Console',
+      // Operator sign-in mail links to the built console, which the API serves.
+      buildCommand: createWorkspaceBuild('console'),
       ...(servesBuilds ? builtConsole : liveConsole),
     },
     inbox: {

@@ -58,6 +58,9 @@
         <data android:pathPrefix="/sign-in" />
         <data android:pathPrefix="/referral" />
         <data android:pathPrefix="/build" />
+        <data android:pathPrefix="/quotes/" />
+        <data android:pathPrefix="/orders/" />
+        <data android:pathPrefix="/shop-orders/" />
       </intent-filter>
     </activity>
   </application>
