@@ -11,7 +11,9 @@ import {
   listInteriorShots,
 } from './cars/shots';
 import type { CarDesign } from './cars/types';
+import { generateProducts } from './products/generateProducts';
 import { withStillRenderer, type StillRenderer } from './render/stillRenderer';
+import { generateVideos } from './videos/generateVideos';
 
 type PartGenerator = (
   renderer: StillRenderer,
@@ -30,6 +32,8 @@ const PARTS: Record<string, PartGenerator> = {
   interior: (renderer, designs) =>
     generateCarImages(renderer, designs, listInteriorShots),
   accessories: generateAccessories,
+  products: generateProducts,
+  videos: generateVideos,
 };
 
 /** Returns the requested names in the order of `validNames`, or all if none is requested. */
