@@ -120,7 +120,7 @@ async fn create_remote_island(
              WHERE municipality_code = $2 OR postcode BETWEEN $3 AND coalesce($4, $3) ORDER BY postcode LIMIT 1
          ) AS place_name",
         RemoteIslandId::generate().0,
-        request.municipality_code.as_deref(),
+        request.municipality_code.as_ref().map(MunicipalityCode::as_str),
         request.first_postcode.as_deref(),
         request.last_postcode.as_deref(),
     )
