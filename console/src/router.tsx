@@ -3,9 +3,11 @@ import { createBrowserRouter } from 'react-router';
 import { AREAS } from './areas';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { CrashPage, NotFoundPage } from './layout/ErrorPages';
+import { SignInLinkPage } from './session/SignInLinkPage';
 
 export const router = createBrowserRouter(
   [
+    { path: '/sign-in', element: <SignInLinkPage /> },
     {
       element: <ConsoleLayout />,
       children: [

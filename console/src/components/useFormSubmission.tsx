@@ -48,7 +48,7 @@ function showFieldError(form: FormInstance, error: unknown): boolean {
 
 export function useFormSubmission<Values>(
   { initialValues, onSubmit, successMessage }: FormSubmissionOptions<Values>,
-  onSuccess: (form: FormInstance<Values>) => void,
+  onSuccess?: (form: FormInstance<Values>) => void,
 ): FormSubmission<Values> {
   const { t } = useTranslation();
   const { message } = App.useApp();
@@ -62,7 +62,7 @@ export function useFormSubmission<Values>(
       if (successMessage !== null) {
         message.success(successMessage ?? t('common.saved'));
       }
-      onSuccess(form);
+      onSuccess?.(form);
     },
     onError: error => {
       if (!document.getElementById(name)) {

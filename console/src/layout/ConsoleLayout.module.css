@@ -40,3 +40,44 @@
 .content {
   min-width: 0;
 }
+
+.account {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  margin: 8px 12px 12px;
+  padding: 8px 10px;
+  border: 0;
+  border-radius: 10px;
+  background: rgb(255 255 255 / 6%);
+  color: var(--ant-color-white);
+  font: inherit;
+  line-height: 1.3;
+  text-align: start;
+  cursor: pointer;
+}
+
+.account:hover {
+  background: rgb(255 255 255 / 12%);
+}
+
+.account.account :global(.ant-avatar) {
+  flex: none;
+  background: var(--ant-color-primary);
+}
+
+.accountText {
+  display: grid;
+  flex: 1;
+}
+
+.accountText > * {
+  overflow: hidden;
+  font-weight: 500;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.accountText small {
+  opacity: 0.75;
+}

@@ -2,12 +2,17 @@ import { Layout } from 'antd';
 import type { ReactNode } from 'react';
 import { Link, Outlet, ScrollRestoration } from 'react-router';
 
+import { SignInPage } from '../session/SignInPage';
+import { useIsSignedIn } from '../session/token';
+import { AccountMenu } from './AccountMenu';
 import styles from './ConsoleLayout.module.css';
-import { LanguageSwitch } from './LanguageSwitch';
 import { MainMenu } from './MainMenu';
 import { Wordmark } from './Wordmark';
 
 export function ConsoleLayout(): ReactNode {
+  if (!useIsSignedIn()) {
+    return <SignInPage />;
+  }
   return (
     <Layout hasSider className={styles.layout}>
       <Layout.Sider
@@ -21,7 +26,7 @@ export function ConsoleLayout(): ReactNode {
             <Wordmark />
           </Link>
           <MainMenu />
-          <LanguageSwitch />
+          <AccountMenu />
         </div>
       </Layout.Sider>
       <Layout.Content className={styles.content}>

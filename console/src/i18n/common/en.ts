@@ -30,6 +30,22 @@ export const en = {
   networkError:
     'The server did not respond. Check your connection and try again.',
   requestRefused: 'The request was refused: {{detail}}',
+  email: 'Email address',
+  phone: 'Phone number',
+  accountMenu: 'Account menu',
+  signOut: 'Sign out',
+  signIn: {
+    tagline: 'Operator console',
+    title: 'Sign in',
+    description: 'We will email you a link and a code. There is no password.',
+    sendLink: 'Send sign-in link',
+    sentTitle: 'Check your email',
+    sentDescription:
+      'If {{email}} belongs to an operator, a message is on its way. Open its link, or enter its code within 15 minutes.',
+    code: 'Six-digit code',
+    requestAgain: 'Request a new link',
+    linkDescription: 'Continue to the console on this device.',
+  },
   menu: {
     label: 'Main menu',
     sales: 'Sales',
@@ -64,6 +80,14 @@ export const en = {
   },
   crashPage: { title: 'This page could not be displayed' },
   errors: {
+    too_many_sign_in_requests:
+      'Too many attempts. Try again in {{retryAfterMinutes}} min.',
+    sign_in_link_invalid: 'This link is not valid.',
+    sign_in_link_expired: 'This link has expired.',
+    sign_in_link_used: 'This link has already been used.',
+    sign_in_code_incorrect:
+      'The code is incorrect. Attempts left: {{remainingAttemptCount}}.',
+    sign_in_code_expired: 'This code is no longer valid. Request a new link.',
     malformed_request: 'The request could not be read. Reload and try again.',
     invalid_field: 'This value is not valid.',
     body_too_large: 'This is too large to send.',

@@ -32,6 +32,23 @@ export const ja: typeof en = {
   networkError:
     'サーバーから応答がありません。通信環境を確認して、もう一度お試しください。',
   requestRefused: 'この操作は受け付けられませんでした：{{detail}}',
+  email: 'メールアドレス',
+  phone: '電話番号',
+  accountMenu: 'アカウントメニュー',
+  signOut: 'ログアウト',
+  signIn: {
+    tagline: '担当者コンソール',
+    title: 'ログイン',
+    description:
+      'ログイン用のリンクとコードをメールでお送りします。パスワードは不要です。',
+    sendLink: 'ログインリンクを送信',
+    sentTitle: 'メールをご確認ください',
+    sentDescription:
+      '{{email}} が担当者として登録されている場合、メールが届きます。15分以内にリンクを開くか、コードを入力してください。',
+    code: '6桁のコード',
+    requestAgain: 'リンクを再発行する',
+    linkDescription: 'この端末でコンソールにログインします。',
+  },
   menu: {
     label: 'メインメニュー',
     sales: '販売',
@@ -66,6 +83,15 @@ export const ja: typeof en = {
   },
   crashPage: { title: 'ページを表示できませんでした' },
   errors: {
+    too_many_sign_in_requests:
+      '試行回数が上限に達しました。{{retryAfterMinutes}}分後にお試しください。',
+    sign_in_link_invalid: 'このリンクは無効です。',
+    sign_in_link_expired: 'このリンクは有効期限が切れています。',
+    sign_in_link_used: 'このリンクは使用済みです。',
+    sign_in_code_incorrect:
+      'コードが正しくありません。あと{{remainingAttemptCount}}回入力できます。',
+    sign_in_code_expired:
+      'このコードは無効になりました。リンクを再発行してください。',
     malformed_request:
       'リクエストを読み取れませんでした。再読み込みしてお試しください。',
     invalid_field: '入力内容が正しくありません。',

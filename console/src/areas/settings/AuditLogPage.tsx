@@ -1,0 +1,80 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { Select, Typography } from 'antd';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, CURSOR_PAGING, type Schemas } from '../../api/client';
+import { PagedTable } from '../../components/DataTable';
+import { Page } from '../../components/Page';
+import { getAuditActionLabel } from '../../i18n/messages';
+import { formatDateTime } from '../../utils/format';
+import { useSearchParameter } from '../../utils/useSearchParameter';
+
+type AuditEntry = Schemas['Page_AuditEntry']['items'][number];
+
+function renderDetails({ details }: AuditEntry): ReactNode {
+  return (
+    <Typography>
+      <pre className="multiline" style={{ margin: 0, fontSize: 12 }}>
+        {JSON.stringify(details, null, 2)}
+      </pre>
+    </Typography>
+  );
+}
+
+export function AuditLogPage(): ReactNode {
+  const { t } = useTranslation();
+  const [operatorId, setOperatorId] = useSearchParameter('operatorId');
+  const operators = api.useQuery('get', '/operator/operators', {
+    params: { query: { limit: 100 } },
+  });
+  const query = api.useInfiniteQuery(
+    'get',
+    '/operator/audit-entries',
+    { params: { query: { operatorId } } },
+    { ...CURSOR_PAGING, placeholderData: keepPreviousData },
+  );
+  return (
+    <Page
+      title={t('settings.auditLog.title')}
+      description={t('settings.auditLog.description')}
+      actions={
+        <Select
+          allowClear
+          aria-label={t('settings.auditLog.operator')}
+          placeholder={t('settings.auditLog.allOperators')}
+          style={{ width: 240 }}
+          loading={operators.isPending}
+          options={operators.data?.items.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          value={operatorId}
+          onChange={setOperatorId}
+        />
+      }
+    >
+      <PagedTable<AuditEntry>
+        query={query}
+        empty={t('settings.auditLog.empty')}
+        expandable={{
+          expandedRowRender: renderDetails,
+          expandRowByClick: true,
+        }}
+        columns={[
+          {
+            title: t('settings.auditLog.time'),
+            className: 'nowrap',
+            render: (_, { createdAt }) => formatDateTime(createdAt),
+          },
+          { title: t('settings.auditLog.operator'), dataIndex: 'operatorName' },
+          {
+            title: t('settings.auditLog.action'),
+            render: (_, { action }) => getAuditActionLabel(action),
+          },
+          { title: t('settings.auditLog.subject'), dataIndex: 'subject' },
+        ]}
+      />
+    </Page>
+  );
+}
