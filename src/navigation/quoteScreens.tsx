@@ -1,12 +1,25 @@
-import type { AreaDefinition, TabDefinition } from './areaDefinition';
+import type { PendingQuoteAction } from '../hooks/useQuoteActions';
+import { DetailedQuoteScreen } from '../screens/quote/DetailedQuoteScreen';
+import { QuoteLinkScreen } from '../screens/quote/QuoteLinkScreen';
+import { QuotesScreen } from '../screens/quote/QuotesScreen';
 import type { CarConfiguration } from '../utils/carConfiguration';
+import type { AreaDefinition, TabDefinition } from './areaDefinition';
 
 export type QuoteRoutes = {
-  DetailedQuote: { configuration: CarConfiguration } | { quoteId: string };
+  DetailedQuote:
+    | {
+        configuration: CarConfiguration;
+        pendingAction?: PendingQuoteAction;
+        quoteId?: never;
+      }
+    | { quoteId: string; configuration?: never; pendingAction?: never };
+  QuoteLink: { quoteId: string };
 };
 
 export const quoteArea: AreaDefinition<QuoteRoutes> = {
-  screens: {},
+  screens: { DetailedQuote: DetailedQuoteScreen, QuoteLink: QuoteLinkScreen },
+  screenOptions: { QuoteLink: { animation: 'none' } },
+  links: { QuoteLink: 'quotes/:quoteId' },
 };
 
-export const quotesTab: TabDefinition = { component: () => null };
+export const quotesTab: TabDefinition = { component: QuotesScreen };

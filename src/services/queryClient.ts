@@ -21,7 +21,7 @@ const userDataFilter = {
 };
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // A failure shows Retry at once; automatic retries would multiply the request timeout.
       queries: { retry: false, staleTime: 30_000 },
@@ -29,6 +29,9 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  // Garbage collection would also remove the stored copy.
+  queryClient.setQueryDefaults(CATALOGUE_QUERY_KEY, { gcTime: Infinity });
+  return queryClient;
 }
 
 /** Persists the public catalogue only. `appVersion` discards a cache written in an older format. */

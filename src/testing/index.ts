@@ -1,3 +1,5 @@
+export * from './catalogueFixture';
 export * from './fakeDependencies';
 export * from './mockApi';
 export * from './render';
+export * from './quoteFixture';

@@ -40,3 +40,20 @@ export function getRequestBodies(
     .filter(request => request.url === url)
     .map(request => JSON.parse(request.data ?? 'null'));
 }
+
+type MockResponse = [status: number, body?: unknown];
+
+interface DeferredResponse {
+  /** The handler to pass to `reply`. */
+  reply: () => Promise<MockResponse>;
+  resolve: (response: MockResponse) => void;
+}
+
+/** A response that stays pending until the test resolves it. */
+export function createDeferredResponse(): DeferredResponse {
+  let resolve!: DeferredResponse['resolve'];
+  const promise = new Promise<MockResponse>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { reply: () => promise, resolve };
+}

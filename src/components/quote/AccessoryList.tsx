@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatSignedYen, useI18n } from '../../i18n';
+import type { Schemas } from '../../services/api';
+import { radii, sizes } from '../../theme';
+import { RowGroup, Section, StudioImage, SwitchRow } from '../ui';
+
+interface AccessoryListProps {
+  accessories: readonly Schemas['Accessory'][];
+  selectedIds: readonly string[];
+  onChange: (selectedIds: string[]) => void;
+  disabled: boolean;
+}
+
+export function AccessoryList({
+  accessories,
+  selectedIds,
+  onChange,
+  disabled,
+}: AccessoryListProps): ReactNode {
+  const { t, localize } = useI18n();
+  return (
+    accessories.length > 0 && (
+      <Section
+        title={t('quote.groups.accessories')}
+        description={t('quote.accessoryPrices')}
+      >
+        <RowGroup>
+          {accessories.map(({ id, name, imageKey, totalWithTaxJpy }) => (
+            <SwitchRow
+              key={id}
+              title={localize(name)}
+              description={formatSignedYen(totalWithTaxJpy)}
+              leading={<StudioImage imageKey={imageKey} style={styles.image} />}
+              value={selectedIds.includes(id)}
+              disabled={disabled}
+              onValueChange={isSelected =>
+                onChange(
+                  isSelected
+                    ? [...selectedIds, id]
+                    : selectedIds.filter(selectedId => selectedId !== id),
+                )
+              }
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.input,
+  },
+});

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { useMonthlyEstimateQuery } from '../../hooks/useQuotes';
+import { formatNumber, useI18n } from '../../i18n';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { extractDigits } from '../../utils/postcode';
+import {
+  AmountRow,
+  Column,
+  ErrorNotice,
+  Field,
+  OfflineHint,
+  Price,
+  SegmentedControl,
+  Sheet,
+  Text,
+  TextField,
+} from '../ui';
+
+const TERM_MONTH_OPTIONS = [24, 36, 48, 60, 84];
+const DEFAULT_TERM_MONTHS = 60;
+
+interface MonthlyEstimateSheetProps {
+  totalJpy: number;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function MonthlyEstimateSheet({
+  totalJpy,
+  isOpen,
+  onClose,
+}: MonthlyEstimateSheetProps): ReactNode {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const [downPaymentJpy, setDownPaymentJpy] = useState(0);
+  const [termMonths, setTermMonths] = useState(DEFAULT_TERM_MONTHS);
+  const isValid = downPaymentJpy < totalJpy;
+  const estimateQuery = useMonthlyEstimateQuery(
+    isOpen && isValid ? { totalJpy, downPaymentJpy, termMonths } : null,
+  );
+  const estimate =
+    isValid && !estimateQuery.isPaused ? estimateQuery.data : undefined;
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('quote.monthly.title')}>
+      <Column
+        gap="xs"
+        style={[styles.result, estimateQuery.isPlaceholderData && styles.stale]}
+      >
+        <Column accessible align="center" aria-live="polite">
+          <Text variant="label" color="textSecondary">
+            {t('quote.monthly.payment')}
+          </Text>
+          {estimate ? (
+            <Price
+              amountJpy={estimate.monthlyPaymentJpy}
+              variant="display"
+              color="primaryText"
+            />
+          ) : (
+            <Text variant="display" color="textSecondary">
+              —
+            </Text>
+          )}
+        </Column>
+        <AmountRow
+          label={t('quote.monthly.principal')}
+          amountJpy={estimate?.principalJpy ?? 0}
+          amountText={estimate ? undefined : '—'}
+        />
+        <AmountRow
+          label={
+            estimate
+              ? t('quote.monthly.interestAtRate', {
+                  ratePercent: estimate.annualRateBasisPoints / 100,
+                })
+              : t('quote.monthly.interest')
+          }
+          amountJpy={estimate?.totalInterestJpy ?? 0}
+          amountText={estimate ? undefined : '—'}
+        />
+      </Column>
+      <ErrorNotice
+        error={estimateQuery.error}
+        onRetry={() => estimateQuery.refetch()}
+      />
+      <OfflineHint />
+      <Field label={t('quote.monthly.term')}>
+        <SegmentedControl
+          label={t('quote.monthly.term')}
+          options={TERM_MONTH_OPTIONS.map(value => ({
+            value,
+            label: String(value),
+          }))}
+          value={termMonths}
+          onChange={setTermMonths}
+        />
+      </Field>
+      <TextField
+        label={t('quote.monthly.downPayment')}
+        icon="logo-yen"
+        inputMode="numeric"
+        returnKeyType="done"
+        placeholder="0"
+        maxLength={14}
+        value={downPaymentJpy === 0 ? '' : formatNumber(downPaymentJpy)}
+        onChangeText={text => setDownPaymentJpy(Number(extractDigits(text)))}
+        error={
+          isValid
+            ? undefined
+            : t('quote.monthly.downPaymentTooLarge', { totalJpy })
+        }
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('quote.monthly.disclaimer')}
+      </Text>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  result: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primarySurface,
+  },
+  stale: { opacity: 0.6 },
+}));

@@ -1,0 +1,151 @@
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useSession } from '../context/SessionContext';
+import { api } from '../services/api';
+import type { Schemas } from '../services/api';
+
+type Quote = Schemas['Quote'];
+type QuoteRequest = Schemas['QuoteRequest'];
+
+export const quoteKeys = {
+  all: ['quotes'],
+  list: ['quotes', 'list'],
+  detail: (quoteId: string | undefined) => ['quotes', 'detail', quoteId],
+} as const;
+
+export function useQuotesQuery(): UseInfiniteQueryResult<Quote[]> {
+  return useInfiniteQuery({
+    queryKey: quoteKeys.list,
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/quotes', { query: { cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor ?? undefined,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    enabled: useSession().isSignedIn,
+  });
+}
+
+export function useQuoteQuery(
+  quoteId: string | undefined,
+): UseQueryResult<Quote> {
+  const queryClient = useQueryClient();
+  const { isSignedIn } = useSession();
+  return useQuery({
+    queryKey: quoteKeys.detail(quoteId),
+    queryFn:
+      quoteId && isSignedIn
+        ? ({ signal }) =>
+            api.get('/quotes/{id}', { path: { id: quoteId }, signal })
+        : skipToken,
+    // The list's copy shows at once, and the quote is recalculated on every open.
+    initialData: () =>
+      queryClient
+        .getQueryData<InfiniteData<{ items: Quote[] }>>(quoteKeys.list)
+        ?.pages.flatMap(page => page.items)
+        .find(quote => quote.id === quoteId),
+    staleTime: 0,
+  });
+}
+
+/** Each request is its own cache entry, so a slow response never replaces that of a later request. */
+export function useQuoteCalculationQuery(
+  request: QuoteRequest | null,
+): UseQueryResult<Schemas['QuoteCalculation']> {
+  return useQuery({
+    queryKey: ['quoteCalculations', request],
+    queryFn: request
+      ? ({ signal }) => api.post('/quotes/calculate', { body: request, signal })
+      : skipToken,
+  });
+}
+
+interface LoanTerms {
+  totalJpy: number;
+  downPaymentJpy: number;
+  termMonths: number;
+}
+
+export function useMonthlyEstimateQuery(
+  terms: LoanTerms | null,
+): UseQueryResult<Schemas['MonthlyEstimate']> {
+  return useQuery({
+    queryKey: ['monthlyEstimates', terms],
+    queryFn: terms
+      ? ({ signal }) => api.get('/monthly-estimate', { query: terms, signal })
+      : skipToken,
+    placeholderData: keepPreviousData,
+  });
+}
+
+function useStoreQuote(): (quote: Quote) => Promise<void> {
+  const queryClient = useQueryClient();
+  return async quote => {
+    const queryKey = quoteKeys.detail(quote.id);
+    // A read that started before the write would restore the previous version.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, quote);
+    void queryClient.invalidateQueries({ queryKey: quoteKeys.list });
+  };
+}
+
+/** Updates the quote `quoteId`, or creates one without it. */
+export function useSaveQuoteMutation(
+  quoteId: string | undefined,
+): UseMutationResult<Quote, Error, QuoteRequest> {
+  return useMutation({
+    mutationFn: body =>
+      quoteId
+        ? api.put('/quotes/{id}', { path: { id: quoteId }, body })
+        : api.post('/quotes', { body }),
+    onSuccess: useStoreQuote(),
+  });
+}
+
+/** Renews an expired quote, and accepts a valid quote's updated prices. */
+export function useRecalculateQuoteMutation(): UseMutationResult<
+  Quote,
+  Error,
+  string
+> {
+  return useMutation({
+    mutationFn: id => api.post('/quotes/{id}/recalculate', { path: { id } }),
+    onSuccess: useStoreQuote(),
+  });
+}
+
+export function useDeleteQuoteMutation(): UseMutationResult<
+  void,
+  Error,
+  string
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: id => api.delete('/quotes/{id}', { path: { id } }),
+    onSuccess: (_result, id) => {
+      queryClient.setQueryData<InfiniteData<{ items: Quote[] }>>(
+        quoteKeys.list,
+        list =>
+          list && {
+            ...list,
+            pages: list.pages.map(page => ({
+              ...page,
+              items: page.items.filter(quote => quote.id !== id),
+            })),
+          },
+      );
+    },
+  });
+}

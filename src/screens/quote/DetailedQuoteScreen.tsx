@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { QuoteEditor } from '../../components/quote/QuoteEditor';
+import { ModelCardSkeleton } from '../../components/showroom/ModelCard';
+import { UnavailableModel } from '../../components/showroom/UnavailableModel';
+import {
+  QueryState,
+  Screen,
+  SignedOutState,
+  SkeletonGroup,
+} from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
+import { useCatalogueQuery } from '../../hooks/useCatalogue';
+import { useQuoteQuery } from '../../hooks/useQuotes';
+import { useI18n } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { findBuild, omitUnofferedAccessories } from '../../utils/catalogue';
+
+export function DetailedQuoteScreen({
+  route: { params },
+}: ScreenProps<'DetailedQuote'>): ReactNode {
+  const { t } = useI18n();
+  const { isSignedIn } = useSession();
+  const catalogueQuery = useCatalogueQuery();
+  const quoteQuery = useQuoteQuery(params.quoteId);
+
+  const savedQuote = quoteQuery.data;
+  const configuration = params.configuration ?? savedQuote;
+  const models = catalogueQuery.data?.models;
+  const build =
+    models && configuration ? findBuild(models, configuration) : null;
+  const car = savedQuote?.car ?? build?.car;
+
+  if (models && configuration && car) {
+    return (
+      <QuoteEditor
+        configuration={
+          savedQuote ?? omitUnofferedAccessories(configuration, build)
+        }
+        car={car}
+        build={build}
+        savedQuote={savedQuote}
+        pendingAction={params.pendingAction}
+      />
+    );
+  }
+  return (
+    <Screen title={t('quote.title')}>
+      {params.quoteId && !isSignedIn ? (
+        <SignedOutState
+          icon="calculator-outline"
+          title={t('quote.signInToOpen')}
+        />
+      ) : (
+        <QueryState<unknown>
+          query={configuration ? catalogueQuery : quoteQuery}
+          skeleton={
+            <SkeletonGroup>
+              <ModelCardSkeleton />
+            </SkeletonGroup>
+          }
+        >
+          {() => <UnavailableModel />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

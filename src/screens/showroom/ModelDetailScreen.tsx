@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { CAR_IMAGE_ASPECT_RATIO } from '../../components/showroom/CarImage';
+import { ExploreRows } from '../../components/showroom/ExploreRows';
+import {
+  EquipmentList,
+  SpecificationGrid,
+} from '../../components/showroom/GradeDetails';
+import { KeyFigures } from '../../components/showroom/KeyFigures';
+import {
+  ModelCardSkeleton,
+  useModelCategory,
+} from '../../components/showroom/ModelCard';
+import { PurchaseFacts } from '../../components/showroom/PurchaseFacts';
+import { UnavailableModel } from '../../components/showroom/UnavailableModel';
+import {
+  Column,
+  Divider,
+  Gallery,
+  HeroScreen,
+  PriceFooter,
+  QueryState,
+  Screen,
+  Section,
+  SegmentedControl,
+  SkeletonGroup,
+  Text,
+} from '../../components/ui';
+import { useModelQuery } from '../../hooks/useCatalogue';
+import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/rootNavigation';
+import type { ScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../services/api';
+import { listGalleryImageKeys } from '../../utils/catalogue';
+
+export function ModelDetailScreen({
+  route,
+}: ScreenProps<'ModelDetail'>): ReactNode {
+  const modelQuery = useModelQuery(route.params.modelId);
+  const [gradeId, setGradeId] = useState<string>();
+  const model = modelQuery.data;
+  const grade =
+    model?.grades.find(({ id }) => id === gradeId) ?? model?.grades[0];
+
+  if (model && grade) {
+    return (
+      <ModelDetail model={model} grade={grade} onGradeChange={setGradeId} />
+    );
+  }
+  return (
+    <Screen title="">
+      <QueryState
+        query={modelQuery}
+        skeleton={
+          <SkeletonGroup>
+            <ModelCardSkeleton />
+          </SkeletonGroup>
+        }
+      >
+        {() => <UnavailableModel />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface ModelDetailProps {
+  model: Schemas['Model'];
+  grade: Schemas['Grade'];
+  onGradeChange: (gradeId: string) => void;
+}
+
+function ModelDetail({
+  model,
+  grade,
+  onGradeChange,
+}: ModelDetailProps): ReactNode {
+  const { t, localize } = useI18n();
+  const navigation = useAppNavigation();
+  const category = useModelCategory(model);
+  const name = localize(model.name);
+
+  return (
+    <HeroScreen
+      title={name}
+      hero={
+        <Gallery
+          imageKeys={listGalleryImageKeys(model)}
+          label={name}
+          aspectRatio={CAR_IMAGE_ASPECT_RATIO}
+        />
+      }
+      footer={
+        <PriceFooter
+          label={t('showroom.gradePrice', { grade: localize(grade.name) })}
+          amountJpy={grade.priceWithTaxJpy}
+          action={{
+            label: t('showroom.buildQuote'),
+            onPress: () =>
+              navigation.navigate('Configurator', {
+                modelId: model.id,
+                gradeId: grade.id,
+              }),
+          }}
+        />
+      }
+    >
+      <Column gap="md">
+        <Column>
+          <Text variant="label" color="primaryText">
+            {category}
+          </Text>
+          <Text role="heading" variant="display">
+            {name}
+          </Text>
+          <Text color="textSecondary">{localize(model.tagline)}</Text>
+        </Column>
+        <Divider />
+        <KeyFigures model={model} />
+        <Divider />
+        <Text variant="bodySmall" color="textSecondary">
+          {localize(model.description)}
+        </Text>
+      </Column>
+      <Section title={t('showroom.grade')}>
+        <SegmentedControl
+          label={t('showroom.grade')}
+          options={model.grades.map(({ id, name }) => ({
+            value: id,
+            label: localize(name),
+          }))}
+          value={grade.id}
+          onChange={onGradeChange}
+        />
+        <Text variant="bodySmall" color="textSecondary">
+          {localize(grade.description)}
+        </Text>
+      </Section>
+      <SpecificationGrid grade={grade} />
+      <EquipmentList grade={grade} />
+      <PurchaseFacts leadTime={grade.leadTime} subsidyJpy={grade.subsidyJpy} />
+      <ExploreRows modelId={model.id} gradeId={grade.id} />
+    </HeroScreen>
+  );
+}
