@@ -23,7 +23,7 @@
     <header>RURI</header>
     {% match link %}
     {% when AppLink::SignIn %}
-    <h1>{{ language.select("アプリでサインイン", "Sign in with the app") }}</h1>
+    <h1>{{ language.select("アプリでログイン", "Sign in with the app") }}</h1>
     <p>{{ language.select("メールに記載された6桁の確認コードを、Ruriアプリに入力してください。", "Enter the six-digit code from the email in the Ruri app.") }}</p>
     {% when AppLink::Referral %}
     <h1>{{ language.select("Ruriへのご招待", "You’re invited to Ruri") }}</h1>
@@ -31,7 +31,7 @@
     {% if let Some(code) = referral_code %}<p class="code">{{ code }}</p>{% endif %}
     {% when AppLink::Build %}
     <h1>{{ language.select("このクルマをアプリで見る", "See this car in the app") }}</h1>
-    <p>{{ language.select("グレードやカラーを3Dで確かめて、そのまま見積りを作れます。", "View its grade and colours in 3D, and build your own quote.") }}</p>
+    <p>{{ language.select("グレードやカラーを3Dで確かめて、そのまま見積もりを作れます。", "View its grade and colours in 3D, and build your own quote.") }}</p>
     {% endmatch %}
     <a class="button" href="{{ app_url }}">{{ language.select("アプリを開く", "Open the app") }}</a>
     {% if let Some(url) = config.app_store_url %}<a href="{{ url }}">App Store</a>{% endif %}

@@ -47,11 +47,11 @@ fn build_mail(
 ) -> Mail {
     let (subject, instruction) = match role {
         AccountRole::Customer => language.select(
-            ("Ruriにサインイン", "アプリをお使いのスマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。"),
+            ("Ruriにログイン", "アプリをお使いのスマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。"),
             ("Sign in to Ruri", "Tap the button on the phone that has the app, or enter the code in the app."),
         ),
         AccountRole::Operator => language.select(
-            ("Ruri管理コンソールにサインイン", "下のボタンを押すか、コンソールに確認コードを入力してください。"),
+            ("Ruri管理コンソールにログイン", "下のボタンを押すか、コンソールに確認コードを入力してください。"),
             ("Sign in to the Ruri console", "Use the button, or enter the code in the console."),
         ),
     };
@@ -67,7 +67,7 @@ fn build_mail(
         paragraphs: vec![instruction.to_owned(), caution],
         verification_code: Some(code),
         action: Some((
-            language.select("サインインする", "Sign in").to_owned(),
+            language.select("ログインする", "Sign in").to_owned(),
             link,
         )),
         ..Mail::default()

@@ -1,0 +1,95 @@
+import { useRef } from 'react';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import {
+  MAX_ADDRESS_LINE_LENGTH,
+  useTextValidators,
+} from '../../hooks/useTextValidators';
+import { useI18n } from '../../i18n';
+import type { AddressFormValues } from '../../utils/address';
+import { getPrefectureName, PREFECTURES } from '../../utils/prefectures';
+import { PostcodeField } from '../quote/PostcodeField';
+import type { PostcodeArea } from '../quote/PostcodeField';
+import { Column, FormSelectField, FormTextField } from '../ui';
+
+type FilledFieldName = 'prefecture' | 'city' | 'street';
+
+/** The fields of a Japanese address. `form` may have other fields beside them. */
+export function AddressFields<Values extends AddressFormValues>(props: {
+  form: UseFormReturn<Values>;
+}): ReactNode {
+  // UseFormReturn is invariant, and only the address's own fields are accessed here.
+  const form = props.form as unknown as UseFormReturn<AddressFormValues>;
+  const { t, language } = useI18n();
+  const validators = useTextValidators(MAX_ADDRESS_LINE_LENGTH);
+  const filledValues = useRef<Partial<Record<FilledFieldName, string>>>({});
+
+  /** Replaces an earlier postcode's suggestion, but never what the user entered. */
+  function fillField(name: FilledFieldName, value: string): void {
+    const currentValue = form.getValues(name);
+    if (currentValue === '' || currentValue === filledValues.current[name]) {
+      filledValues.current[name] = value;
+      form.setValue(name, value, {
+        shouldDirty: true,
+        shouldValidate: value !== '',
+      });
+    }
+  }
+
+  function fillArea({ prefecture, city, town }: PostcodeArea): void {
+    fillField('prefecture', prefecture);
+    fillField('city', city);
+    fillField('street', town);
+  }
+
+  return (
+    <Column gap="md">
+      <PostcodeField
+        form={form}
+        name="postcode"
+        prefectureName="prefecture"
+        nextName="street"
+        onResolve={fillArea}
+      />
+      <FormSelectField
+        form={form}
+        name="prefecture"
+        label={t('account.addresses.prefecture')}
+        options={PREFECTURES.map(value => ({
+          value,
+          label: getPrefectureName(value, language),
+        }))}
+        rules={{ required: true }}
+      />
+      <FormTextField
+        form={form}
+        name="city"
+        nextName="street"
+        label={t('account.addresses.city')}
+        placeholder={t('account.addresses.cityPlaceholder')}
+        autoComplete="postal-address-locality"
+        textContentType="addressCity"
+        rules={{ validate: validators }}
+      />
+      <FormTextField
+        form={form}
+        name="street"
+        nextName="building"
+        label={t('account.addresses.street')}
+        placeholder={t('account.addresses.streetPlaceholder')}
+        autoComplete="address-line1"
+        rules={{ validate: validators }}
+      />
+      <FormTextField
+        form={form}
+        name="building"
+        isOptional
+        label={t('account.addresses.building')}
+        placeholder={t('account.addresses.buildingPlaceholder')}
+        autoComplete="address-line2"
+        rules={{ validate: validators.maxLength }}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,101 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useSession } from '../../context/SessionContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useI18n } from '../../i18n';
+import {
+  Button,
+  DiscardChangesGuard,
+  FormError,
+  OfflineHint,
+  QueryState,
+  Screen,
+  SignedOutState,
+  useFormErrorHandler,
+} from '../ui';
+import type { QueryStatus } from '../ui';
+
+interface FormScreenProps<
+  Values extends FieldValues,
+  Request,
+> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** The query that supplies the initial values. The fields wait for it. */
+  query?: QueryStatus<unknown>;
+  mutation: Pick<
+    UseMutationResult<unknown, Error, Request>,
+    'mutate' | 'isPending' | 'isSuccess'
+  >;
+  toRequest: (values: Values) => Request;
+  submitLabel?: string;
+  /** Called once leaving the screen no longer asks about unsaved changes. */
+  onSaved: () => void;
+}
+
+/** A screen that edits one of the signed-in user's records. */
+export function FormScreen<Values extends FieldValues, Request>({
+  title,
+  form,
+  query,
+  mutation,
+  toRequest,
+  submitLabel,
+  onSaved,
+  children,
+}: FormScreenProps<Values, Request>): ReactNode {
+  const { t } = useI18n();
+  const { isSignedIn } = useSession();
+  const isOnline = useIsOnline();
+  const onError = useFormErrorHandler(form);
+  const { isDirty } = useFormState({ control: form.control });
+
+  const reportSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (mutation.isSuccess) {
+      reportSaved();
+    }
+  }, [mutation.isSuccess]);
+
+  if (!isSignedIn || (query && query.data === undefined)) {
+    return (
+      <Screen title={title}>
+        {isSignedIn && query ? (
+          <QueryState query={query} />
+        ) : (
+          <SignedOutState
+            icon="person-outline"
+            title={t('common.errors.unauthenticated')}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <FormError form={form} />
+          <OfflineHint />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            isLoading={mutation.isPending}
+            disabled={!isOnline}
+            onPress={form.handleSubmit(values =>
+              mutation.mutate(toRequest(values), { onError }),
+            )}
+          />
+        </>
+      }
+    >
+      {children}
+      <DiscardChangesGuard hasChanges={isDirty && !mutation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Introduction } from '../../components/account/Introduction';
+import {
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  useCopyText,
+} from '../../components/ui';
+import { useSellerQuery } from '../../hooks/useSeller';
+import { useI18n } from '../../i18n';
+
+export function SupportScreen(): ReactNode {
+  const { t, localize } = useI18n();
+  const sellerQuery = useSellerQuery();
+  const copyText = useCopyText();
+
+  /** A device without a phone or mail app gets the value on its clipboard instead. */
+  function openContact(scheme: 'tel' | 'mailto', value: string): void {
+    Linking.openURL(`${scheme}:${value}`).catch(() => copyText(value));
+  }
+
+  return (
+    <Screen title={t('account.support.title')}>
+      <QueryState query={sellerQuery}>
+        {({ phone, supportEmail, supportHours }) => (
+          <>
+            <Introduction
+              title={t('account.support.heading')}
+              message={t('account.support.message')}
+            >
+              <IconTile name="chatbubble-ellipses-outline" size={72} />
+            </Introduction>
+            <RowGroup>
+              <ListRow
+                icon="call-outline"
+                title={phone}
+                description={t('account.support.phone')}
+                onPress={() => openContact('tel', phone)}
+              />
+              <ListRow
+                icon="mail-outline"
+                title={supportEmail}
+                description={t('account.support.email')}
+                onPress={() => openContact('mailto', supportEmail)}
+              />
+              <ListRow
+                icon="time-outline"
+                title={localize(supportHours)}
+                description={t('account.support.hours')}
+              />
+            </RowGroup>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
