@@ -1,3 +1,4 @@
+import { ConfiguratorScreen } from '../screens/configurator/ConfiguratorScreen';
 import type { AreaDefinition } from './areaDefinition';
 
 export type ConfiguratorRoutes = {
@@ -6,9 +7,19 @@ export type ConfiguratorRoutes = {
     gradeId?: string;
     bodyColourId?: string;
     interiorColourId?: string;
+    /** From a shared link or an earlier quote; passed on to the Detailed Quote. */
+    accessoryIds?: string[];
   };
 };
 
 export const configuratorArea: AreaDefinition<ConfiguratorRoutes> = {
-  screens: {},
+  screens: { Configurator: ConfiguratorScreen },
+  // iOS 26 starts the back swipe anywhere on a screen, which would take the orbit drag.
+  screenOptions: { Configurator: { fullScreenGestureEnabled: false } },
+  links: {
+    Configurator: {
+      path: 'build',
+      parse: { accessoryIds: (ids: string) => ids.split(',').filter(Boolean) },
+    },
+  },
 };

@@ -1,7 +1,9 @@
+import { BrandVideosScreen } from '../screens/videos/BrandVideosScreen';
 import type { AreaDefinition } from './areaDefinition';
 
 export type VideosRoutes = { BrandVideos: undefined };
 
 export const videosArea: AreaDefinition<VideosRoutes> = {
-  screens: {},
+  screens: { BrandVideos: BrandVideosScreen },
+  links: { BrandVideos: 'videos' },
 };

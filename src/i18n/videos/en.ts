@@ -1,3 +1,11 @@
 export const en = {
+  title: 'Brand Showroom',
+  play: 'Play {{title}}, {{duration}}',
+  nowPlaying: 'Now playing',
+  closePlayer: 'Close the player',
+  empty: 'No videos yet',
+  emptyAction: 'Browse the cars',
+  offline: 'Videos need a connection',
+  playbackFailed: 'This video could not be played.',
   errors: {},
 };
