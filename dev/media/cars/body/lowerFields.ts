@@ -1,5 +1,5 @@
 // The body below the windows: the intersection of a side, a front, a rear, a
-// deck and an underside. Each field is an approximate signed distance in metres
+// deck and an underside. Each field is an approximate signed distance
 // for z >= 0, negative inside, so a positive term moves its surface inwards.
 import {
   getGaussian,

@@ -15,7 +15,7 @@ import { DRIVER_Z, type InteriorContext } from './layout';
 import { STITCH_HEIGHT } from './seams';
 
 const { abs, max, min } = Math;
-const DISPLAY_TILT = -0.2; // radians
+const DISPLAY_TILT = -0.2;
 const BEZEL_WIDTH = 0.008;
 
 /** Distance ahead of the dashboard face, which curves back into the doors. */

@@ -1,6 +1,6 @@
 import { getGaussian, getPeriodicOffset } from '../../geometry/math';
 
-const GROOVE_WIDTH = 0.008; // metres
+const GROOVE_WIDTH = 0.008;
 
 /** Metres between a stitch line and the surface under it. */
 export const STITCH_HEIGHT = 0.0016;

@@ -10,7 +10,7 @@ import { createEmblemOutline } from '../body/badges';
 import { DRIVER_Z, type InteriorContext } from './layout';
 
 const { abs, max, min } = Math;
-const COLUMN_TILT = -0.36; // radians
+const COLUMN_TILT = -0.36;
 const CENTRE: Vector3 = [0.43, 0.95, DRIVER_Z];
 
 function getSteeringWheelDistance(x: number, y: number, z: number): number {

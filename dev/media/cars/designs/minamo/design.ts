@@ -1,5 +1,6 @@
 import type { CarDesign } from '../../types';
-import { front, rear } from './fascias';
+import { front } from './front';
+import { rear } from './rear';
 
 /** A low battery sedan whose graphics are fine horizontal lines. */
 export const minamo: CarDesign = {

@@ -1,5 +1,6 @@
 import type { CarDesign } from '../../types';
-import { front, rear } from './fascias';
+import { front } from './front';
+import { rear } from './rear';
 
 /** A compact battery hatchback with soft, rounded graphics. */
 export const nagi: CarDesign = {

@@ -1,5 +1,6 @@
 import type { CarDesign } from '../../types';
-import { front, rear } from './fascias';
+import { front } from './front';
+import { rear } from './rear';
 
 /** An upright hybrid crossover whose graphics are angular peaks. */
 export const takane: CarDesign = {
