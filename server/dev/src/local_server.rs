@@ -7,6 +7,7 @@ use std::sync::Arc;
 use anyhow::Context;
 use ruri_server::auth::AuthConfig;
 use ruri_server::config::Config;
+use ruri_server::payments::PaymentProviders;
 use ruri_server::state::{AppState, Dependencies};
 use ruri_server::{database, http, jobs, live, server};
 use serde_json::json;
@@ -20,7 +21,8 @@ use url::Url;
 use crate::api_client::ApiClient;
 use crate::clock::FakeClock;
 use crate::identity::{self, FakeIdentityIssuer};
-use crate::{payments, routes, s3};
+use crate::payments::FakeCardProvider;
+use crate::{routes, s3};
 
 /// A port of 0 selects a free one.
 pub struct LocalServerOptions {
@@ -39,6 +41,7 @@ pub struct LocalServerOptions {
 pub struct LocalServer {
     pub state: AppState,
     pub clock: Arc<FakeClock>,
+    pub card_provider: Arc<FakeCardProvider>,
     pub identity_issuer: Arc<FakeIdentityIssuer>,
     /// A client without a session.
     pub anonymous: ApiClient,
@@ -56,11 +59,15 @@ impl LocalServer {
         );
 
         let clock = Arc::new(FakeClock::default());
+        let pool = database::create_pool(options.database.clone()).await?;
+        let card_provider = Arc::new(FakeCardProvider::create(pool.clone(), clock.clone()).await?);
         let identity_issuer = Arc::new(FakeIdentityIssuer::default());
         let base_url = format!("http://127.0.0.1:{port}");
         let dependencies = Dependencies {
             clock: clock.clone(),
-            payment_providers: payments::create_payment_providers(clock.clone()),
+            payment_providers: PaymentProviders {
+                card: Some(card_provider.clone()),
+            },
             identity_endpoints: identity::create_endpoints(&base_url),
         };
         let config = create_config(
@@ -69,11 +76,7 @@ impl LocalServer {
             s3_port,
             identity_issuer.create_auth_config(),
         )?;
-        let state = AppState::new(
-            config,
-            database::create_pool(options.database).await?,
-            dependencies,
-        )?;
+        let state = AppState::new(config, pool, dependencies)?;
         // The browser preview has another origin. A phone needs no CORS, so production has none.
         let router = http::build_router(state.clone())
             .merge(routes::build_dev_router(state.clone()))
@@ -97,6 +100,7 @@ impl LocalServer {
         Ok(Self {
             state,
             clock,
+            card_provider,
             identity_issuer,
             anonymous,
             shutdown,

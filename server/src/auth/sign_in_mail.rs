@@ -66,10 +66,7 @@ fn build_mail(
         subject: subject.to_owned(),
         paragraphs: vec![instruction.to_owned(), caution],
         verification_code: Some(code),
-        action: Some((
-            language.select("ログインする", "Sign in").to_owned(),
-            link,
-        )),
+        action: Some((language.select("ログインする", "Sign in").to_owned(), link)),
         ..Mail::default()
     }
 }

@@ -1,0 +1,185 @@
+use chrono::NaiveDate;
+use sqlx::PgConnection;
+
+use super::model::{BALANCE_PERIOD, OFFER_PERIOD, Order};
+use super::{Actor, Cause, Notice, OrderStatus};
+use crate::clock::to_business_date;
+use crate::error::ApiResult;
+use crate::money::Yen;
+use crate::state::AppState;
+
+pub async fn send_status_notice(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &Order,
+    cause: Cause<'_>,
+) -> ApiResult<()> {
+    let Some(notice) = start_notice(state, connection, order).await? else {
+        return Ok(());
+    };
+    let language = notice.language;
+    let format_deadline =
+        |period| language.format_date(to_business_date(order.status_changed_at + period));
+    let notice = match order.status {
+        OrderStatus::AwaitingSignature => notice
+            .with_subject("ご注文を受け付けました", "We have received your order")
+            .with_paragraph(
+                "ご注文ありがとうございます。アプリで契約内容をご確認のうえ、ご署名ください。期限を過ぎると、ご注文は自動的にキャンセルされます。",
+                "Thank you for your order. Please read and sign the contract in the app. An order that is not signed in time is cancelled.",
+            )
+            .with_detail("お支払総額", "Total", order.total_jpy)
+            .with_detail("ご署名期限", "Sign by", format_deadline(OFFER_PERIOD)),
+        OrderStatus::AwaitingDeposit => notice
+            .with_subject("申込金のお支払いのお願い", "Please pay your deposit")
+            .with_paragraph(
+                "ご署名ありがとうございます。申込金のお支払いをもって、ご注文が確定します。",
+                "Thank you for signing. Your order is confirmed once the deposit is paid.",
+            )
+            .with_detail("申込金", "Deposit", order.deposit_jpy)
+            .with_detail("お支払期限", "Pay by", format_deadline(OFFER_PERIOD)),
+        OrderStatus::Confirmed => notice
+            .with_subject("ご注文が確定しました", "Your order is confirmed")
+            .with_paragraph(
+                "お車の準備と登録を進めます。登録が完了しましたら、残金のお支払いをご案内いたします。納車先は今からアプリでご登録いただけます。",
+                "We will now prepare and register your car, and then ask for the balance. You can already save your delivery address in the app.",
+            ),
+        OrderStatus::BalanceDue => notice
+            .with_subject("残金のお支払いのお願い", "Your balance is due")
+            .with_paragraph(
+                "お車の登録が完了しました。アプリから残金をお支払いください。",
+                "Your car is registered. Please pay the balance in the app.",
+            )
+            .with_detail("残金", "Balance", order.get_balance())
+            .with_detail("お支払期限", "Pay by", format_deadline(BALANCE_PERIOD)),
+        OrderStatus::PaidInFull => notice
+            .with_subject("納車希望日をお選びください", "Choose your delivery date")
+            .with_paragraph(
+                "代金のお支払いがすべて完了しました。アプリで納車先とご希望の日時をお選びください。",
+                "Your car is paid in full. Please choose the place and time of delivery in the app.",
+            ),
+        OrderStatus::DeliveryScheduled => add_reason(add_delivery(notice, order), cause)
+            .with_subject("納車日が決まりました", "Your delivery is scheduled")
+            .with_paragraph(
+                "下記の日時にお車をお届けいたします。",
+                "We will deliver your car at the time below.",
+            ),
+        OrderStatus::Delivered => notice
+            .with_subject("納車が完了しました", "Your car has been delivered")
+            .with_paragraph(
+                "Ruriをお選びいただき、ありがとうございました。どうぞ安全にドライブをお楽しみください。",
+                "Thank you for choosing Ruri. We hope you enjoy every drive.",
+            ),
+        OrderStatus::Cancelled => describe_cancellation(notice, cause),
+    };
+    notice.send_notice(connection).await
+}
+
+fn describe_cancellation(notice: Notice, cause: Cause<'_>) -> Notice {
+    let notice = notice.with_subject("ご注文をキャンセルしました", "Your order is cancelled");
+    if cause.actor == Actor::System {
+        return notice.with_paragraph(
+            "期限までにご署名または申込金のお手続きがなかったため、ご注文をキャンセルしました。お見積りから改めてご注文いただけます。",
+            "We cancelled this order because it was not signed, or its deposit not started, in time. You can order again from your quote.",
+        );
+    }
+    add_reason(notice, cause).with_paragraph(
+        "下記のご注文をキャンセルしました。お支払い済みの代金がある場合は、ご返金について別途ご連絡いたします。",
+        "The order below is cancelled. If you have paid anything, we will write to you about its refund.",
+    )
+}
+
+pub async fn send_delivery_change_notice(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &Order,
+) -> ApiResult<()> {
+    let Some(notice) = start_notice(state, connection, order).await? else {
+        return Ok(());
+    };
+    add_delivery(notice, order)
+        .with_subject(
+            "納車情報を更新しました",
+            "Your delivery details are updated",
+        )
+        .with_paragraph(
+            "納車について、下記の内容で承りました。",
+            "These are the delivery details that we now have.",
+        )
+        .send_notice(connection)
+        .await
+}
+
+pub async fn send_balance_reminder(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &Order,
+    due_jpy: Yen,
+    due_date: NaiveDate,
+) -> ApiResult<()> {
+    let Some(notice) = start_notice(state, connection, order).await? else {
+        return Ok(());
+    };
+    let due_date = notice.language.format_date(due_date);
+    notice
+        .with_subject("残金のお支払期限のお知らせ", "A reminder about your balance")
+        .with_paragraph(
+            "残金のご入金がまだ確認できておりません。すでにお振込み済みの場合は、行き違いですのでご容赦ください。",
+            "We have not yet received your balance. If you have just transferred it, please ignore this message.",
+        )
+        .with_detail("お支払残額", "Amount due", due_jpy)
+        .with_detail("お支払期限", "Pay by", due_date)
+        .send_notice(connection)
+        .await
+}
+
+pub async fn send_delivery_reminder(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &Order,
+) -> ApiResult<()> {
+    let Some(notice) = start_notice(state, connection, order).await? else {
+        return Ok(());
+    };
+    add_delivery(notice, order)
+        .with_subject("明日、お車をお届けします", "Your car arrives tomorrow")
+        .with_paragraph(
+            "明日、下記のとおりお伺いいたします。お立ち会いをお願いいたします。",
+            "We will bring your car tomorrow. Please be there to receive it.",
+        )
+        .send_notice(connection)
+        .await
+}
+
+async fn start_notice(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &Order,
+) -> ApiResult<Option<Notice>> {
+    let target = order.to_payment_target();
+    target.start_notice(state, connection).await
+}
+
+fn add_delivery(mut notice: Notice, order: &Order) -> Notice {
+    let language = notice.language;
+    if let Some(date) = order.delivery_date {
+        let (japanese, english) = match order.status {
+            OrderStatus::DeliveryScheduled => ("納車日", "Delivery date"),
+            _ => ("納車希望日", "Preferred date"),
+        };
+        notice = notice.with_detail(japanese, english, language.format_date(date));
+    }
+    match &order.delivery {
+        Some(delivery) => notice
+            .with_detail("時間帯", "Time", delivery.band.get_label(language))
+            .with_detail("納車先", "Address", delivery.address.format_line())
+            .with_detail("ご連絡先", "Contact phone", &delivery.phone),
+        None => notice,
+    }
+}
+
+fn add_reason(notice: Notice, cause: Cause<'_>) -> Notice {
+    match cause.reason {
+        Some(reason) => notice.with_detail("理由", "Reason", reason),
+        None => notice,
+    }
+}
