@@ -59,7 +59,7 @@ body {
   width: 390px;
   height: 844px;
   border: 0;
-  border-radius: 49px;
+  clip-path: inset(0 round 49px);
   background: var(--background);
 }
 
