@@ -1,3 +1,4 @@
+use axum::http::{HeaderMap, header};
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -14,6 +15,14 @@ pub enum Language {
 }
 
 impl Language {
+    /// The language of a web page: Japanese unless the browser prefers another.
+    pub fn from_headers(headers: &HeaderMap) -> Self {
+        match headers.get(header::ACCEPT_LANGUAGE) {
+            Some(value) if !value.as_bytes().starts_with(b"ja") => Self::En,
+            _ => Self::Ja,
+        }
+    }
+
     pub fn select<T>(self, japanese: T, english: T) -> T {
         match self {
             Self::Ja => japanese,

@@ -25,13 +25,13 @@
     {% when AppLink::SignIn %}
     <h1>{{ language.select("アプリでログイン", "Sign in with the app") }}</h1>
     <p>{{ language.select("メールに記載された6桁の確認コードを、Ruriアプリに入力してください。", "Enter the six-digit code from the email in the Ruri app.") }}</p>
-    {% when AppLink::Referral %}
+    {% when AppLink::Referral(referral_code) %}
     <h1>{{ language.select("Ruriへのご招待", "You’re invited to Ruri") }}</h1>
     <p>{{ language.select("初めてのご注文でこの紹介コードを使うと、納車後にお二人へ特典を進呈します。", "Use this referral code on your first order, and you both receive a reward after delivery.") }}</p>
     {% if let Some(code) = referral_code %}<p class="code">{{ code }}</p>{% endif %}
-    {% when AppLink::Build %}
-    <h1>{{ language.select("このクルマをアプリで見る", "See this car in the app") }}</h1>
-    <p>{{ language.select("グレードやカラーを3Dで確かめて、そのまま見積もりを作れます。", "View its grade and colours in 3D, and build your own quote.") }}</p>
+    {% when AppLink::Record %}
+    <h1>{{ language.select("アプリでご確認ください", "Continue in the app") }}</h1>
+    <p>{{ language.select("詳しい内容は、スマートフォンのRuriアプリでご覧いただけます。", "Open the Ruri app on your phone to see the details.") }}</p>
     {% endmatch %}
     <a class="button" href="{{ app_url }}">{{ language.select("アプリを開く", "Open the app") }}</a>
     {% if let Some(url) = config.app_store_url %}<a href="{{ url }}">App Store</a>{% endif %}

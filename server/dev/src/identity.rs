@@ -16,7 +16,6 @@ use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use ruri_server::auth::{AppleConfig, AuthConfig, IdentityEndpoints, IdentityProvider};
 use serde::Deserialize;
 use serde_json::{Value, json};
-use tokio::sync::watch;
 use uuid::Uuid;
 
 const APP_ID: &str = "jp.ruri.app";
@@ -31,7 +30,7 @@ pub struct FakeIdentityIssuer {
     apple_private_key: String,
     /// Unused authorization codes and their identity tokens.
     authorization_codes: Mutex<HashMap<String, String>>,
-    pub revoked_tokens: watch::Sender<Vec<String>>,
+    pub revoked_tokens: Mutex<Vec<String>>,
 }
 
 #[derive(Deserialize)]
@@ -56,7 +55,7 @@ impl Default for FakeIdentityIssuer {
             signing_key: Mutex::default(),
             apple_private_key: encode_pem(apple_key.to_pkcs8v1().unwrap().as_ref()),
             authorization_codes: Mutex::default(),
-            revoked_tokens: watch::Sender::default(),
+            revoked_tokens: Mutex::default(),
         }
     }
 }
@@ -192,9 +191,7 @@ async fn revoke_token(
     Form(request): Form<AppleRequest>,
 ) -> AppleResult {
     issuer.verify_client_secret(&request.client_secret)?;
-    issuer
-        .revoked_tokens
-        .send_modify(|tokens| tokens.push(request.token));
+    issuer.revoked_tokens.lock().unwrap().push(request.token);
     Ok(Json(json!({})))
 }
 

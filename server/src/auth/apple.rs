@@ -6,16 +6,15 @@ use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use serde::Deserialize;
 use serde_json::json;
 use sqlx::PgConnection;
-use uuid::Uuid;
 
 use super::AccountErrorCode;
 use super::identity_tokens::APPLE_ISSUER;
 use crate::error::{ApiError, ApiResult};
-use crate::jobs::{Job, enqueue_job};
 use crate::state::AppState;
 use crate::users::UserId;
 
 const CLIENT_SECRET_LIFETIME: TimeDelta = TimeDelta::minutes(5);
+const REVOCATION_BATCH_SIZE: i64 = 50;
 
 #[derive(Deserialize)]
 #[serde(untagged)]
@@ -78,35 +77,37 @@ pub async fn exchange_authorization_code(
 
 /// Deletes the user's identities, and queues the revocation of their Apple tokens.
 pub async fn unlink_identities(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
-    let revocation_ids = sqlx::query_scalar!(
+    sqlx::query!(
         "WITH deleted AS (DELETE FROM identities WHERE user_id = $1 RETURNING apple_refresh_token)
          INSERT INTO apple_revocations (refresh_token)
-         SELECT apple_refresh_token FROM deleted WHERE apple_refresh_token IS NOT NULL RETURNING id",
+         SELECT apple_refresh_token FROM deleted WHERE apple_refresh_token IS NOT NULL",
         user_id.0,
     )
-    .fetch_all(&mut *connection)
+    .execute(connection)
     .await?;
-    for revocation_id in revocation_ids {
-        enqueue_job(connection, &Job::RevokeAppleToken { revocation_id }).await?;
-    }
     Ok(())
 }
 
-pub async fn revoke_apple_token(state: &AppState, revocation_id: Uuid) -> anyhow::Result<()> {
-    let token = sqlx::query_scalar!(
-        "SELECT refresh_token FROM apple_revocations WHERE id = $1",
-        revocation_id
+/// Stops at the first failure. The order is random, so a token that always fails blocks no other.
+pub async fn revoke_queued_tokens(state: &AppState) -> anyhow::Result<()> {
+    let revocations = sqlx::query!(
+        "SELECT id, refresh_token FROM apple_revocations ORDER BY random() LIMIT $1",
+        REVOCATION_BATCH_SIZE
     )
-    .fetch_optional(&state.pool)
+    .fetch_all(&state.pool)
     .await?;
-    let Some(token) = token else { return Ok(()) };
-    let fields = [("token_type_hint", "refresh_token"), ("token", &token)];
-    post_form(state, "revoke", fields)
-        .await?
-        .error_for_status()?;
-    sqlx::query!("DELETE FROM apple_revocations WHERE id = $1", revocation_id)
-        .execute(&state.pool)
-        .await?;
+    for revocation in revocations {
+        let fields = [
+            ("token_type_hint", "refresh_token"),
+            ("token", &revocation.refresh_token),
+        ];
+        post_form(state, "revoke", fields)
+            .await?
+            .error_for_status()?;
+        sqlx::query!("DELETE FROM apple_revocations WHERE id = $1", revocation.id)
+            .execute(&state.pool)
+            .await?;
+    }
     Ok(())
 }
 

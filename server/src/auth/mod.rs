@@ -15,8 +15,8 @@ mod sessions;
 mod sign_in_mail;
 mod sign_out;
 
-pub use app_links::build_link_routes;
-pub use apple::{revoke_apple_token, unlink_identities};
+pub use app_links::{build_link_routes, intercept_record_link};
+pub use apple::unlink_identities;
 pub use config::{AppleConfig, AuthConfig, IdentityEndpoints};
 pub use error_code::AccountErrorCode;
 pub use extractors::{
@@ -38,5 +38,6 @@ pub fn build_routes() -> ApiRouter {
 
 pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
     sessions::delete_expired_sessions(state).await?;
-    email_requests::delete_expired_requests(state).await
+    email_requests::delete_expired_requests(state).await?;
+    Ok(apple::revoke_queued_tokens(state).await?)
 }

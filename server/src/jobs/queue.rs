@@ -9,7 +9,7 @@ use sqlx::PgConnection;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
-use crate::auth::{revoke_apple_token, send_sign_in_mail};
+use crate::auth::send_sign_in_mail;
 use crate::error::{ApiError, ApiResult};
 use crate::mail::{Mail, SendError};
 use crate::state::AppState;
@@ -32,7 +32,6 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 pub enum Job {
     SendMail(Box<Mail>),
     SendSignInMail { request_id: Uuid },
-    RevokeAppleToken { revocation_id: Uuid },
 }
 
 /// Queues `job`, which runs only if the transaction on `connection` commits.
@@ -87,7 +86,6 @@ async fn run_job(job: Job, state: Data<AppState>) -> Result<(), BoxDynError> {
     let result: anyhow::Result<()> = match job {
         Job::SendMail(mail) => state.mailer.send_mail(&mail).await.map_err(Into::into),
         Job::SendSignInMail { request_id } => send_sign_in_mail(&state, request_id).await,
-        Job::RevokeAppleToken { revocation_id } => revoke_apple_token(&state, revocation_id).await,
     };
     let Err(error) = result else { return Ok(()) };
     if let Some(SendError::Permanent(_)) = error.downcast_ref() {

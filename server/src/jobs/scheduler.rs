@@ -43,10 +43,13 @@ pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
     results.into_iter().collect()
 }
 
-/// Payloads hold mail content, so finished jobs are not kept.
+/// Payloads hold mail content, so a job that will not run again is not kept.
 async fn delete_finished_jobs(state: &AppState) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM apalis.jobs WHERE status = 'Done'")
-        .execute(&state.pool)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM apalis.jobs
+         WHERE status IN ('Done', 'Killed') OR (status = 'Failed' AND attempts >= max_attempts)"
+    )
+    .execute(&state.pool)
+    .await?;
     Ok(())
 }

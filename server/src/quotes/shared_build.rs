@@ -68,7 +68,7 @@ struct SharedBuild {
 
 /// Get a web page with a build's image and price. It holds no personal data.
 #[utoipa::path(
-    get, path = "/shared-build", tag = "quotes", params(SharedBuildRequest),
+    get, path = "/build", tag = "quotes", params(SharedBuildRequest),
     responses(
         (status = OK, body = String, content_type = "text/html"),
         (status = NOT_FOUND, body = String, content_type = "text/html"),

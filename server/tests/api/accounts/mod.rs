@@ -1,2 +1,12 @@
+mod addresses;
+mod app_links;
+mod deletion;
+mod email_sign_in;
 pub mod fixtures;
+mod identity_sign_in;
+mod live_updates;
+mod operators;
+mod profile;
+mod sessions;
 mod settings;
+mod sign_in_limits;
