@@ -9,7 +9,7 @@ import { QueryState, type QueryResult } from './QueryState';
 
 interface DataTableProps<Row> extends Omit<TableProps<Row>, 'title'> {
   /** One sentence, or an `<EmptyState>` with the next action. */
-  empty: ReactNode;
+  empty?: ReactNode;
   title?: ReactNode;
   extra?: ReactNode;
   /** Makes the row open this path. Also put a `<Link>` in it, for the keyboard. */

@@ -3,6 +3,7 @@
 mod accounts;
 mod catalogue;
 mod foundation;
+mod operator_access;
 mod orders;
 mod reconciliation;
 mod shop;

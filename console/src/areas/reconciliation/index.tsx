@@ -1,6 +1,16 @@
+import { BankOutlined } from '@ant-design/icons';
+
 import type { Area } from '../types';
+import { ReconciliationPage } from './ReconciliationPage';
 
 export const reconciliationArea: Area = {
-  routes: [],
-  menuEntries: [],
+  routes: [{ path: '/reconciliation', element: <ReconciliationPage /> }],
+  menuEntries: [
+    {
+      group: 'finance',
+      path: '/reconciliation',
+      labelKey: 'reconciliation.title',
+      icon: <BankOutlined />,
+    },
+  ],
 };

@@ -1,0 +1,90 @@
+import { CheckOutlined } from '@ant-design/icons';
+import { Alert, Card, Flex } from 'antd';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+import { api, type Schemas } from '../../api/client';
+import { EmptyState } from '../../components/EmptyState';
+import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { formatDateWithWeekday, getTodayInJapan } from '../../utils/format';
+import { listMissingSections } from '../settings/sections';
+import { WORK_KINDS } from './workKinds';
+import styles from './WorkQueue.module.css';
+import { WorkSectionCard } from './WorkSectionCard';
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+export function WorkQueuePage(): ReactNode {
+  const { t } = useTranslation();
+  const query = api.useQuery(
+    'get',
+    '/operator/work-queue',
+    {},
+    { refetchInterval: REFRESH_INTERVAL_MS },
+  );
+  return (
+    <Page
+      title={t('workQueue.title')}
+      description={formatDateWithWeekday(getTodayInJapan())}
+    >
+      <SetupAlert />
+      <QueryState query={query}>
+        {({ sections }) => <Sections sections={sections} />}
+      </QueryState>
+    </Page>
+  );
+}
+
+function Sections({
+  sections,
+}: {
+  sections: Schemas['WorkSection'][];
+}): ReactNode {
+  const { t } = useTranslation();
+  if (sections.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon={<CheckOutlined />}
+          title={t('workQueue.empty')}
+          description={t('workQueue.emptyDescription')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <div className={styles.sections}>
+      {Object.keys(WORK_KINDS)
+        .flatMap(kind => sections.filter(section => section.kind === kind))
+        .map(section => (
+          <WorkSectionCard key={section.kind} section={section} />
+        ))}
+    </div>
+  );
+}
+
+function SetupAlert(): ReactNode {
+  const { t } = useTranslation();
+  const { data: settings } = api.useQuery('get', '/operator/settings');
+  const missingSections = settings ? listMissingSections(settings) : [];
+  return (
+    missingSections.length > 0 && (
+      <Alert
+        type="warning"
+        showIcon
+        title={t('workQueue.setup')}
+        description={
+          <Flex gap={16} wrap>
+            {missingSections.map(section => (
+              <Link key={section} to={`/settings?section=${section}`}>
+                {t(`settings.${section}.title`)}
+              </Link>
+            ))}
+          </Flex>
+        }
+      />
+    )
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  BankOutlined,
+  CalendarOutlined,
+  CarOutlined,
+  ClockCircleOutlined,
+  GiftOutlined,
+  IdcardOutlined,
+  RollbackOutlined,
+  SendOutlined,
+} from '@ant-design/icons';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '../../api/client';
+
+interface WorkKindView {
+  icon: ReactNode;
+  listPath: string;
+  /** The work is done on the list's page, not on the order's. */
+  opensList?: boolean;
+}
+
+/** In display order. */
+export const WORK_KINDS: Record<Schemas['WorkKind'], WorkKindView> = {
+  orders_to_register: {
+    icon: <IdcardOutlined />,
+    listPath: '/orders?status=confirmed',
+  },
+  deliveries_to_schedule: {
+    icon: <CalendarOutlined />,
+    listPath: '/orders?status=paid_in_full',
+  },
+  deliveries_due: {
+    icon: <CarOutlined />,
+    listPath: '/orders?status=delivery_scheduled',
+  },
+  unmatched_transfers: {
+    icon: <BankOutlined />,
+    listPath: '/reconciliation',
+    opensList: true,
+  },
+  overdue_transfers: {
+    icon: <ClockCircleOutlined />,
+    listPath: '/transfers?status=overdue',
+  },
+  refunds_to_decide: { icon: <RollbackOutlined />, listPath: '/refunds' },
+  refunds_to_pay: {
+    icon: <SendOutlined />,
+    listPath: '/refunds?status=approved',
+  },
+  rewards_to_pay: {
+    icon: <GiftOutlined />,
+    listPath: '/rewards',
+    opensList: true,
+  },
+};
