@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import { createNativeDependencies } from '../src/platform/createNativeDependencies';
 import type { Dependencies } from '../src/platform/dependencies';
 import { createFakeIdentityProvider } from './fakes/createFakeIdentityProvider';
+import { fakePaymentGateway } from './fakes/fakePaymentGateway';
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_DEV_API_BASE_URL;
 if (!apiBaseUrl) {
@@ -19,6 +20,7 @@ const nativeDependencies = createNativeDependencies({
 });
 const dependencies: Dependencies = {
   ...nativeDependencies,
+  paymentGateway: fakePaymentGateway,
   identityProviders: nativeDependencies.identityProviders.map(provider =>
     createFakeIdentityProvider(apiBaseUrl, provider),
   ),

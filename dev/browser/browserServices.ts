@@ -58,3 +58,13 @@ export const browserDeviceInfo: DeviceInfo = {
 export const browserCrashReporter: CrashReporter = {
   captureError: (error, tags) => console.warn('Crash report', error, tags),
 };
+
+export function appendPngBlob(
+  form: FormData,
+  fieldName: string,
+  dataUri: string,
+): void {
+  const binary = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+  const bytes = Uint8Array.from(binary, character => character.charCodeAt(0));
+  form.append(fieldName, new Blob([bytes], { type: 'image/png' }));
+}

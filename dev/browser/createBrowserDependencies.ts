@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/platform/dependencies';
 import { createFakeIdentityProvider } from '../fakes/createFakeIdentityProvider';
+import { fakePaymentGateway } from '../fakes/fakePaymentGateway';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import {
   BrowserAppleButton,
@@ -8,6 +9,7 @@ import {
 import { BrowserMapView } from './BrowserMapView';
 import { browserSecureStorage } from './browserSecureStorage';
 import {
+  appendPngBlob,
   browserCrashReporter,
   browserDeviceInfo,
   getBrowserLocation,
@@ -31,10 +33,12 @@ export function createBrowserDependencies(apiBaseUrl: string): Dependencies {
         Button: BrowserGoogleButton,
       }),
     ],
+    paymentGateway: fakePaymentGateway,
     MapView: BrowserMapView,
     WebView: BrowserWebView,
     SignaturePad: BrowserSignaturePad,
     DatePicker: BrowserDatePicker,
+    appendPngFile: appendPngBlob,
     shareContent: shareInBrowser,
     printHtml: printInBrowser,
     getCurrentLocation: getBrowserLocation,

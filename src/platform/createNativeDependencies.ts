@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 
+import { bankTransferGateway } from '../services/paymentGateway';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { appleIdentityProvider } from './appleIdentityProvider';
 import type { Dependencies } from './dependencies';
 import {
+  appendPngFile,
   getCurrentLocation,
   printHtml,
   readDeviceInfo,
@@ -42,10 +44,12 @@ export function createNativeDependencies({
     identityProviders: isIos
       ? [appleIdentityProvider, googleIdentityProvider]
       : [googleIdentityProvider],
+    paymentGateway: bankTransferGateway,
     MapView: NativeMapView,
     WebView: NativeWebView,
     SignaturePad: NativeSignaturePad,
     DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
+    appendPngFile,
     shareContent,
     printHtml,
     getCurrentLocation,

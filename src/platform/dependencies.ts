@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PaymentGateway } from '../services/paymentGateway';
 import type {
   CrashReporter,
   DatePickerProps,
@@ -20,10 +21,13 @@ export interface Dependencies {
   secureStorage: SecureStorage;
   /** The providers available on this device, in display order. */
   identityProviders: readonly IdentityProvider[];
+  paymentGateway: PaymentGateway;
   MapView: ComponentType<MapViewProps>;
   WebView: ComponentType<WebViewProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Adds a `data:image/png` URI to a multipart body as a file. */
+  appendPngFile(form: FormData, fieldName: string, dataUri: string): void;
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
   shareContent(content: ShareContent): Promise<void>;
   /** Opens the print dialog, which can also save a PDF. Resolves when the user cancels too. */

@@ -12,6 +12,16 @@ const PERMISSION_DENIED_CODE = 1;
 // A nominal 2 GB device reports slightly less than this.
 const LOW_MEMORY_BYTES = 2 * 1024 ** 3;
 
+export function appendPngFile(
+  form: FormData,
+  fieldName: string,
+  dataUri: string,
+): void {
+  // React Native's FormData takes a file as its URI, and Android requires the type.
+  const file = { uri: dataUri, name: `${fieldName}.png`, type: 'image/png' };
+  form.append(fieldName, file as unknown as Blob);
+}
+
 export async function shareContent(content: ShareContent): Promise<void> {
   await Share.open({ ...content, failOnCancel: false });
 }

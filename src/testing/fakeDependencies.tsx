@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Dependencies } from '../platform/dependencies';
 import type { SecureStorage } from '../platform/types';
+import { bankTransferGateway } from '../services/paymentGateway';
 
 export const API_BASE_URL = 'https://api.ruri.test';
 
@@ -22,12 +23,15 @@ export function createFakeDependencies(
     apiBaseUrl: API_BASE_URL,
     secureStorage: createFakeSecureStorage(),
     identityProviders: [],
+    paymentGateway: bankTransferGateway,
     MapView: props => <View testID="map" {...props} />,
     WebView: ({ ref: _ref, ...props }) => <View testID="web-view" {...props} />,
     SignaturePad: ({ ref: _ref, ...props }) => (
       <View testID="signature-pad" {...props} />
     ),
     DatePicker: props => <View testID="date-picker" {...props} />,
+    appendPngFile: (form, fieldName, dataUri) =>
+      form.append(fieldName, dataUri),
     shareContent: jest.fn(async () => {}),
     printHtml: jest.fn(async () => {}),
     getCurrentLocation: jest.fn(async () => ({ status: 'denied' as const })),

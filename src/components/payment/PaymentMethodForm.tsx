@@ -5,10 +5,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useConfirmPaymentMutation } from '../../hooks/usePayments';
 import { useI18n } from '../../i18n';
-import type {
-  PaymentCard,
-  PaymentDetail,
-} from '../../services/paymentGateway';
+import type { PaymentCard, PaymentDetail } from '../../services/paymentGateway';
 import {
   Button,
   Column,

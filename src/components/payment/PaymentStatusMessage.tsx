@@ -62,7 +62,11 @@ export function PaymentStatusMessage({
           />
         </>
       ) : (
-        <Button variant="secondary" label={t('common.done')} onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={t('common.done')}
+          onPress={onClose}
+        />
       )}
     </>
   );
