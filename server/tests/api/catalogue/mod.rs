@@ -1,1 +1,13 @@
+mod calculation;
+mod context;
 pub mod fixtures;
+mod offer;
+mod postcodes;
+mod price_tables;
+mod quote_expiry;
+mod records;
+mod remote_islands;
+mod saved_quotes;
+mod shared_build;
+mod uploads;
+mod videos;
