@@ -83,7 +83,7 @@ pub async fn list_quote_rows(
                    SELECT FROM postcode_candidates
                    WHERE postcode = delivery_postcode AND prefecture = delivery_prefecture AND is_deliverable
                ) AS "is_deliverable!",
-               NULL::uuid AS order_id,
+               (SELECT id FROM orders WHERE quote_id = quotes.id AND status <> 'cancelled') AS order_id,
                (SELECT revision FROM catalogue_revision) AS "catalogue_revision!"
            FROM quotes WHERE user_id = $1 AND ($2::uuid IS NULL OR id = $2) AND id < $3
            ORDER BY id DESC LIMIT $4"#,
@@ -140,6 +140,7 @@ pub async fn find_or_insert_quote(
                SELECT id FROM quotes
                WHERE (user_id, grade_id, body_colour_id, interior_colour_id, accessory_ids) = ($2, $3, $4, $5, $6)
                    AND (delivery_postcode, delivery_prefecture, price_table_version) = ($7, $8, $11) AND expires_at > $12
+                   AND NOT EXISTS (SELECT FROM orders WHERE quote_id = quotes.id AND status <> 'cancelled')
                LIMIT 1
            ), inserted AS (
                INSERT INTO quotes (
