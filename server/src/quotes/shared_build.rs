@@ -4,7 +4,7 @@ use std::collections::BTreeSet;
 
 use askama::Template;
 use axum::extract::State;
-use axum::http::{HeaderMap, StatusCode, header};
+use axum::http::{HeaderMap, StatusCode};
 use axum::response::{Html, IntoResponse, Response};
 use serde::Deserialize;
 use url::Url;
@@ -79,14 +79,7 @@ async fn get_shared_build_page(
     headers: HeaderMap,
     request: ApiResult<Query<SharedBuildRequest>>,
 ) -> ApiResult<Response> {
-    let is_english = headers
-        .get(header::ACCEPT_LANGUAGE)
-        .is_some_and(|value| !value.as_bytes().starts_with(b"ja"));
-    let language = if is_english {
-        Language::En
-    } else {
-        Language::Ja
-    };
+    let language = Language::from_headers(&headers);
     let snapshot = state
         .catalogue_cache
         .get_current_snapshot(&state.pool)
