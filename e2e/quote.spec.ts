@@ -4,7 +4,13 @@ import { signInAccount } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import { expect, test } from './support/fixtures';
 import { waitForMail, waitForSignInLink } from './support/inbox';
-import { listQuotes, openNewQuote, QUOTES_EMAIL, saveDemoQuote, swipeLeft } from './support/quotes';
+import {
+  listQuotes,
+  openNewQuote,
+  QUOTES_EMAIL,
+  saveDemoQuote,
+  swipeLeft,
+} from './support/quotes';
 
 const EMPTY_MESSAGE = 'No quotes yet — build one in the Showroom';
 
@@ -22,7 +28,9 @@ async function requestSignInMail(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Send sign-in link' }).click();
 }
 
-test('acceptance check 1: signed out, the Quote tab is empty and Save asks for sign-in', async ({ page }) => {
+test('acceptance check 1: signed out, the Quote tab is empty and Save asks for sign-in', async ({
+  page,
+}) => {
   await openApp(page);
   await page.getByRole('tab', { name: 'Quote' }).click();
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
@@ -34,10 +42,15 @@ test('acceptance check 1: signed out, the Quote tab is empty and Save asks for s
   await enterPostcode(page, '100-0001');
   await page.getByRole('button', { name: 'Save quote' }).click();
 
-  await expect(page.getByRole('button', { name: 'Send sign-in link' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Send sign-in link' }),
+  ).toBeVisible();
 });
 
-test('acceptance check 4: a ¥30,000 + ¥5,000 accessory raises a saved quote by ¥38,500', async ({ page, customer }) => {
+test('acceptance check 4: a ¥30,000 + ¥5,000 accessory raises a saved quote by ¥38,500', async ({
+  page,
+  customer,
+}) => {
   const quote = await saveDemoQuote(customer);
   await openApp(page, { path: '/quotes', account: customer });
   await page.getByText('Minamo Core').click();
@@ -45,20 +58,32 @@ test('acceptance check 4: a ¥30,000 + ¥5,000 accessory raises a saved quote by
 
   await page.getByRole('switch', { name: /Floor mats/ }).click();
 
-  await expect.poll(async () => (await readTotalJpy(page)) - quote.totalJpy).toBe(38_500);
+  await expect
+    .poll(async () => (await readTotalJpy(page)) - quote.totalJpy)
+    .toBe(38_500);
 });
 
-test('acceptance check 5: a quote 31 days old is blocked with a recalculate prompt', async ({ page }) => {
-  await openApp(page, { path: '/quotes', account: await signInAccount('customer', QUOTES_EMAIL) });
+test('acceptance check 5: a quote 31 days old is blocked with a recalculate prompt', async ({
+  page,
+}) => {
+  await openApp(page, {
+    path: '/quotes',
+    account: await signInAccount('customer', QUOTES_EMAIL),
+  });
   await page.getByText('Expired', { exact: true }).click();
 
   await page.getByRole('button', { name: 'Order', exact: true }).click();
 
   const prompt = page.getByRole('dialog', { name: 'This quote has expired' });
-  await expect(prompt.getByRole('button', { name: 'Recalculate' })).toBeVisible();
+  await expect(
+    prompt.getByRole('button', { name: 'Recalculate' }),
+  ).toBeVisible();
 });
 
-test('Save completes after an email link restarts the app', async ({ page, customer }) => {
+test('Save completes after an email link restarts the app', async ({
+  page,
+  customer,
+}) => {
   await openNewQuote(page);
   await enterPostcode(page, '〒１００－０００１');
   await page.getByRole('switch', { name: /Floor mats/ }).click();
@@ -73,16 +98,23 @@ test('Save completes after an email link restarts the app', async ({ page, custo
   ]);
 });
 
-test('Order continues to Order Review after signing in with the code', async ({ page, customer }) => {
+test('Order continues to Order Review after signing in with the code', async ({
+  page,
+  customer,
+}) => {
   await openNewQuote(page);
   await enterPostcode(page, '1000001');
   await page.getByRole('button', { name: 'Order', exact: true }).click();
   await requestSignInMail(page, customer.email);
 
   const { text } = await waitForMail(customer.email, /\b\d{6}\b/);
-  await page.getByLabel('Verification code').fill(String(/(?<![\w-])\d{6}(?![\w-])/.exec(text)));
+  await page
+    .getByLabel('Verification code')
+    .fill(String(/(?<![\w-])\d{6}(?![\w-])/.exec(text)));
 
-  await expect(page.getByRole('heading', { name: 'Order Review' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Order Review' }),
+  ).toBeVisible();
   expect(await listQuotes(customer)).toHaveLength(1);
 });
 
@@ -95,11 +127,16 @@ for (const [postcode, message] of [
 
     await enterPostcode(page, postcode);
 
-    await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
+    await expect(
+      page.getByRole('alert').filter({ hasText: message }),
+    ).toBeVisible();
   });
 }
 
-test('a postcode in two prefectures is saved with the chosen one', async ({ page, customer }) => {
+test('a postcode in two prefectures is saved with the chosen one', async ({
+  page,
+  customer,
+}) => {
   await openNewQuote(page, customer);
   await enterPostcode(page, '498-0000');
 
@@ -107,37 +144,56 @@ test('a postcode in two prefectures is saved with the chosen one', async ({ page
   await page.getByRole('button', { name: 'Save quote' }).click();
 
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
-  expect(await listQuotes(customer)).toMatchObject([{ deliveryPrefecture: '三重県' }]);
+  expect(await listQuotes(customer)).toMatchObject([
+    { deliveryPrefecture: '三重県' },
+  ]);
 });
 
-test('a calculation waits offline and resumes on reconnection', async ({ page }) => {
+test('a calculation waits offline and resumes on reconnection', async ({
+  page,
+}) => {
   await openNewQuote(page);
   await setOffline(page, true);
   await enterPostcode(page, '1000001');
-  await expect(page.getByRole('button', { name: 'Order', exact: true })).toBeDisabled();
+  await expect(
+    page.getByRole('button', { name: 'Order', exact: true }),
+  ).toBeDisabled();
 
   await setOffline(page, false);
 
   await expect(page.getByText('Transport and fees')).toBeVisible();
 });
 
-test('¥3,000,000 over 60 months is ¥53,906 a month', async ({ page, customer }) => {
+test('¥3,000,000 over 60 months is ¥53,906 a month', async ({
+  page,
+  customer,
+}) => {
   const quote = await saveDemoQuote(customer);
   await openApp(page, { path: `/quotes/${quote.id}`, account: customer });
 
   await page.getByRole('button', { name: 'Monthly estimate' }).click();
-  await page.getByLabel('Down payment').fill(String(quote.totalJpy - 3_000_000));
+  await page
+    .getByLabel('Down payment')
+    .fill(String(quote.totalJpy - 3_000_000));
 
   await expect(page.getByText('¥53,906')).toBeVisible();
 });
 
-test('swiping a quote deletes it after confirmation', async ({ page, customer }) => {
+test('swiping a quote deletes it after confirmation', async ({
+  page,
+  customer,
+}) => {
   await saveDemoQuote(customer);
   await openApp(page, { path: '/quotes', account: customer });
 
   await swipeLeft(page, 'Minamo Core');
-  await page.getByRole('button', { name: 'Delete the Minamo Core quote' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('button', { name: 'Delete the Minamo Core quote' })
+    .click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
 
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
   expect(await listQuotes(customer)).toEqual([]);

@@ -7,7 +7,9 @@ defineScreenshots('showroom', async ({ page, capture }) => {
   await page.getByRole('button', { name: /Minamo/ }).waitFor();
   await capture('showroom');
 
-  await page.getByRole('button', { name: /Compare grades|グレードを比較/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /Compare grades|グレードを比較/ })
+    .scrollIntoViewIfNeeded();
   await setOffline(page, true);
   await capture('showroom-end-offline');
 });
@@ -32,12 +34,16 @@ defineScreenshots('model detail', async ({ page, capture }) => {
   await page.getByTestId('price-footer').waitFor();
   await capture('model-detail');
 
-  await page.getByRole('heading', { name: /^(Grade|グレード)$/ }).evaluate(heading => heading.scrollIntoView());
+  await page
+    .getByRole('heading', { name: /^(Grade|グレード)$/ })
+    .evaluate(heading => heading.scrollIntoView());
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, -80);
   await capture('model-detail-specifications');
 
-  await page.getByRole('button', { name: /Compare grades|グレードを比較/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /Compare grades|グレードを比較/ })
+    .scrollIntoViewIfNeeded();
   await capture('model-detail-equipment');
 
   await page.getByRole('button', { name: /image 1 of|画像 1／/ }).click();

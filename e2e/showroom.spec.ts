@@ -2,14 +2,18 @@ import { openApp, setOffline } from './support/app';
 import { apiBaseUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
 
-test('a shopper opens a model and sees the price of each grade', async ({ page }) => {
+test('a shopper opens a model and sees the price of each grade', async ({
+  page,
+}) => {
   await openApp(page);
   await page.getByRole('button', { name: /^Minamo, Sedan/ }).click();
   await expect(page.getByTestId('price-footer')).toContainText('¥4,400,000');
 
   await page.getByRole('radio', { name: 'Sport' }).click();
 
-  await expect(page.getByTestId('price-footer')).toContainText('Sport (incl. tax)');
+  await expect(page.getByTestId('price-footer')).toContainText(
+    'Sport (incl. tax)',
+  );
   await expect(page.getByText('All-wheel')).toBeVisible();
 });
 
@@ -21,13 +25,19 @@ test('a shopper compares grades of two models', async ({ page }) => {
   await page.getByRole('radio', { name: /Takane Core/ }).click();
   await page.getByRole('switch', { name: 'Differences only' }).click();
 
-  await expect(page.getByLabel('Powertrain, Nagi Core: Electric, Takane Core: Hybrid')).toBeVisible();
+  await expect(
+    page.getByLabel('Powertrain, Nagi Core: Electric, Takane Core: Hybrid'),
+  ).toBeVisible();
   await expect(page.getByLabel(/^Seating, /)).toBeHidden();
 });
 
-test('a cold start without a connection shows the cached catalogue', async ({ page }) => {
+test('a cold start without a connection shows the cached catalogue', async ({
+  page,
+}) => {
   await openApp(page);
-  await page.waitForFunction(() => localStorage.getItem('REACT_QUERY_OFFLINE_CACHE')?.includes('Minamo'));
+  await page.waitForFunction(() =>
+    localStorage.getItem('REACT_QUERY_OFFLINE_CACHE')?.includes('Minamo'),
+  );
 
   // The preview itself must still load, so the API is cut off before the browser goes offline.
   await page.route(`${apiBaseUrl}/catalogue`, route => route.abort());

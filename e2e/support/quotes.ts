@@ -18,7 +18,10 @@ interface Build {
   interiorColourId: string;
 }
 
-function findId(items: { id: string; name: { en: string } }[], name: RegExp): string {
+function findId(
+  items: { id: string; name: { en: string } }[],
+  name: RegExp,
+): string {
   const item = items.find(candidate => name.test(candidate.name.en));
   if (!item) {
     throw new Error(`the catalogue has no item whose name matches ${name}`);
@@ -28,7 +31,9 @@ function findId(items: { id: string; name: { en: string } }[], name: RegExp): st
 
 /** The Minamo Core (¥4,000,000) in Ruri Blue (¥55,000). */
 export async function findDemoBuild(): Promise<Build> {
-  const { data } = await axios.get<Schemas['Catalogue']>(`${apiBaseUrl}/catalogue`);
+  const { data } = await axios.get<Schemas['Catalogue']>(
+    `${apiBaseUrl}/catalogue`,
+  );
   const modelId = findId(data.models, /^Minamo$/);
   const { grades, colours } = data.models.find(({ id }) => id === modelId)!;
   return {
@@ -40,18 +45,25 @@ export async function findDemoBuild(): Promise<Build> {
 }
 
 /** Saves a quote for the demo build through the API. */
-export async function saveDemoQuote(customer: Account): Promise<Schemas['Quote']> {
+export async function saveDemoQuote(
+  customer: Account,
+): Promise<Schemas['Quote']> {
   const { modelId: _modelId, ...ids } = await findDemoBuild();
   const data = { ...ids, accessoryIds: [], deliveryPostcode: '1000001' };
   return (await customer.api.post('/quotes', { data })).json();
 }
 
-export async function listQuotes(customer: Account): Promise<Schemas['Quote'][]> {
+export async function listQuotes(
+  customer: Account,
+): Promise<Schemas['Quote'][]> {
   return (await (await customer.api.get('/quotes')).json()).items;
 }
 
 /** Opens the unsaved Detailed Quote of the demo build, through the Configurator. */
-export async function openNewQuote(page: Page, account?: Account): Promise<void> {
+export async function openNewQuote(
+  page: Page,
+  account?: Account,
+): Promise<void> {
   const query = new URLSearchParams({ ...(await findDemoBuild()) });
   await openApp(page, { path: `/build?${query}`, account });
   await page.getByRole('button', { name: /^(Next|次へ)$/ }).click();

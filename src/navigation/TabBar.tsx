@@ -52,7 +52,7 @@ interface TabItemProps {
 }
 
 function TabItem({ tab, isSelected, onPress }: TabItemProps): ReactNode {
-  const { t } = useI18n();
+  const { t, language } = useI18n();
   const styles = useStyles();
   const badgeCount = tab.useBadgeCount?.() ?? 0;
   const label = t(`common.tabs.${tab.name}`);
@@ -80,7 +80,9 @@ function TabItem({ tab, isSelected, onPress }: TabItemProps): ReactNode {
         variant="tab"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1}
+        style={language === 'ja' && styles.label}
       >
         {label}
       </Text>
@@ -92,14 +94,15 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.xs,
-    paddingHorizontal: spacing.xxs,
+
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 16px ${colors.shadow}`,
   },
-  // Widths follow the labels, so the longest Japanese label fits a 320-point screen.
-  item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 2 },
+  item: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 2 },
+  // Fits the longest Japanese label on a 320-point screen.
+  label: { letterSpacing: -0.7 },
   iconPill: {
     width: 52,
     height: 32,

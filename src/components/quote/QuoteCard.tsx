@@ -47,13 +47,27 @@ export function QuoteCard({
   const { t } = useI18n();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   const name = useCarName(quote.car);
   const isExpired = quote.status === 'expired';
+
+  // The release that ends a swipe, or the tap that closes it, must not open the quote.
+  function handlePress(): void {
+    if (!isSwiped.current) {
+      onPress();
+    }
+  }
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}
       containerStyle={styles.container}
       renderRightActions={() => (
         <Pressable
@@ -76,7 +90,7 @@ export function QuoteCard({
       )}
     >
       <Card
-        onPress={onPress}
+        onPress={handlePress}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
       >

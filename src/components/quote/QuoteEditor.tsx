@@ -91,7 +91,13 @@ export function QuoteEditor({
     const { gradeId, bodyColourId, interiorColourId } = configuration;
     navigation.navigate(
       'Configurator',
-      { modelId: car.modelId, gradeId, bodyColourId, interiorColourId },
+      {
+        modelId: car.modelId,
+        gradeId,
+        bodyColourId,
+        interiorColourId,
+        accessoryIds,
+      },
       { pop: true },
     );
   }

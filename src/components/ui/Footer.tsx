@@ -90,9 +90,10 @@ export function PriceFooter({
 
 const styles = StyleSheet.create({
   // A minimum width keeps the button still while the amount changes.
-  price: { minWidth: 132 },
+  price: { minWidth: 124 },
   stale: { opacity: 0.4 },
-  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  // Wraps under the price only when large text leaves less than this basis.
+  action: { flexGrow: 1, flexBasis: 132, paddingHorizontal: spacing.sm },
 });
 
 const useStyles = createThemedStyles(colors => ({

@@ -25,6 +25,7 @@ import { useI18n } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { ImagePager } from './ImagePager';
+import { RemoteImage } from './RemoteImage';
 import { StudioImage } from './StudioBackdrop';
 
 const MAX_ZOOM = 4;
@@ -60,7 +61,7 @@ export function Gallery({
 
   if (imageKeys.length === 0) {
     return (
-      <StudioImage
+      <RemoteImage
         imageKey={null}
         label={label}
         style={{ height: imageHeight }}
@@ -79,7 +80,11 @@ export function Gallery({
             onPress={() => setFullScreenIndex(index)}
             style={StyleSheet.absoluteFill}
           >
-            <StudioImage imageKey={imageKey} style={StyleSheet.absoluteFill} />
+            <RemoteImage
+              imageKey={imageKey}
+              contentFit="contain"
+              style={StyleSheet.absoluteFill}
+            />
           </Pressable>
         )}
       />
@@ -96,7 +101,8 @@ export function Gallery({
               imageKeys={imageKeys}
               height={window.height}
               initialIndex={fullScreenIndex}
-              dotsStyle={{ bottom: insets.bottom + spacing.xl }}
+              hasArrows
+              controlsOffset={insets.bottom + spacing.xl}
               renderPage={(imageKey, index) => (
                 <PinchZoom>
                   <StudioImage

@@ -14,14 +14,15 @@ import { OfflineBanner } from './OfflineBanner';
 import { useBottomPadding } from './Screen';
 import { BackButton } from './ScreenHeader';
 import { Row } from './Stack';
+import { StudioBackdrop } from './StudioBackdrop';
 import { Text } from './Text';
 
 /** The scroll offsets between which the header fades in. */
-const HEADER_FADE_RANGE = [120, 200];
+const HEADER_FADE_RANGE = [16, 64];
 
 interface HeroScreenProps extends PropsWithChildren {
   title: string;
-  /** Full-width content at the top, usually a `Gallery`. */
+  /** Full-width content on the studio backdrop, which continues under the status bar. Usually a `Gallery`. */
   hero: ReactNode;
   /** An `IconButton` with the `overlay` variant. */
   headerRight?: ReactNode;
@@ -53,30 +54,35 @@ export function HeroScreen({
   }));
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <OfflineBanner />
-      <View style={styles.screen}>
-        <View style={styles.header}>
-          <Animated.View
-            aria-hidden
-            style={[StyleSheet.absoluteFill, styles.titleBar, fadeStyle]}
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingTop: insets.top + spacing.xxs }]}>
+        <Animated.View
+          aria-hidden
+          style={[
+            StyleSheet.absoluteFill,
+            styles.titleBar,
+            { paddingTop: insets.top },
+            fadeStyle,
+          ]}
+        >
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
           >
-            <Text
-              variant="bodyStrong"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </Text>
-          </Animated.View>
-          <BackButton variant="overlay" />
-          <Row gap="xs">{headerRight}</Row>
-        </View>
-        <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
-          {hero}
-          <View style={[styles.content, { paddingBottom }]}>{children}</View>
-        </Animated.ScrollView>
+            {title}
+          </Text>
+        </Animated.View>
+        <BackButton variant="overlay" />
+        <Row gap="xs">{headerRight}</Row>
       </View>
+      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        <StudioBackdrop style={{ paddingTop: insets.top }}>
+          {hero}
+        </StudioBackdrop>
+        <View style={[styles.content, { paddingBottom }]}>{children}</View>
+      </Animated.ScrollView>
+      <OfflineBanner />
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
@@ -93,7 +99,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingBottom: spacing.xxs,
     pointerEvents: 'box-none',
   },
   titleBar: {

@@ -12,7 +12,7 @@ const VARIANTS = {
   plain: { foreground: 'text', background: null },
   filled: { foreground: 'text', background: 'surfaceMuted' },
   tinted: { foreground: 'primaryText', background: 'primarySurface' },
-  overlay: { foreground: 'onMedia', background: 'scrim' },
+  overlay: { foreground: 'text', background: 'surface' },
 } as const satisfies Record<string, Record<string, ColorName | null>>;
 
 export interface IconButtonProps {

@@ -1,16 +1,20 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useI18n } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { IconButton } from './IconButton';
 
 interface ImagePagerProps {
   imageKeys: readonly string[];
   renderPage: (imageKey: string, index: number) => ReactElement;
   height: number;
   initialIndex?: number;
-  dotsStyle?: StyleProp<ViewStyle>;
+  /** Adds Previous and Next buttons, for users who cannot swipe. */
+  hasArrows?: boolean;
+  /** The distance of the dots and arrows from the bottom. */
+  controlsOffset?: number;
 }
 
 /** Window-wide pages with dots, of which the current one is elongated. */
@@ -19,15 +23,19 @@ export function ImagePager({
   renderPage,
   height,
   initialIndex = 0,
-  dotsStyle,
+  hasArrows = false,
+  controlsOffset = spacing.sm,
 }: ImagePagerProps): ReactNode {
+  const { t } = useI18n();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const listRef = useRef<FlatList<string>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
 
   return (
     <View style={{ height }}>
       <FlatList
+        ref={listRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
@@ -50,13 +58,40 @@ export function ImagePager({
         )}
       />
       {imageKeys.length > 1 && (
-        <View aria-hidden style={[styles.dots, dotsStyle]}>
-          {imageKeys.map((_imageKey, index) => (
-            <View
-              key={index}
-              style={[styles.dot, index === currentIndex && styles.currentDot]}
+        <View style={[styles.controls, { bottom: controlsOffset }]}>
+          {hasArrows && (
+            <IconButton
+              icon="chevron-back"
+              label={t('common.previousImage')}
+              variant="overlay"
+              disabled={currentIndex <= 0}
+              onPress={() =>
+                listRef.current?.scrollToIndex({ index: currentIndex - 1 })
+              }
             />
-          ))}
+          )}
+          <View aria-hidden style={styles.dots}>
+            {imageKeys.map((_imageKey, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  index === currentIndex && styles.currentDot,
+                ]}
+              />
+            ))}
+          </View>
+          {hasArrows && (
+            <IconButton
+              icon="chevron-forward"
+              label={t('common.nextImage')}
+              variant="overlay"
+              disabled={currentIndex >= imageKeys.length - 1}
+              onPress={() =>
+                listRef.current?.scrollToIndex({ index: currentIndex + 1 })
+              }
+            />
+          )}
         </View>
       )}
     </View>
@@ -64,24 +99,29 @@ export function ImagePager({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  dots: {
+  controls: {
     position: 'absolute',
-    bottom: spacing.sm,
     alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  dots: {
     flexDirection: 'row',
     gap: 6,
     paddingHorizontal: spacing.xs,
     paddingVertical: 6,
     borderRadius: radii.full,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.surface,
+    opacity: 0.85,
     pointerEvents: 'none',
   },
   dot: {
     width: 6,
     height: 6,
     borderRadius: radii.full,
-    opacity: 0.55,
-    backgroundColor: colors.onMedia,
+    backgroundColor: colors.borderStrong,
   },
-  currentDot: { width: spacing.lg, opacity: 1 },
+  currentDot: { width: spacing.lg, backgroundColor: colors.text },
 }));

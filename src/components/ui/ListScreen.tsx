@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import type { ListRenderItem } from 'react-native';
@@ -50,6 +50,7 @@ export function ListScreen<Item extends { id: string }>({
   const refreshControl = useRefreshControl(() => query.refetch());
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -58,7 +59,7 @@ export function ListScreen<Item extends { id: string }>({
   }
 
   return (
-    <Screen {...screenProps} isScrollable={false}>
+    <Screen {...screenProps} isScrollable={false} isScrolled={isScrolled}>
       <FlatList
         ref={listRef}
         data={query.data}
@@ -67,6 +68,7 @@ export function ListScreen<Item extends { id: string }>({
         numColumns={columnCount}
         columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
         refreshControl={refreshControl}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         onEndReached={loadNextPage}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         ListHeaderComponent={listHeader}

@@ -20,8 +20,8 @@ export function OfflineBanner(): ReactNode {
         justify="center"
         style={styles.banner}
       >
-        <Icon name="cloud-offline" size={16} color="inverseText" />
-        <Text variant="label" color="inverseText" style={styles.label}>
+        <Icon name="cloud-offline" size={16} color="warning" />
+        <Text variant="label" color="warning" style={styles.label}>
           {t('common.offline.title')}
         </Text>
       </Row>
@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(colors => ({
   banner: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.warningSurface,
   },
   label: { flexShrink: 1 },
 }));

@@ -44,6 +44,7 @@ export function RemoteImage({
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           cachePolicy="memory-disk"
+          draggable={false}
           contentFit={contentFit}
           transition={durations.normal}
           onError={() => setFailedAttemptKey(attemptKey)}

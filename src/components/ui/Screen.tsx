@@ -29,6 +29,8 @@ export interface ScreenScaffoldProps extends PropsWithChildren {
   onRefresh?: () => Promise<unknown>;
   onScroll?: ScrollViewProps['onScroll'];
   scrollRef?: Ref<ScreenScrollRef>;
+  /** For content that scrolls by itself: true while it has moved under the header. */
+  isScrolled?: boolean;
 }
 
 export function useIsTabScreen(): boolean {
@@ -52,6 +54,7 @@ export function Screen({
   onRefresh,
   onScroll,
   scrollRef,
+  isScrolled = false,
   children,
 }: ScreenScaffoldProps): ReactNode {
   const styles = useStyles();
@@ -59,6 +62,7 @@ export function Screen({
   const Header = useIsTabScreen() ? TabHeader : StackHeader;
   const paddingBottom = useBottomPadding(Boolean(footer));
   const refreshControl = useRefreshControl(onRefresh);
+  const [isContentScrolled, setIsContentScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -66,6 +70,12 @@ export function Screen({
       <Header title={title} left={headerLeft} right={headerRight} />
       <OfflineBanner />
       {top}
+      <View
+        style={[
+          styles.divider,
+          (isScrolled || isContentScrolled) && styles.visibleDivider,
+        ]}
+      />
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -73,7 +83,11 @@ export function Screen({
           bottomOffset={footerHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          onScroll={onScroll}
+          onScroll={event => {
+            setIsContentScrolled(event.nativeEvent.contentOffset.y > 0);
+            onScroll?.(event);
+          }}
+          scrollEventThrottle={16}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
@@ -94,6 +108,8 @@ export function Screen({
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  divider: { height: 1 },
+  visibleDivider: { backgroundColor: colors.border },
   content: {
     flexGrow: 1,
     gap: spacing.xl,

@@ -31,6 +31,8 @@ export const en = {
   step: 'Step {{number}} of {{stepCount}}: {{label}}',
   imageUnavailable: 'Image unavailable',
   galleryImage: '{{label}}, image {{number}} of {{imageCount}}',
+  previousImage: 'Previous image',
+  nextImage: 'Next image',
   loadFailed: 'Could not load this',
   offline: {
     title: 'No connection',

@@ -33,6 +33,8 @@ export const ja: typeof en = {
   step: 'ステップ{{number}}／{{stepCount}}：{{label}}',
   imageUnavailable: '画像を表示できません',
   galleryImage: '{{label}}の画像 {{number}}／{{imageCount}}',
+  previousImage: '前の画像',
+  nextImage: '次の画像',
   loadFailed: '読み込めませんでした',
   offline: {
     title: 'インターネットに接続されていません',

@@ -11,7 +11,7 @@ export const en = {
   enterPostcode:
     'Enter your delivery postcode to see transport, fees, taxes and the total.',
   groups: {
-    vehicle: 'Vehicle and options',
+    vehicle: 'Vehicle',
     accessories: 'Accessories',
     fees: 'Transport and fees',
     taxes: 'Taxes and insurance',

@@ -13,7 +13,7 @@ export const ja: typeof en = {
   enterPostcode:
     '納車先の郵便番号を入力すると、輸送費・諸費用・税金を含めた総額を表示します。',
   groups: {
-    vehicle: '車両本体・オプション',
+    vehicle: '車両価格',
     accessories: 'アクセサリー',
     fees: '輸送費・諸費用',
     taxes: '税金・保険料',

@@ -64,9 +64,10 @@ export const en = {
     exterior: 'Exterior',
   },
   units: { seconds: 's', seats: 'seats' },
+  keyFiguresNote: 'The best figure among the grades',
   keyFigures: {
-    rangeKm: 'Range, up to',
-    fuelEconomyKmPerLitre: 'Economy, up to',
+    rangeKm: 'Max. range',
+    fuelEconomyKmPerLitre: 'Max. economy',
     accelerationSec: '0–100 km/h',
     seatCount: 'Seating',
     cargoLitres: 'Cargo',

@@ -19,7 +19,7 @@ export const ja: typeof en = {
     description: 'Ruriのビジョンと購入の流れを動画で',
   },
   testDrive: {
-    shortcut: '試乗',
+    shortcut: '試乗予約',
     title: '試乗を予約する',
     description: 'お近くのポップアップストアで',
   },
@@ -66,6 +66,7 @@ export const ja: typeof en = {
     exterior: 'エクステリア',
   },
   units: { seconds: '秒', seats: '名' },
+  keyFiguresNote: '数値は全グレードの中の最高値です',
   keyFigures: {
     rangeKm: '最大航続距離',
     fuelEconomyKmPerLitre: '最高燃費',

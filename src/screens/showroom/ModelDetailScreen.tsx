@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CAR_IMAGE_ASPECT_RATIO } from '../../components/showroom/CarImage';
 import { ExploreRows } from '../../components/showroom/ExploreRows';
@@ -32,6 +33,7 @@ import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
+import { sizes, spacing } from '../../theme';
 import { listGalleryImageKeys } from '../../utils/catalogue';
 
 export function ModelDetailScreen({
@@ -84,11 +86,21 @@ function ModelDetail({
     <HeroScreen
       title={name}
       hero={
-        <Gallery
-          imageKeys={listGalleryImageKeys(model)}
-          label={name}
-          aspectRatio={CAR_IMAGE_ASPECT_RATIO}
-        />
+        <>
+          <Column align="center" style={styles.heading}>
+            <Text role="heading" variant="display" align="center">
+              {name}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {localize(model.tagline)}
+            </Text>
+          </Column>
+          <Gallery
+            imageKeys={listGalleryImageKeys(model)}
+            label={name}
+            aspectRatio={CAR_IMAGE_ASPECT_RATIO}
+          />
+        </>
       }
       footer={
         <PriceFooter
@@ -106,21 +118,21 @@ function ModelDetail({
       }
     >
       <Column gap="md">
-        <Column>
+        <Column gap="xxs">
+          <KeyFigures model={model} />
+          <Text variant="caption" color="textPlaceholder">
+            {t('showroom.keyFiguresNote')}
+          </Text>
+        </Column>
+        <Divider />
+        <Column gap="xxs">
           <Text variant="label" color="primaryText">
             {category}
           </Text>
-          <Text role="heading" variant="display">
-            {name}
+          <Text variant="bodySmall" color="textSecondary">
+            {localize(model.description)}
           </Text>
-          <Text color="textSecondary">{localize(model.tagline)}</Text>
         </Column>
-        <Divider />
-        <KeyFigures model={model} />
-        <Divider />
-        <Text variant="bodySmall" color="textSecondary">
-          {localize(model.description)}
-        </Text>
       </Column>
       <Section title={t('showroom.grade')}>
         <SegmentedControl
@@ -143,3 +155,11 @@ function ModelDetail({
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingTop: sizes.touchTarget,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+});

@@ -9,11 +9,11 @@ import {
   ModelCardSkeleton,
 } from '../../components/showroom/ModelCard';
 import {
+  Button,
   ChipGroup,
   Column,
   EmptyState,
   FadeUp,
-  IconButton,
   ListScreen,
   SkeletonGroup,
   Text,
@@ -21,6 +21,7 @@ import {
 } from '../../components/ui';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { usePrefetchGalleries } from '../../hooks/usePrefetchGalleries';
+import { useVideosQuery } from '../../hooks/useVideos';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
@@ -45,6 +46,7 @@ export function ShowroomScreen(): ReactNode {
   const catalogueQuery = useCatalogueQuery();
   const models = catalogueQuery.data?.models;
   usePrefetchGalleries(models);
+  const videosQuery = useVideosQuery();
 
   const [chosenPowertrain, setChosenPowertrain] = useState<Powertrain | 'all'>(
     'all',
@@ -61,10 +63,11 @@ export function ShowroomScreen(): ReactNode {
       title={t('common.tabs.Showroom')}
       headerLeft={<Wordmark />}
       headerRight={
-        <IconButton
+        <Button
+          size="small"
           icon="key-outline"
           label={t('showroom.testDrive.shortcut')}
-          variant="tinted"
+          variant="secondary"
           onPress={() => navigation.navigate('TestDrive')}
         />
       }
@@ -118,7 +121,7 @@ export function ShowroomScreen(): ReactNode {
         models && (
           <Column gap="md" style={styles.footer}>
             <BrandBanner
-              imageKey={models[0]?.galleryImageKeys[0]}
+              imageKey={videosQuery.data?.[0]?.thumbKey}
               onPress={() => navigation.navigate('BrandVideos')}
             />
             <ExploreRows />
