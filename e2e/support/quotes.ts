@@ -65,6 +65,8 @@ export async function openNewQuote(
   account?: Account,
 ): Promise<void> {
   const query = new URLSearchParams({ ...(await findDemoBuild()) });
+  // The 3D viewer is slow without a GPU, and Next does not wait for it.
+  await page.route('**/viewer/**', route => route.abort());
   await openApp(page, { path: `/build?${query}`, account });
   await page.getByRole('button', { name: /^(Next|次へ)$/ }).click();
 }

@@ -1,5 +1,3 @@
-import type { Language } from '../i18n';
-
 const ENGLISH_NAMES = {
   北海道: 'Hokkaido',
   青森県: 'Aomori',
@@ -57,7 +55,7 @@ export const PREFECTURES = Object.keys(ENGLISH_NAMES) as Prefecture[];
 
 export function getPrefectureName(
   prefecture: Prefecture,
-  language: Language,
+  language: 'ja' | 'en',
 ): string {
   return language === 'ja' ? prefecture : ENGLISH_NAMES[prefecture];
 }

@@ -82,7 +82,11 @@ export function SignedOutState(
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: spacing.lg },
+  container: {
+    flexGrow: 1,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
   content: { maxWidth: 320 },
   actions: { minWidth: 200 },
 });

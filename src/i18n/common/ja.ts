@@ -54,8 +54,7 @@ export const ja: typeof en = {
     restart: '再起動',
   },
   errors: {
-    network_error:
-      '接続できませんでした。通信環境をご確認のうえ、もう一度お試しください。',
+    network_error: '接続できませんでした。\n通信環境をご確認ください。',
     timeout: '応答に時間がかかっています。もう一度お試しください。',
     unexpected_response:
       'エラーが発生しました。時間をおいて、もう一度お試しください。',
