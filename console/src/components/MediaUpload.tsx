@@ -3,15 +3,20 @@ import { Button, Flex, Progress, Typography, Upload } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '../api/client';
 import { getPublicMediaUrl, uploadFile } from '../api/files';
 import { getErrorMessage } from '../i18n/messages';
 import styles from './MediaUpload.module.css';
 
 const MEBIBYTE = 1024 * 1024;
 const MEDIA_KINDS = {
-  image: { accept: '.png,.jpg,.jpeg,.webp', maxMebibytes: 50 },
-  video: { accept: '.mp4', maxMebibytes: 500 },
-  model: { accept: '.glb', maxMebibytes: 50 },
+  image: {
+    accept: '.png,.jpg,.jpeg,.webp',
+    maxMebibytes: 50,
+    apiKind: 'image',
+  },
+  video: { accept: '.mp4', maxMebibytes: 500, apiKind: 'video' },
+  model: { accept: '.glb', maxMebibytes: 50, apiKind: 'glb' },
 };
 
 interface MediaUploadProps {
@@ -22,6 +27,8 @@ interface MediaUploadProps {
   id?: string;
   width?: number | string;
   height?: number;
+  /** The accessible name of a control that has no visible label. */
+  label?: string;
 }
 
 /** A form control that uploads one public file. */
@@ -32,11 +39,12 @@ export function MediaUpload({
   id,
   width = 240,
   height = 150,
+  label,
 }: MediaUploadProps): ReactNode {
   const { t } = useTranslation();
   const [percent, setPercent] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { accept, maxMebibytes } = MEDIA_KINDS[kind];
+  const { accept, maxMebibytes, apiKind } = MEDIA_KINDS[kind];
 
   async function uploadMedia(file: File): Promise<void> {
     if (file.size > maxMebibytes * MEBIBYTE) {
@@ -46,9 +54,9 @@ export function MediaUpload({
     setErrorMessage(null);
     setPercent(0);
     try {
-      const url = `/operator/uploads/media?kind=${kind}`;
+      const url = `/operator/uploads/media?kind=${apiKind}`;
       onChange?.(
-        (await uploadFile<{ key: string }>(url, file, setPercent)).key,
+        (await uploadFile<Schemas['UploadedMedia']>(url, file, setPercent)).key,
       );
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
@@ -83,7 +91,14 @@ export function MediaUpload({
   }
 
   return (
-    <Flex vertical gap={4} className={styles.upload} style={{ width }}>
+    <Flex
+      vertical
+      gap={4}
+      role="group"
+      aria-label={label}
+      className={styles.upload}
+      style={{ width }}
+    >
       <Upload.Dragger
         id={id}
         accept={accept}

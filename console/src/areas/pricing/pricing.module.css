@@ -1,0 +1,48 @@
+.sections {
+  margin-bottom: 24px;
+}
+
+/* The form is several screens long, so its submit button stays in view. */
+.draft form > button[type='submit'] {
+  position: sticky;
+  bottom: 24px;
+  z-index: 3;
+  box-shadow: var(--ant-box-shadow);
+}
+
+.cell.cell {
+  margin: 0;
+}
+
+.cell input {
+  text-align: end;
+}
+
+.rate.rate {
+  max-width: 360px;
+  margin: 0;
+}
+
+.entry {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 16px 8px 0 16px;
+  border-radius: 12px;
+  background: var(--ant-color-fill-quaternary);
+}
+
+.entryFields {
+  display: grid;
+  flex: 1;
+  grid-template-columns: minmax(0, 2fr) repeat(2, minmax(0, 1fr));
+  column-gap: 16px;
+}
+
+.entryFields :global(.ant-form-item) {
+  margin-bottom: 16px;
+}
+
+.fullRow {
+  grid-column: 1 / -1;
+}
