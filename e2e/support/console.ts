@@ -1,4 +1,12 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import {
+  expect,
+  type Browser,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import type { Account } from './accounts';
 import { consoleUrl } from './environment';
@@ -27,4 +35,51 @@ export async function openConsolePage(
   });
   await page.goto(consoleUrl + path);
   return page;
+}
+
+export async function clickDialogSubmit(page: Page): Promise<void> {
+  await page.getByRole('dialog').locator('button[type=submit]').click();
+}
+
+/** Submits the open form, and waits until it has succeeded. */
+export async function submitDialog(page: Page): Promise<void> {
+  await clickDialogSubmit(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export function getRow(page: Page, text: string): Locator {
+  return page.getByRole('row').filter({ hasText: text });
+}
+
+/** Selects an option of a segmented control, whose radio inputs are invisible. */
+export async function selectFilterTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('radiogroup').getByText(name, { exact: true }).click();
+}
+
+export async function readDownload(
+  page: Page,
+  button: Locator,
+): Promise<string> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button.click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
+/** Writes the loaded page to `screenshots/console-<name>.png`. */
+export async function captureConsolePage(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  await expect(page.locator('.ant-skeleton, .ant-btn-loading')).toHaveCount(0);
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map(image => image.decode())),
+  );
+  await page.screenshot({
+    path: `screenshots/console-${name}.png`,
+    animations: 'disabled',
+    fullPage: true,
+  });
 }
