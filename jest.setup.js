@@ -17,3 +17,4 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+require('./src/testing/fakeWebSocket');

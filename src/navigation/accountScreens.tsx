@@ -1,3 +1,4 @@
+import { AccountSynchronizer } from '../components/account/AccountSynchronizer';
 import type { LegalDocumentKind } from '../hooks/useSeller';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
 import { AddressFormScreen } from '../screens/account/AddressFormScreen';
@@ -6,6 +7,7 @@ import { LegalDocumentScreen } from '../screens/account/LegalDocumentScreen';
 import { MyPageScreen } from '../screens/account/MyPageScreen';
 import { PayoutAccountScreen } from '../screens/account/PayoutAccountScreen';
 import { ReferralInvitationScreen } from '../screens/account/ReferralInvitationScreen';
+import { ReferralsScreen } from '../screens/account/ReferralsScreen';
 import { SupportScreen } from '../screens/account/SupportScreen';
 import type { AreaDefinition, TabDefinition } from './areaDefinition';
 
@@ -28,9 +30,11 @@ export const accountArea: AreaDefinition<AccountRoutes> = {
     LegalDocument: LegalDocumentScreen,
     PayoutAccount: PayoutAccountScreen,
     ReferralInvitation: ReferralInvitationScreen,
+    Referrals: ReferralsScreen,
     Support: SupportScreen,
   },
-  links: { ReferralInvitation: 'referral' },
+  links: { ReferralInvitation: 'referral', Referrals: 'referrals' },
+  Background: AccountSynchronizer,
 };
 
 export const myPageTab: TabDefinition = { component: MyPageScreen };

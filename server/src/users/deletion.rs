@@ -7,10 +7,11 @@ use utoipa_axum::routes;
 
 use super::UserId;
 use super::store::create_deleted_error;
-use crate::auth::{AuthenticatedUser, unlink_identities};
-use crate::error::ApiResult;
+use crate::auth::{AccountErrorCode, AuthenticatedUser, unlink_identities};
+use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::live::publish_session_revocation;
+use crate::orders::{self, DeletionBlocker};
 use crate::state::AppState;
 
 pub fn build_routes() -> ApiRouter {
@@ -32,9 +33,31 @@ async fn delete_account(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(create_deleted_error)?;
+    if let Some((code, cause)) = find_blocker(&mut transaction, user_id).await? {
+        return Err(ApiError::conflict(
+            code,
+            format!("user {user_id} has {cause}"),
+        ));
+    }
     remove_customer_data(&state, &mut transaction, user_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns the error code and description of whatever prevents the deletion.
+async fn find_blocker(
+    connection: &mut PgConnection,
+    user_id: UserId,
+) -> ApiResult<Option<(AccountErrorCode, &'static str)>> {
+    use AccountErrorCode::*;
+
+    let blocker = orders::find_deletion_blocker(connection, user_id).await?;
+    Ok(blocker.map(|blocker| match blocker {
+        DeletionBlocker::OrderInProgress => (DeletionBlockedByOrder, "an order in progress"),
+        DeletionBlocker::PaymentInProgress => (DeletionBlockedByPayment, "an unresolved payment"),
+        DeletionBlocker::RefundOwed => (DeletionBlockedByRefund, "an unpaid refund"),
+        DeletionBlocker::RewardOwed => (DeletionBlockedByReward, "an unpaid reward"),
+    }))
 }
 
 async fn remove_customer_data(
@@ -46,6 +69,7 @@ async fn remove_customer_data(
     sqlx::query!(
         "WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = $1),
               deleted_addresses AS (DELETE FROM addresses WHERE user_id = $1),
+              deleted_quotes AS (DELETE FROM quotes WHERE user_id = $1),
               deleted_requests AS (DELETE FROM sign_in_requests
                                    WHERE role = 'customer' AND email = (SELECT email FROM users WHERE id = $1))
          UPDATE users SET email = NULL, name_kanji = NULL, name_kana = NULL, phone = NULL,

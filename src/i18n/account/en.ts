@@ -77,6 +77,7 @@ export const en = {
     copy: 'Copy',
     shareMessage:
       'Use my referral code {{code}} on your first Ruri, and we each receive {{rewardJpy, yen}}.',
+    signedOut: 'Sign in to see your rewards',
     empty: 'No rewards yet',
     emptyMessage: 'A reward appears here when a friend orders with your code.',
     referrer: 'You referred a friend',
@@ -90,7 +91,7 @@ export const en = {
     description: {
       pending: 'Earned when the car is delivered',
       earned: 'We will pay it to your payout account',
-      paid: 'Paid on {{paidOutAt, date}}',
+      paid: 'Paid on {{paidDate, date}}',
       void: 'The order was cancelled',
     },
     payoutNeeded: 'Add a bank account to receive your reward.',

@@ -76,6 +76,7 @@ export const ja: typeof en = {
     copy: 'コピー',
     shareMessage:
       'Ruriの初めての注文で紹介コード「{{code}}」を使うと、納車後にお互い{{rewardJpy, yen}}を受け取れます。',
+    signedOut: 'ログインして特典を確認しましょう',
     empty: '特典はまだありません',
     emptyMessage:
       'お友達が紹介コードを使ってご注文されると、ここに表示されます。',
@@ -90,7 +91,7 @@ export const ja: typeof en = {
     description: {
       pending: '納車が完了すると確定します',
       earned: '受取口座へお振り込みします',
-      paid: '{{paidOutAt, date}}にお振り込みしました',
+      paid: '{{paidDate, date}}にお振り込みしました',
       void: 'ご注文がキャンセルされました',
     },
     payoutNeeded: '特典のお振り込み先をご登録ください。',
