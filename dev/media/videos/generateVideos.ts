@@ -77,7 +77,15 @@ async function generateVideo(
   for (const [index, shot] of shots.entries()) {
     clips.push(await renderClip(renderer, shot, `${pathPrefix}-${index}`));
   }
-  const thumbnail = sharp(`${pathPrefix}-0-0.png`).resize(VIDEO_WIDTH);
+  // The crop removes the room left for the caption, which centres the car.
+  const thumbnail = sharp(`${pathPrefix}-0-0.png`)
+    .resize(VIDEO_WIDTH * STILL_SCALE)
+    .extract({
+      left: (VIDEO_WIDTH * (STILL_SCALE - 1)) / 2,
+      top: 0,
+      width: VIDEO_WIDTH,
+      height: VIDEO_HEIGHT,
+    });
   await writeWebpAsset(`videos/${slug}.webp`, thumbnail);
   const endCardPath = `${pathPrefix}-end.png`;
   await drawEndCard(title).toFile(endCardPath);

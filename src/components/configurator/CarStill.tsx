@@ -6,7 +6,7 @@ import { isInteriorView, type View } from '../../../viewer/src/protocol';
 import { useI18n } from '../../i18n';
 import { durations } from '../../theme';
 import { RemoteImage } from '../ui';
-import { findStillKey, type CarSelection } from './selection';
+import { findStillKey, getStillName, type CarSelection } from './selection';
 
 interface CarStillProps {
   selection: CarSelection;
@@ -28,7 +28,7 @@ export function CarStill({ selection, view }: CarStillProps): ReactNode {
         label={t('configurator.imageLabel', {
           model: localize(selection.model.name),
           colour: localize(colour.name),
-          view: t(`configurator.views.${view}`),
+          view: t(`configurator.views.${getStillName(view)}`),
         })}
         contentFit={isInterior ? 'cover' : 'contain'}
         placeholderIcon="car-sport-outline"

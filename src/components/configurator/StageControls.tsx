@@ -14,6 +14,7 @@ import {
   useTheme,
 } from '../../theme';
 import { PressableScale, Row, SegmentedControl, Text } from '../ui';
+import { getStillName } from './selection';
 import type { ViewerStatus } from './useViewerStatus';
 
 const EXTERIOR_VIEWS = ['front', 'side', 'rear'] as const;
@@ -37,6 +38,7 @@ export function StageControls({
   const { t } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
+  const is3d = viewerPhase === 'loading' || viewerPhase === 'loaded';
   const isInterior = isInteriorView(view);
   const views: readonly CarView[] = isInterior
     ? INTERIOR_VIEWS
@@ -98,10 +100,12 @@ export function StageControls({
               <View style={[styles.pill, isSelected && styles.selectedPill]}>
                 <Text
                   variant="caption"
-                  color={isSelected ? 'inverseText' : 'text'}
+                  color={isSelected ? 'onPrimary' : 'text'}
                   maxFontSizeMultiplier={1.2}
                 >
-                  {t(`configurator.views.${option}`)}
+                  {t(
+                    `configurator.views.${is3d ? option : getStillName(option)}`,
+                  )}
                 </Text>
               </View>
             </PressableScale>
@@ -139,5 +143,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.full,
     backgroundColor: colors.track,
   },
-  selectedPill: { backgroundColor: colors.inverseSurface },
+  selectedPill: { backgroundColor: colors.primary },
 }));

@@ -66,15 +66,21 @@ export function calculateVehiclePrice(
   return { beforeTaxJpy, withTaxJpy: beforeTaxJpy + taxJpy };
 }
 
+/** The 2D set has an image of the seats instead of the view from the rear seat. */
+export function getStillName(view: View): Exclude<View, 'rearSeat'> | 'seats' {
+  return view === 'rearSeat' ? 'seats' : view;
+}
+
 /** Prefers the selected grade. An image in another colour is never used. */
 export function findStillKey(
   { model, grade, bodyColour, interiorColour }: CarSelection,
   view: View,
 ): string | undefined {
   if (isInteriorView(view)) {
-    const imageView = view === 'driver' ? 'driver' : 'seats';
     return model.interiorImages.find(
-      image => image.colourId === interiorColour.id && image.view === imageView,
+      image =>
+        image.colourId === interiorColour.id &&
+        image.view === getStillName(view),
     )?.imageKey;
   }
   const images = model.exteriorImages.filter(

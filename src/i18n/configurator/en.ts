@@ -16,6 +16,7 @@ export const en = {
     rear: 'Rear',
     driver: "Driver's seat",
     rearSeat: 'Rear seat',
+    seats: 'Seats',
   },
   imageLabel: '{{model}}, {{colour}}, {{view}}',
   viewer: {

@@ -18,6 +18,7 @@ export const ja: typeof en = {
     rear: 'リア',
     driver: '運転席',
     rearSeat: '後席',
+    seats: 'シート',
   },
   imageLabel: '{{model}}、{{colour}}、{{view}}',
   viewer: {
@@ -26,7 +27,7 @@ export const ja: typeof en = {
     ready: '3D表示の準備ができました',
     offline: '3D表示にはインターネット接続が必要です。',
     unsupported: 'この端末は3D表示に対応していません',
-    download_failed: '3Dデータをダウンロードできませんでした。',
+    download_failed: '3Dデータを取得できませんでした。',
     invalid_model: 'このモデルの3Dデータを開けませんでした。',
     context_lost: '3D表示が中断されました。',
   },
