@@ -1,14 +1,41 @@
+import { useActionableOrderCount } from '../hooks/useOrders';
+import { ContractScreen } from '../screens/order/ContractScreen';
+import { DeliverySetupScreen } from '../screens/order/DeliverySetupScreen';
+import { OrderDetailScreen } from '../screens/order/OrderDetailScreen';
+import { OrderReviewScreen } from '../screens/order/OrderReviewScreen';
+import { OrdersScreen } from '../screens/order/OrdersScreen';
+import { SignatureScreen } from '../screens/order/SignatureScreen';
 import type { AreaDefinition, TabDefinition } from './areaDefinition';
 
 export type OrderRoutes = {
   OrderReview: { quoteId: string };
   Signature: { orderId: string };
-  OrderDetail: { orderId: string };
+  /** The payment sheet is open while `paymentKind` is set. */
+  OrderDetail: { orderId: string; paymentKind?: 'deposit' | 'balance' };
+  Contract: { orderId: string };
   DeliverySetup: { orderId: string };
 };
 
 export const orderArea: AreaDefinition<OrderRoutes> = {
-  screens: {},
+  screens: {
+    OrderReview: OrderReviewScreen,
+    Signature: SignatureScreen,
+    OrderDetail: OrderDetailScreen,
+    Contract: ContractScreen,
+    DeliverySetup: DeliverySetupScreen,
+  },
+  // The back gesture would capture a stroke drawn from left to right.
+  screenOptions: { Signature: { gestureEnabled: false } },
+  links: {
+    OrderDetail: {
+      path: 'orders/:orderId',
+      // A link must not start a payment.
+      parse: { paymentKind: () => undefined },
+    },
+  },
 };
 
-export const ordersTab: TabDefinition = { component: () => null };
+export const ordersTab: TabDefinition = {
+  component: OrdersScreen,
+  useBadgeCount: useActionableOrderCount,
+};

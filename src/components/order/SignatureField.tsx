@@ -1,0 +1,80 @@
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { useDependencies } from '../../context/DependenciesContext';
+import { useI18n } from '../../i18n';
+import type { SignaturePadHandle } from '../../platform/types';
+import { createThemedStyles, lightColors, radii, spacing } from '../../theme';
+import { Column, Text } from '../ui';
+
+interface SignatureFieldProps {
+  padRef: Ref<SignaturePadHandle>;
+  hasStrokes: boolean;
+  error: string | undefined;
+  onStrokeStart: () => void;
+}
+
+/** The pad is dark ink on white in both themes, because its image goes into the contract. */
+export function SignatureField({
+  padRef,
+  hasStrokes,
+  error,
+  onStrokeStart,
+}: SignatureFieldProps): ReactNode {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const { SignaturePad } = useDependencies();
+  return (
+    <Column fill gap="xs" style={styles.field}>
+      <Text variant="label">{t('order.signature.pad')}</Text>
+      <View style={[styles.frame, Boolean(error) && styles.invalid]}>
+        <SignaturePad
+          ref={padRef}
+          accessibilityLabel={t('order.signature.padLabel')}
+          penColor={lightColors.text}
+          backgroundColor={lightColors.surface}
+          onStrokeStart={onStrokeStart}
+        />
+        <View aria-hidden style={styles.baseline}>
+          {!hasStrokes && (
+            <Text variant="bodySmall" align="center" style={styles.placeholder}>
+              {t('order.signature.padPlaceholder')}
+            </Text>
+          )}
+        </View>
+      </View>
+      {/* The line is always reserved: resizing the pad would distort its strokes. */}
+      <Text
+        role={error ? 'alert' : undefined}
+        variant="caption"
+        color={error ? 'error' : 'textSecondary'}
+      >
+        {error ?? t('order.signature.padHint')}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { maxHeight: 380 },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: lightColors.surface,
+  },
+  invalid: { borderColor: colors.error },
+  baseline: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: '25%',
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: lightColors.borderStrong,
+    pointerEvents: 'none',
+  },
+  placeholder: { color: lightColors.textPlaceholder },
+}));

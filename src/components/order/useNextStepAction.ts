@@ -1,0 +1,35 @@
+import type { OrderSummary } from '../../hooks/useOrders';
+import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/rootNavigation';
+import type { Action } from '../ui';
+
+/** The one button for an order's next step, or `null` when Ruri acts next. */
+export function useNextStepAction({
+  id: orderId,
+  status,
+  nextStep,
+}: OrderSummary): Action | null {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+
+  function openPaymentSheet(): void {
+    navigation.navigate('OrderDetail', {
+      orderId,
+      paymentKind: status === 'awaiting_deposit' ? 'deposit' : 'balance',
+    });
+  }
+
+  const handlers = {
+    sign_contract: () => navigation.navigate('Signature', { orderId }),
+    pay_deposit: () => navigation.navigate('DepositPayment', { orderId }),
+    pay_balance: openPaymentSheet,
+    complete_transfer: openPaymentSheet,
+    set_up_delivery: () => navigation.navigate('DeliverySetup', { orderId }),
+    add_payout_account: () => navigation.navigate('PayoutAccount'),
+  };
+  if (!nextStep || !(nextStep.action in handlers)) {
+    return null;
+  }
+  const action = nextStep.action as keyof typeof handlers;
+  return { label: t(`order.actions.${action}`), onPress: handlers[action] };
+}
