@@ -1,17 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { VIDEO_HEIGHT, VIDEO_WIDTH } from './titles';
 
-export const FRAME_RATE = 24;
+const FRAME_RATE = 24;
 const CLIP_SECONDS = 4.5;
 const FADE_SECONDS = 0.5;
-export const CLIP_FRAME_COUNT = CLIP_SECONDS * FRAME_RATE;
+const CLIP_FRAME_COUNT = CLIP_SECONDS * FRAME_RATE;
 /** The fraction that a zoom crops from each edge. */
 const ZOOM_INSET = 0.035;
 
 export interface Clip {
-  /** One image, or a `%d` pattern of `CLIP_FRAME_COUNT` images. */
   imagePath: string;
-  isSequence: boolean;
   captionPath: string;
 }
 
@@ -29,10 +27,8 @@ const REPEAT_FILTER = `loop=${CLIP_FRAME_COUNT - 1}:1,setpts=N/${FRAME_RATE}/TB`
 const COLOUR_FILTER = 'scale=out_color_matrix=bt709,format=yuv420p';
 
 /** Input 2 * `index` is the clip's image, and the next input is its caption. */
-function createClipFilter(clip: Clip, index: number): string {
-  const motion = clip.isSequence
-    ? 'null'
-    : `${REPEAT_FILTER},${createZoomFilter(index % 2 === 0)}`;
+function createClipFilter(index: number): string {
+  const motion = `${REPEAT_FILTER},${createZoomFilter(index % 2 === 0)}`;
   return `[${2 * index}]${COLOUR_FILTER},${motion},scale=${VIDEO_WIDTH}:${VIDEO_HEIGHT}[image${index}];
     [${2 * index + 1}]${REPEAT_FILTER},fade=in:st=0.4:d=0.5:alpha=1,fade=out:st=3.7:d=0.3:alpha=1[caption${index}];
     [image${index}][caption${index}]overlay,fps=${FRAME_RATE}[clip${index}]`;
@@ -51,7 +47,7 @@ export function encodeVideo(
     endCardPath,
   ];
   const filters = [
-    ...clips.map(createClipFilter),
+    ...clips.map((_, index) => createClipFilter(index)),
     `[${2 * clips.length}]${COLOUR_FILTER},${REPEAT_FILTER},fps=${FRAME_RATE}[clip${clips.length}]`,
     '[clip0]null[mix0]',
     ...clips.map(

@@ -2,32 +2,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import { MathUtils, Vector3 } from 'three';
 import { getAssetPath, writeAsset, writeWebpAsset } from '../assets';
-import type { FrameRequest } from '../render/request';
 import type { StillRenderer } from '../render/stillRenderer';
-import { CLIP_FRAME_COUNT, encodeVideo, type Clip } from './encodeVideo';
+import { encodeVideo, type Clip } from './encodeVideo';
 import { readCar } from './readCar';
 import { STORYBOARDS, type Shot, type Storyboard } from './storyboards';
 import { drawCaption, drawEndCard, VIDEO_HEIGHT, VIDEO_WIDTH } from './titles';
 
 /** A still is larger than the video, so that it stays sharp when zoomed. */
 const STILL_SCALE = 1.25;
-
-function getCamera(
-  { camera, orbitDegrees }: Shot,
-  progress: number,
-): FrameRequest['camera'] {
-  if (!orbitDegrees || typeof camera === 'string' || !('position' in camera)) {
-    return camera;
-  }
-  const angle = -MathUtils.degToRad(orbitDegrees) * progress;
-  const position = new Vector3(...camera.position).applyAxisAngle(
-    new Vector3(0, 1, 0),
-    angle,
-  );
-  return { ...camera, position: position.toArray() };
-}
 
 async function renderClip(
   renderer: StillRenderer,
@@ -39,31 +22,21 @@ async function renderClip(
     shot.bodyColour,
   );
   await renderer.loadSubject(glb, definition);
-  const isSequence = shot.orbitDegrees !== undefined;
-  const isInterior = shot.camera === 'driver';
-  const frameCount = isSequence ? CLIP_FRAME_COUNT : 1;
-  const scale = isSequence ? 1 : STILL_SCALE;
-  for (let index = 0; index < frameCount; index++) {
-    const image = await renderer.renderImage({
-      camera: getCamera(shot, index / frameCount),
-      selection,
-      lighting: isInterior ? 'interior' : 'dark',
-      backdrop: 'dark',
-      width: VIDEO_WIDTH * scale,
-      height: VIDEO_HEIGHT * scale,
-      supersample: isSequence ? 1.25 : 1.5,
-    });
-    await image
-      .png({ compressionLevel: 1 })
-      .toFile(`${pathPrefix}-${index}.png`);
-  }
-  const captionPath = `${pathPrefix}-caption.png`;
-  await drawCaption(shot).toFile(captionPath);
-  return {
-    imagePath: `${pathPrefix}-${isSequence ? '%d' : 0}.png`,
-    isSequence,
-    captionPath,
+  const image = await renderer.renderImage({
+    camera: shot.camera,
+    selection,
+    lighting: shot.camera === 'driver' ? 'interior' : 'dark',
+    backdrop: 'dark',
+    width: VIDEO_WIDTH * STILL_SCALE,
+    height: VIDEO_HEIGHT * STILL_SCALE,
+  });
+  const clip = {
+    imagePath: `${pathPrefix}.png`,
+    captionPath: `${pathPrefix}-caption.png`,
   };
+  await image.toFile(clip.imagePath);
+  await drawCaption(shot).toFile(clip.captionPath);
+  return clip;
 }
 
 /** Returns the video's duration in seconds. */
@@ -78,14 +51,12 @@ async function generateVideo(
     clips.push(await renderClip(renderer, shot, `${pathPrefix}-${index}`));
   }
   // The crop removes the room left for the caption, which centres the car.
-  const thumbnail = sharp(`${pathPrefix}-0-0.png`)
-    .resize(VIDEO_WIDTH * STILL_SCALE)
-    .extract({
-      left: (VIDEO_WIDTH * (STILL_SCALE - 1)) / 2,
-      top: 0,
-      width: VIDEO_WIDTH,
-      height: VIDEO_HEIGHT,
-    });
+  const thumbnail = sharp(clips[0].imagePath).extract({
+    left: (VIDEO_WIDTH * (STILL_SCALE - 1)) / 2,
+    top: 0,
+    width: VIDEO_WIDTH,
+    height: VIDEO_HEIGHT,
+  });
   await writeWebpAsset(`videos/${slug}.webp`, thumbnail);
   const endCardPath = `${pathPrefix}-end.png`;
   await drawEndCard(title).toFile(endCardPath);

@@ -10,12 +10,11 @@ export interface LocalizedText {
   en: string;
 }
 
+/** One still, which the video zooms slowly. */
 export interface Shot {
   design: CarDesign;
   bodyColour: BodyColourSlug;
   camera: FrameRequest['camera'];
-  /** Renders every frame while the camera orbits. Otherwise one still is zoomed. */
-  orbitDegrees?: number;
   /** A small line above the caption. */
   label?: string;
   caption: LocalizedText;
@@ -177,7 +176,6 @@ export const STORYBOARDS: Storyboard[] = [
         design: minamo,
         bodyColour: 'red',
         camera: FRONT_LEFT,
-        orbitDegrees: 60,
         label: 'MINAMO',
         caption: {
           ja: '光を映す、電気のセダン。',

@@ -1,18 +1,11 @@
 // Procedural environments: GLSL that returns the linear radiance of a direction.
 import {
-  BackSide,
-  BoxGeometry,
   CubeCamera,
-  HalfFloatType,
-  LinearMipmapLinearFilter,
-  Mesh,
-  PMREMGenerator,
-  Scene,
-  ShaderMaterial,
-  WebGLCubeRenderTarget,
+  type Scene,
   type Texture,
   type WebGLRenderer,
 } from 'three';
+import { createCubeTarget, createSky, prefilterEnvironment } from './prefilter';
 
 export type LightingName = 'light' | 'dark' | 'interior';
 
@@ -75,17 +68,10 @@ const LIGHTINGS = {
   interior: { source: INTERIOR_RADIANCE, defines: {} },
 };
 
-function createSkyMaterial(name: LightingName): ShaderMaterial {
+function createLightingSky(name: LightingName): Scene {
   const { source, defines } = LIGHTINGS[name];
-  return new ShaderMaterial({
-    side: BackSide,
+  return createSky({
     defines,
-    vertexShader: /* glsl */ `
-      varying vec3 vDirection;
-      void main() {
-        vDirection = position;
-        gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
-      }`,
     fragmentShader: /* glsl */ `
       varying vec3 vDirection;
       ${source}
@@ -102,20 +88,12 @@ export function createEnvironment(
   renderer: WebGLRenderer,
   name: LightingName,
 ): Environment {
-  const material = createSkyMaterial(name);
-  const scene = new Scene().add(new Mesh(new BoxGeometry(), material));
-  const mirrorTarget = new WebGLCubeRenderTarget(MIRROR_MAP_SIZE, {
-    type: HalfFloatType,
-    generateMipmaps: true,
-    minFilter: LinearMipmapLinearFilter,
-    depthBuffer: false,
-  });
-  new CubeCamera(0.1, 10, mirrorTarget).update(renderer, scene);
-
-  const generator = new PMREMGenerator(renderer);
-  const filteredMap = generator.fromScene(scene).texture;
-  generator.dispose();
-  material.dispose();
+  const mirrorTarget = createCubeTarget(MIRROR_MAP_SIZE, true);
+  new CubeCamera(0.1, 10, mirrorTarget).update(
+    renderer,
+    createLightingSky(name),
+  );
+  const filteredMap = prefilterEnvironment(renderer, mirrorTarget);
   // Start the GPU work now, and not when the first frame is presented.
   renderer.getContext().flush();
   return { filteredMap, mirrorMap: mirrorTarget.texture };

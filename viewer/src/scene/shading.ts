@@ -9,12 +9,14 @@ import {
   type MeshStandardMaterial,
   type Texture,
 } from 'three';
+import { MIN_FILTERED_ROUGHNESS, ROUGHEST_LEVEL } from './prefilter';
 
 const MAX_MIRROR_ROUGHNESS = 0.1;
 const TEXTURE_ANISOTROPY = 8;
 
 /** Shared by all materials, and set by `Studio`. */
 export const studioUniforms = {
+  filteredMap: { value: null as Texture | null },
   mirrorMap: { value: null as Texture | null },
   /** Half of the subject's extent along x and z. */
   footprint: { value: new Vector2() },
@@ -22,9 +24,22 @@ export const studioUniforms = {
 };
 
 const DECLARATIONS = /* glsl */ `
+  uniform samplerCube filteredMap;
   uniform samplerCube mirrorMap;
   uniform vec2 footprint;
   uniform float backlightGain;
+
+  const float MIN_ROUGHNESS = ${MIN_FILTERED_ROUGHNESS};
+  const float ROUGHEST_LEVEL = ${ROUGHEST_LEVEL}.0;
+
+  vec3 getStudioRadiance(vec3 ray, vec3 normal, float roughness) {
+    // A rough surface gathers light from nearer its normal.
+    vec3 direction = mix(ray, normal, pow4(roughness));
+    float level = ROUGHEST_LEVEL * (1.0 - log(roughness) / log(MIN_ROUGHNESS));
+    vec3 filtered = textureLod(filteredMap, direction, level).rgb;
+    if (roughness >= MIN_ROUGHNESS) return filtered;
+    return mix(textureLod(mirrorMap, direction, 3.0).rgb, filtered, pow2(roughness / MIN_ROUGHNESS));
+  }
 
   vec3 getHash(vec3 point) {
     point = fract(point * vec3(0.1031, 0.103, 0.0973));
@@ -53,6 +68,12 @@ const GRAIN = /* glsl */ `
 
 const REFLECTIONS = /* glsl */ `
   vec3 ray = reflect(-geometryViewDir, geometryNormal) * mat3(viewMatrix);
+  vec3 worldNormal = geometryNormal * mat3(viewMatrix);
+  irradiance += PI * textureLod(filteredMap, worldNormal, ROUGHEST_LEVEL).rgb;
+  radiance += getStudioRadiance(ray, worldNormal, material.roughness);
+  #ifdef USE_CLEARCOAT
+    clearcoatRadiance += getStudioRadiance(ray, worldNormal, material.clearcoatRoughness);
+  #endif
 
   // Dim the lights behind the subject, wherever the camera is. At full strength,
   // their grazing reflections turn the roof and the bonnet white.

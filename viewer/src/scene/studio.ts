@@ -76,7 +76,7 @@ export class Studio {
     }
     const environment = this.prepareLighting(name);
     this.lightingName = name;
-    this.scene.environment = environment.filteredMap;
+    studioUniforms.filteredMap.value = environment.filteredMap;
     studioUniforms.mirrorMap.value = environment.mirrorMap;
     studioUniforms.backlightGain.value =
       name === 'interior' ? 1 : EXTERIOR_BACKLIGHT_GAIN;
