@@ -1,0 +1,135 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createDeferredResponse,
+  getRequestBodies,
+  mockApi,
+  renderApp,
+} from '../../testing';
+import { FakeWebSocket } from '../../testing/fakeWebSocket';
+import { createUser } from '../../testing/userFixture';
+
+async function renderSignedIn(user = createUser()) {
+  mockApi.onGet('/me').reply(200, user);
+  const dependencies = await renderApp({ tab: 'MyPage', isSignedIn: true });
+  await screen.findByText('ABCD2345');
+  return dependencies;
+}
+
+async function signOut() {
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' })[1]);
+  await screen.findByText('Signed out');
+}
+
+test('invites sign-in and keeps settings and legal pages while signed out', async () => {
+  await renderApp({ tab: 'MyPage' });
+
+  for (const name of [
+    'Sign in',
+    /Language/,
+    /Theme/,
+    'Contact support',
+    'Privacy policy',
+  ]) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Delete account')).toBeNull();
+});
+
+test('shows a skeleton while the profile loads', async () => {
+  mockApi.onGet('/me').reply(createDeferredResponse().reply);
+
+  await renderApp({ tab: 'MyPage', isSignedIn: true });
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('keeps Sign out available when the profile fails to load', async () => {
+  mockApi.onGet('/me').networkError();
+
+  await renderApp({ tab: 'MyPage', isSignedIn: true });
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeEnabled();
+});
+
+test('asks for a missing profile', async () => {
+  await renderSignedIn(
+    createUser({ nameKanji: null, nameKana: null, phone: null }),
+  );
+
+  expect(screen.getByText('Add your name and phone number')).toBeOnTheScreen();
+});
+
+test('copies the referral code', async () => {
+  await renderSignedIn();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Copy Referral code' }));
+
+  expect(Clipboard.setString).toHaveBeenCalledWith('ABCD2345');
+});
+
+test('shares a link with the referral code', async () => {
+  const { shareContent } = await renderSignedIn();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+  expect(shareContent).toHaveBeenCalledWith({
+    title: 'Refer a friend',
+    message:
+      'Use my referral code ABCD2345 on your first Ruri, and we each receive ¥30,000.',
+    url: 'https://api.ruri.test/referral?code=ABCD2345',
+  });
+});
+
+test('applies a chosen language to the app and to mail', async () => {
+  await renderSignedIn();
+
+  fireEvent.press(screen.getByRole('button', { name: /Language/ }));
+  fireEvent.press(screen.getByRole('radio', { name: '日本語' }));
+
+  expect(await screen.findByText('お友達を紹介')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(getRequestBodies('put', '/me/language')).toEqual([
+      { language: 'ja' },
+    ]),
+  );
+});
+
+test('applies a chosen theme', async () => {
+  await renderApp({ tab: 'MyPage' });
+
+  fireEvent.press(screen.getByRole('button', { name: /Theme/ }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(await screen.findByText('Your Ruri, in one place')).toHaveStyle({
+    color: '#F1F5F9',
+  });
+});
+
+test('revokes the session’s token at sign-out', async () => {
+  await renderSignedIn();
+
+  await signOut();
+
+  expect(mockApi.history.post).toMatchObject([
+    {
+      url: '/auth/sign-out',
+      headers: { Authorization: 'Bearer test-session-token' },
+    },
+  ]);
+});
+
+test('signs out on the device when the server is unreachable', async () => {
+  mockApi.onPost('/auth/sign-out').networkError();
+  const { secureStorage } = await renderSignedIn();
+
+  await signOut();
+
+  expect(await secureStorage.getItem('sessionToken')).toBeNull();
+  expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
+});

@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getRequestBodies, mockApi, renderApp } from '../../testing';
+import { createUser } from '../../testing/userFixture';
+
+async function submitAccount(accountNumber: string) {
+  mockApi.onGet('/me').reply(200, createUser());
+  await renderApp({
+    tab: 'MyPage',
+    route: { name: 'PayoutAccount' },
+    isSignedIn: true,
+  });
+  fireEvent.changeText(await screen.findByLabelText('Bank'), '見本銀行');
+  fireEvent.changeText(screen.getByLabelText('Branch'), '本店');
+  fireEvent.changeText(screen.getByLabelText('Account number'), accountNumber);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+test('saves an account held in the profile’s kana name', async () => {
+  mockApi.onPut('/me/payout-account').reply(200, createUser());
+
+  await submitAccount('１２３４５６７');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  expect(getRequestBodies('put', '/me/payout-account')).toEqual([
+    {
+      bankName: '見本銀行',
+      branchName: '本店',
+      accountType: 'ordinary',
+      accountNumber: '1234567',
+      holderName: 'ミホン タロウ',
+    },
+  ]);
+});
+
+test('refuses an eighth digit instead of dropping it', async () => {
+  await submitAccount('12345678');
+
+  expect(await screen.findByText('Enter up to 7 digits')).toBeOnTheScreen();
+});
