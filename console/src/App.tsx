@@ -9,9 +9,22 @@ import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/queryClient';
 import { router } from './router';
 import { theme } from './theme';
+import { getLanguage } from './utils/format';
+
+const LOCALES = {
+  en: englishLocale,
+  ja: {
+    ...japaneseLocale,
+    Form: {
+      defaultValidateMessages: {},
+      ...japaneseLocale.Form,
+      optional: '（任意）',
+    },
+  },
+};
 
 export function App(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const validateMessages = {
     required: t('common.validation.required'),
     whitespace: t('common.validation.required'),
@@ -19,7 +32,7 @@ export function App(): ReactNode {
   return (
     <ConfigProvider
       theme={theme}
-      locale={i18n.resolvedLanguage === 'ja' ? japaneseLocale : englishLocale}
+      locale={LOCALES[getLanguage()]}
       button={{ autoInsertSpace: false }}
       form={{ validateMessages, requiredMark: 'optional' }}
     >

@@ -23,3 +23,9 @@ body {
   grid-auto-flow: column;
   gap: 16px;
 }
+
+.ant-app .ant-form-item .ant-form-item-extra,
+.ant-modal .ant-form-item .ant-form-item-extra {
+  padding-top: 4px;
+  font-size: 12px;
+}

@@ -71,6 +71,7 @@ export async function readDownload(
 export async function captureConsolePage(
   page: Page,
   name: string,
+  { fullPage = false } = {},
 ): Promise<void> {
   await page.getByRole('heading', { level: 1 }).waitFor();
   await expect(page.locator('.ant-skeleton, .ant-btn-loading')).toHaveCount(0);
@@ -80,6 +81,6 @@ export async function captureConsolePage(
   await page.screenshot({
     path: `screenshots/console-${name}.png`,
     animations: 'disabled',
-    fullPage: true,
+    fullPage,
   });
 }

@@ -1,7 +1,7 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { subscribeToToken } from '../session/token';
-import { ApiError } from './errors';
+import { ApiError, hasErrorCode } from './errors';
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -16,7 +16,7 @@ export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({
     onSuccess: () => queryClient.invalidateQueries(),
     onError: error =>
-      error instanceof ApiError && error.status === 409
+      hasErrorCode(error, 'version_conflict')
         ? queryClient.invalidateQueries()
         : undefined,
   }),

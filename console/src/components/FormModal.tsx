@@ -2,6 +2,7 @@ import { Button, Form, Modal, Typography, type ButtonProps } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { queryClient } from '../api/queryClient';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import {
   useFormSubmission,
@@ -32,14 +33,17 @@ export function FormModal<Values>({
 }: FormModalProps<Values>): ReactNode {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
-  const { form, formProps, isSubmitting, errorAlert } = useFormSubmission(
-    options,
-    onClose,
-  );
+  const { form, formProps, isSubmitting, hasFailed, errorAlert } =
+    useFormSubmission(options, onClose);
 
   async function requestClose(): Promise<void> {
-    if (!form.isFieldsTouched() || (await confirmDiscard())) {
-      onClose();
+    if (form.isFieldsTouched() && !(await confirmDiscard())) {
+      return;
+    }
+    onClose();
+    // A refusal often means that the page is stale. An earlier refetch could unmount this form.
+    if (hasFailed) {
+      await queryClient.invalidateQueries();
     }
   }
 

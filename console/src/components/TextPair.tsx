@@ -11,7 +11,10 @@ export function TextPair({ primary, secondary }: TextPairProps): ReactNode {
   return (
     <Flex vertical>
       <span>{primary}</span>
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
+      <Typography.Text
+        type="secondary"
+        style={{ fontSize: 12, fontWeight: 400 }}
+      >
         {secondary}
       </Typography.Text>
     </Flex>

@@ -20,6 +20,7 @@ interface FormSubmission<Values> {
   form: FormInstance<Values>;
   formProps: FormProps<Values>;
   isSubmitting: boolean;
+  hasFailed: boolean;
   /** An error that belongs to no field of the form. */
   errorAlert: ReactNode;
 }
@@ -65,10 +66,7 @@ export function useFormSubmission<Values>(
       onSuccess?.(form);
     },
     onError: error => {
-      if (!document.getElementById(name)) {
-        // The refetch after a conflict removed the action, and its form with it.
-        message.error(getErrorMessage(error));
-      } else if (!showFieldError(form, error)) {
+      if (!showFieldError(form, error)) {
         setFormError(error);
       }
     },
@@ -101,6 +99,7 @@ export function useFormSubmission<Values>(
       onFinish: submitForm,
     },
     isSubmitting: mutation.isPending,
+    hasFailed: mutation.isError,
     errorAlert: <ErrorAlert error={formError} action={conflictAction} />,
   };
 }

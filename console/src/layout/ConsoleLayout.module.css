@@ -24,7 +24,7 @@
 }
 
 .sidebarContent :global(.ant-menu .ant-menu-item-group-title) {
-  padding: 12px 28px 2px;
+  padding: 10px 28px 2px;
   font-weight: 600;
   letter-spacing: 0.06em;
   text-transform: uppercase;
@@ -33,7 +33,7 @@
 .wordmark.wordmark,
 .wordmark.wordmark:hover {
   display: flex;
-  padding: 24px 26px 12px;
+  padding: 22px 26px 8px;
   color: var(--ant-color-white);
 }
 

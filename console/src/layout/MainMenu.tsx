@@ -23,7 +23,7 @@ export function MainMenu(): ReactNode {
       .filter(entry => entry.group === group)
       .map(({ path, icon, labelKey }) => ({
         key: path,
-        icon,
+        icon: <span aria-hidden>{icon}</span>,
         label: <Link to={path}>{t(labelKey)}</Link>,
       })),
   }));

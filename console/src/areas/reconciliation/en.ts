@@ -66,7 +66,7 @@ export const en = {
     statement_header_not_found:
       'No header row has these columns: {{columns}}. Check that the file is comma-separated, and check the encoding and columns under Statement format.',
     statement_row_malformed:
-      'Row {{rowNumber}} has too many or too few columns, or an unclosed quotation mark. Export the file from the bank again.',
+      'Row {{rowNumber}} has too many or too few columns, an unclosed quotation mark or a line break in a cell. Export the file from the bank again.',
     statement_date_invalid:
       'Row {{rowNumber}}: “{{value}}” is not a date in year, month, day order, such as 2027/4/1.',
     statement_date_out_of_range:

@@ -67,7 +67,7 @@ export const ja: typeof en = {
     statement_header_not_found:
       '次の列を含む見出し行がありません：{{columns}}。カンマ区切りのファイルであることと、「明細の形式」の文字コード・列名をご確認ください。',
     statement_row_malformed:
-      '{{rowNumber}}行目の列数が見出しと異なるか、引用符が閉じられていません。銀行からファイルを再出力してください。',
+      '{{rowNumber}}行目の列数が見出しと異なるか、引用符が閉じられていないか、セル内に改行があります。銀行からファイルを再出力してください。',
     statement_date_invalid:
       '{{rowNumber}}行目：「{{value}}」を日付として読み取れません。2027/4/1のように年月日の順にしてください。',
     statement_date_out_of_range:

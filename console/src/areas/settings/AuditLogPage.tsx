@@ -7,19 +7,27 @@ import { api, CURSOR_PAGING, type Schemas } from '../../api/client';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { getAuditActionLabel } from '../../i18n/messages';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, localize } from '../../utils/format';
 import { useSearchParameter } from '../../utils/useSearchParameter';
 
 type AuditEntry = Schemas['Page_AuditEntry']['items'][number];
 
-function renderDetails({ details }: AuditEntry): ReactNode {
+function renderDetails({ subject, details }: AuditEntry): ReactNode {
   return (
     <Typography>
       <pre className="multiline" style={{ margin: 0, fontSize: 12 }}>
-        {JSON.stringify(details, null, 2)}
+        {JSON.stringify({ subject, details }, null, 2)}
       </pre>
     </Typography>
   );
+}
+
+/** Many subjects are identifiers, so a name in the details is shown in their place. */
+function getSubjectName({ subject, details }: AuditEntry): string {
+  const { name } = (details ?? {}) as {
+    name?: string | Schemas['LocalizedText'];
+  };
+  return typeof name === 'object' && name ? localize(name) : (name ?? subject);
 }
 
 export function AuditLogPage(): ReactNode {
@@ -72,7 +80,10 @@ export function AuditLogPage(): ReactNode {
             title: t('settings.auditLog.action'),
             render: (_, { action }) => getAuditActionLabel(action),
           },
-          { title: t('settings.auditLog.subject'), dataIndex: 'subject' },
+          {
+            title: t('settings.auditLog.subject'),
+            render: (_, entry) => getSubjectName(entry),
+          },
         ]}
       />
     </Page>

@@ -1,5 +1,5 @@
 import { CheckOutlined } from '@ant-design/icons';
-import { Alert, Card, Flex } from 'antd';
+import { Alert, Card, Flex, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -8,6 +8,7 @@ import { api, type Schemas } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { StatusTag } from '../../components/StatusTag';
 import { formatDateWithWeekday, getTodayInJapan } from '../../utils/format';
 import { listMissingSections } from '../settings/sections';
 import { WORK_KINDS } from './workKinds';
@@ -43,6 +44,10 @@ function Sections({
   sections: Schemas['WorkSection'][];
 }): ReactNode {
   const { t } = useTranslation();
+  const kinds = Object.keys(WORK_KINDS) as Schemas['WorkKind'][];
+  const emptyKinds = kinds.filter(
+    kind => !sections.some(section => section.kind === kind),
+  );
   if (sections.length === 0) {
     return (
       <Card>
@@ -55,13 +60,27 @@ function Sections({
     );
   }
   return (
-    <div className={styles.sections}>
-      {Object.keys(WORK_KINDS)
-        .flatMap(kind => sections.filter(section => section.kind === kind))
-        .map(section => (
-          <WorkSectionCard key={section.kind} section={section} />
-        ))}
-    </div>
+    <>
+      <div className={styles.sections}>
+        {kinds
+          .flatMap(kind => sections.filter(section => section.kind === kind))
+          .map(section => (
+            <WorkSectionCard key={section.kind} section={section} />
+          ))}
+      </div>
+      {emptyKinds.length > 0 && (
+        <Flex gap={8} align="center" wrap>
+          <Typography.Text type="secondary">
+            {t('workQueue.noWork')}
+          </Typography.Text>
+          {emptyKinds.map(kind => (
+            <StatusTag key={kind} tone="success">
+              {t(`workQueue.kinds.${kind}`)}
+            </StatusTag>
+          ))}
+        </Flex>
+      )}
+    </>
   );
 }
 

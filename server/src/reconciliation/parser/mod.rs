@@ -125,7 +125,7 @@ fn read_records(text: &str) -> ApiResult<Vec<Record>> {
         if line_break_count > 0 {
             let (code, cause) = (
                 Code::StatementRowMalformed,
-                "has an unclosed quotation mark",
+                "starts a row with a line break in a quoted cell",
             );
             return Err(create_row_error(code, row_number, &record[0], cause));
         }

@@ -1,9 +1,10 @@
-import { Form, Input } from 'antd';
+import { Form, Input, Select } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../../api/client';
 import { FormButton } from '../../../components/FormModal';
+import { listPrefectureOptions } from '../../../utils/prefectures';
 import {
   convertBlankToNull,
   createTextRules,
@@ -64,7 +65,10 @@ export function EditDeliveryButton({ order }: OrderProps): ReactNode {
           label={t('orders.delivery.prefecture')}
           rules={REQUIRED_RULES}
         >
-          <Input />
+          <Select
+            showSearch={{ optionFilterProp: 'label' }}
+            options={listPrefectureOptions()}
+          />
         </Form.Item>
       </div>
       {(['city', 'street', 'building'] as const).map(name => (
