@@ -11,7 +11,7 @@ import {
 import type { Account } from './accounts';
 import { consoleUrl } from './environment';
 
-const OPERATOR_TOKEN_KEY = 'ruri.operatorToken';
+export const OPERATOR_TOKEN_KEY = 'ruri.operatorToken';
 
 /** Opens `path` of the console in a desktop-sized context of its own, signed in as `operator`. */
 export async function openConsolePage(
