@@ -46,7 +46,7 @@ test('an invalid account number is refused beside its field', async ({
   const field = page.getByLabel('Account number');
   await field.fill('123456789');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(field).toHaveAccessibleDescription(/This value is not valid/);
+  await expect(field).toHaveAccessibleDescription(/Enter at most 7 digits/);
 });
 
 test('leaving an edited document asks first', async ({ openConsole }) => {

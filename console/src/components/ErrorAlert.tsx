@@ -13,7 +13,7 @@ export function ErrorAlert({ error, action }: ErrorAlertProps): ReactNode {
   if (!error) {
     return null;
   }
-  // The translation of `invalid_field` does not name the field or the cause.
+  // Outside its field, the translation of `invalid_field` does not say which value it means.
   const isInvalidField =
     error instanceof ApiError && error.code === 'invalid_field';
   return (

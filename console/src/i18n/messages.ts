@@ -5,7 +5,7 @@ import { en } from './en';
 
 /** Looks up a server-side identifier in the same section of every area's translations. */
 function translateIdentifier(
-  section: 'errors' | 'auditActions',
+  section: 'errors' | 'invalidFields' | 'auditActions',
   identifier: string,
   defaultValue: string,
   parameters: Record<string, unknown> = {},
@@ -20,6 +20,14 @@ export function getErrorMessage(error: unknown): string {
   }
   if (!(error instanceof ApiError)) {
     return i18next.t('common.errors.internal_error');
+  }
+  if (error.code === 'invalid_field') {
+    const fieldName = error.field?.split('.').at(-1) ?? '';
+    return translateIdentifier(
+      'invalidFields',
+      fieldName,
+      i18next.t('common.errors.invalid_field'),
+    );
   }
   const defaultMessage = i18next.t('common.requestRefused', {
     detail: error.message,

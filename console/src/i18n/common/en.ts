@@ -79,6 +79,18 @@ export const en = {
     action: 'Go to the work queue',
   },
   crashPage: { title: 'This page could not be displayed' },
+  invalidFields: {
+    email: 'Enter an email address, such as name@example.com.',
+    supportEmail: '$t(common.invalidFields.email)',
+    phone: 'Enter a Japanese phone number with its area code.',
+    postcode: 'Enter a postcode of 7 digits.',
+    code: 'Enter the 6 digits from the message.',
+    accountNumber: 'Enter at most 7 digits.',
+    holderName: 'Use katakana, letters and digits only.',
+    invoiceRegistrationNumber: 'Enter T followed by 13 digits.',
+    chassisNumber: 'Use letters, digits and hyphens only.',
+    fromDate: 'The first date must not be after the last date.',
+  },
   errors: {
     too_many_sign_in_requests:
       'Too many attempts. Try again in {{retryAfterMinutes}} min.',

@@ -82,6 +82,18 @@ export const ja: typeof en = {
     action: '対応待ちへ戻る',
   },
   crashPage: { title: 'ページを表示できませんでした' },
+  invalidFields: {
+    email: 'name@example.com の形式で入力してください。',
+    supportEmail: '$t(common.invalidFields.email)',
+    phone: '国内の電話番号を市外局番から入力してください。',
+    postcode: '7桁の郵便番号を入力してください。',
+    code: 'メールに記載の6桁の数字を入力してください。',
+    accountNumber: '7桁以内の数字で入力してください。',
+    holderName: 'カタカナ・英数字で入力してください。',
+    invoiceRegistrationNumber: 'Tに続けて13桁の数字を入力してください。',
+    chassisNumber: '英数字とハイフンで入力してください。',
+    fromDate: '開始日は終了日以前の日付にしてください。',
+  },
   errors: {
     too_many_sign_in_requests:
       '試行回数が上限に達しました。{{retryAfterMinutes}}分後にお試しください。',
