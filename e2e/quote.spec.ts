@@ -149,6 +149,25 @@ test('a postcode in two prefectures is saved with the chosen one', async ({
   ]);
 });
 
+test('changing the build keeps the postcode and the accessories', async ({
+  page,
+}) => {
+  await openNewQuote(page);
+  await enterPostcode(page, '1000001');
+  await page.getByRole('switch', { name: /Floor mats/ }).click();
+  await expect(page.getByText('Transport and fees')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('radio', { name: /^Sport/ }).click();
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Minamo Sport' }),
+  ).toBeVisible();
+  await expect(page.getByLabel('Delivery postcode')).toHaveValue('100-0001');
+  await expect(page.getByRole('switch', { name: /Floor mats/ })).toBeChecked();
+});
+
 test('a calculation waits offline and resumes on reconnection', async ({
   page,
 }) => {

@@ -17,6 +17,18 @@ test('a shopper opens a model and sees the price of each grade', async ({
   await expect(page.getByText('All-wheel')).toBeVisible();
 });
 
+test('a shopper pages through the full-screen gallery', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: /^Minamo, Sedan/ }).click();
+  await page.getByRole('button', { name: /image 1 of/ }).click();
+
+  await page.getByRole('button', { name: 'Next image' }).click();
+
+  await expect(
+    page.getByRole('dialog').getByRole('img', { name: /image 2 of/ }),
+  ).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a shopper compares grades of two models', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: /Compare grades/ }).click();

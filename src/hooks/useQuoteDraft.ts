@@ -6,7 +6,7 @@ import type { Schemas } from '../services/api';
 import { ApiError } from '../services/ApiError';
 import type { CarConfiguration } from '../utils/carConfiguration';
 import { formatPostcode, parsePostcode } from '../utils/postcode';
-import { useQuoteCalculationQuery } from './useQuotes';
+import { useQuoteCalculationQuery, useRecentDestination } from './useQuotes';
 
 type Quote = Schemas['Quote'];
 type QuoteRequest = Schemas['QuoteRequest'];
@@ -48,11 +48,18 @@ export function useQuoteDraft(
   configuration: CarConfiguration,
   savedQuote: Quote | undefined,
 ): QuoteDraft {
+  const recentDestination = useRecentDestination();
+  const destination = configuration.deliveryPostcode
+    ? {
+        postcode: configuration.deliveryPostcode,
+        prefecture: configuration.deliveryPrefecture,
+      }
+    : recentDestination;
   const form = useForm<QuoteFormValues>({
     values: {
       accessoryIds: configuration.accessoryIds ?? [],
-      deliveryPostcode: formatPostcode(configuration.deliveryPostcode ?? ''),
-      deliveryPrefecture: configuration.deliveryPrefecture ?? null,
+      deliveryPostcode: formatPostcode(destination?.postcode ?? ''),
+      deliveryPrefecture: destination?.prefecture ?? null,
     },
   });
   const [accessoryIds, postcodeText, deliveryPrefecture] = useWatch({

@@ -12,6 +12,7 @@ import type {
   UseMutationResult,
   UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useSession } from '../context/SessionContext';
 import { api } from '../services/api';
@@ -23,8 +24,12 @@ type QuoteRequest = Schemas['QuoteRequest'];
 export const quoteKeys = {
   all: ['quotes'],
   list: ['quotes', 'list'],
+  details: ['quotes', 'detail'],
   detail: (quoteId: string | undefined) => ['quotes', 'detail', quoteId],
 } as const;
+
+const CALCULATIONS_KEY = ['quoteCalculations'] as const;
+const CALCULATION_CACHE_MS = 30 * 60 * 1000;
 
 export function useQuotesQuery(): UseInfiniteQueryResult<Quote[]> {
   return useInfiniteQuery({
@@ -65,11 +70,31 @@ export function useQuoteCalculationQuery(
   request: QuoteRequest | null,
 ): UseQueryResult<Schemas['QuoteCalculation']> {
   return useQuery({
-    queryKey: ['quoteCalculations', request],
+    queryKey: [...CALCULATIONS_KEY, request],
+    gcTime: CALCULATION_CACHE_MS,
     queryFn: request
       ? ({ signal }) => api.post('/quotes/calculate', { body: request, signal })
       : skipToken,
   });
+}
+
+/** The destination of the latest calculation before mounting, so that the next build needs no retyping. */
+export function useRecentDestination(): Schemas['Destination'] | undefined {
+  const queryClient = useQueryClient();
+  const [destination] = useState(
+    () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ queryKey: CALCULATIONS_KEY })
+        .sort(
+          (first, second) =>
+            second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+        )
+        .map(
+          query => query.state.data as Schemas['QuoteCalculation'] | undefined,
+        )[0]?.destination,
+  );
+  return destination;
 }
 
 interface LoanTerms {

@@ -94,6 +94,7 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xxs,
 
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
@@ -102,7 +103,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   item: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 2 },
   // Fits the longest Japanese label on a 320-point screen.
-  label: { letterSpacing: -0.7 },
+  label: { letterSpacing: -1 },
   iconPill: {
     width: 52,
     height: 32,

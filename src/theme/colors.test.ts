@@ -48,6 +48,8 @@ const PAIRS: [ColorName, ColorName][] = [
   ['inversePrimaryText', 'inverseSurface'],
   ['textSecondary', 'track'],
   ['text', 'thumb'],
+  ['textSecondary', 'studioCenter'],
+  ['textSecondary', 'studioEdge'],
 ];
 
 test.each([

@@ -63,7 +63,7 @@ export const darkColors: Colors = {
   skeleton: '#2A3850',
   track: '#273449',
   thumb: '#475569',
-  studioCenter: '#55657F',
+  studioCenter: '#4B5A73',
   studioEdge: '#172033',
   shadow: 'rgba(0, 0, 0, 0.24)',
   swatchBorder: 'rgba(255, 255, 255, 0.35)',

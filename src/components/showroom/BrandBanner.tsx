@@ -31,6 +31,7 @@ export function BrandBanner({
       ) : null}
       <LinearGradient
         colors={['transparent', colors.scrim, colors.media]}
+        locations={[0.45, 0.7, 1]}
         style={StyleSheet.absoluteFill}
       />
       <Column fill>

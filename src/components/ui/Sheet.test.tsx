@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../testing';
 import { Button, ConfirmSheet, SelectField } from '.';
@@ -39,6 +39,7 @@ function ColourField() {
 }
 
 async function openSheet() {
+  jest.replaceProperty(Platform, 'OS', 'android');
   fireEvent.press(screen.getByRole('button', { name: 'Open' }));
   await screen.findByText('Delete it?');
 }

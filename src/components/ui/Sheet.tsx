@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../../i18n';
@@ -29,7 +30,18 @@ export interface SheetProps extends PropsWithChildren {
  * `children` mount when it opens, outside the screen's own React contexts.
  */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
-  return isOpen && <OpenSheet {...props} />;
+  // Sheets are drawn above every screen, so one must hide while another screen, such as Sign-in, covers its own.
+  const isFocused = useIsFocused();
+  return isOpen && isFocused && <OpenSheet {...props} />;
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
 }
 
 // BottomSheetModal plays its closing animation when it unmounts.
@@ -50,6 +62,9 @@ function OpenSheet({
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -93,6 +108,7 @@ function OpenSheet({
       topInset={insets.top + spacing.xl}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -128,6 +144,7 @@ function OpenSheet({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.sheet },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },

@@ -11,7 +11,8 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
-import { useQuoteQuery } from '../../hooks/useQuotes';
+import { quoteKeys, useQuoteQuery } from '../../hooks/useQuotes';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { findBuild, omitUnofferedAccessories } from '../../utils/catalogue';
@@ -23,6 +24,8 @@ export function DetailedQuoteScreen({
   const { isSignedIn } = useSession();
   const catalogueQuery = useCatalogueQuery();
   const quoteQuery = useQuoteQuery(params.quoteId);
+
+  useRefetchOnFocus(quoteKeys.details);
 
   const savedQuote = quoteQuery.data;
   const configuration = params.configuration ?? savedQuote;

@@ -69,6 +69,20 @@ test('keeps the quote and shows the cause when deletion fails', async () => {
   expect(screen.getByText('¥4,539,690')).toBeOnTheScreen();
 });
 
+test('the confirmation sheet does not cover Sign-in after a 401', async () => {
+  mockApi
+    .onDelete('/quotes/quote-1')
+    .reply(...createProblem(401, 'unauthenticated'));
+  await renderQuotes([createQuote()]);
+
+  await deleteQuote();
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  expect(
+    screen.queryByText('Delete this quote?', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 test('loads the next page at the end of the list', async () => {
   mockApi.onGet('/quotes').reply(({ params }) =>
     params.cursor === 'page-2'

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { CarRow } from '../../components/quote/CarSummary';
 import { QuoteCard } from '../../components/quote/QuoteCard';
@@ -31,37 +31,49 @@ type Quote = Schemas['Quote'];
 
 export function QuotesScreen(): ReactNode {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
-  const { isSignedIn } = useSession();
-  const quotesQuery = useQuotesQuery();
-  useRefetchOnFocus(quoteKeys.list);
-  const [quoteToDelete, setQuoteToDelete] = useState<Quote | null>(null);
-
-  const emptyState = (
-    <EmptyState
-      icon="calculator-outline"
-      title={t('quote.empty')}
-      action={{ label: t('showroom.open'), onPress: () => openTab('Showroom') }}
-    >
-      {!isSignedIn && (
+  const { token } = useSession();
+  // The key discards an open confirmation sheet when the user changes.
+  return token ? (
+    <SavedQuotes key={token} />
+  ) : (
+    <Screen title={t('quote.listTitle')}>
+      <NoQuotes>
         <Button
           variant="ghost"
           label={t('quote.signInToSee')}
           onPress={() => requestSignIn()}
         />
-      )}
+      </NoQuotes>
+    </Screen>
+  );
+}
+
+function NoQuotes({ children }: PropsWithChildren): ReactNode {
+  const { t } = useI18n();
+  return (
+    <EmptyState
+      icon="calculator-outline"
+      title={t('quote.empty')}
+      action={{ label: t('showroom.open'), onPress: () => openTab('Showroom') }}
+    >
+      {children}
     </EmptyState>
   );
+}
 
-  if (!isSignedIn) {
-    return <Screen title={t('quote.listTitle')}>{emptyState}</Screen>;
-  }
+function SavedQuotes(): ReactNode {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const quotesQuery = useQuotesQuery();
+  useRefetchOnFocus(quoteKeys.list);
+  const [quoteToDelete, setQuoteToDelete] = useState<Quote | null>(null);
+
   return (
     <>
       <ListScreen
         title={t('quote.listTitle')}
         query={quotesQuery}
-        empty={emptyState}
+        empty={<NoQuotes />}
         renderItem={({ item, index }) => (
           <FadeUp index={index}>
             <QuoteCard
