@@ -28,7 +28,7 @@
 
 .specGrid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
   column-gap: 16px;
 }
 

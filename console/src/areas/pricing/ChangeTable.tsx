@@ -65,7 +65,6 @@ export function ChangeTable({
     <DataTable<Schemas['LineChange']>
       {...tableProps}
       rowKey="key"
-      size="middle"
       dataSource={changes}
       pagination={{
         pageSize: PAGE_SIZE,

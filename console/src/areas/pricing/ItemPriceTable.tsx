@@ -67,7 +67,7 @@ export function ItemPriceTable({
 
   return (
     <DataTable<Item>
-      size="small"
+      className={styles.priceTable}
       title={t(`catalogue.${listName}.title`)}
       dataSource={items}
       empty={t('pricing.draft.noItems')}

@@ -5,17 +5,35 @@
 /* The form is several screens long, so its submit button stays in view. */
 .draft form > button[type='submit'] {
   position: sticky;
-  bottom: 24px;
+  bottom: 16px;
   z-index: 3;
-  box-shadow: var(--ant-box-shadow);
+}
+
+.draft form::after {
+  content: '';
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  display: block;
+  height: 68px;
+  margin-top: -52px;
+  border-top: 1px solid var(--ant-color-border-secondary);
+  background: var(--ant-color-bg-layout);
+}
+
+.draft input {
+  scroll-margin-bottom: 96px;
+}
+
+.priceTable.priceTable
+  :global(.ant-table-tbody)
+  > tr
+  > :global(.ant-table-cell) {
+  padding-block: 8px;
 }
 
 .cell.cell {
   margin: 0;
-}
-
-.cell input {
-  text-align: end;
 }
 
 .rate.rate {

@@ -53,7 +53,6 @@ export function RemoteIslands(): ReactNode {
   return (
     <PagedTable<Island>
       query={query}
-      size="middle"
       title={t('catalogue.islands.title')}
       extra={
         <AddButton<IslandValues>

@@ -34,8 +34,17 @@ fn read_table(name: &str) -> anyhow::Result<HashMap<String, Value>> {
 /// the town names after it.
 fn create_postcode_file() -> anyhow::Result<String> {
     let (cities, prefixes) = (read_table("city")?, read_table("zip5")?);
+    let mut postcodes = read_table("zip7")?;
+    // A prefix with a town of its own, such as a tower, resolves with any last two digits.
+    for (prefix, _) in prefixes.iter().filter(|(_, entries)| entries.is_array()) {
+        for suffix in 0..100 {
+            postcodes
+                .entry(format!("{prefix}{suffix:02}"))
+                .or_insert(Value::Array(Vec::new()));
+        }
+    }
     let mut file = String::new();
-    for (postcode, entries) in read_table("zip7")? {
+    for (postcode, entries) in postcodes {
         let mut code = String::new();
         for entry in prefixes
             .get(&postcode[..5])
