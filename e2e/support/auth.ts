@@ -27,7 +27,9 @@ export async function signInByEmail(page: Page, email: string): Promise<void> {
 export async function completeProfile(page: Page): Promise<void> {
   await page.getByLabel('Full name').fill('見本 花子');
   await page.getByLabel('Name in kana').fill('みほん　はなこ');
-  await page.getByLabel('Phone number').fill('０８０－１２３４－５６７８');
+  await page
+    .getByRole('textbox', { name: 'Phone number' })
+    .fill('０８０－１２３４－５６７８');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByLabel('Full name')).toBeHidden();
 }

@@ -47,7 +47,7 @@ fn build_mail(
 ) -> Mail {
     let (subject, instruction) = match role {
         AccountRole::Customer => language.select(
-            ("Ruriにログイン", "アプリをお使いのスマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。"),
+            ("Ruriにログイン", "スマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。"),
             ("Sign in to Ruri", "Tap the button on the phone that has the app, or enter the code in the app."),
         ),
         AccountRole::Operator => language.select(

@@ -1,13 +1,16 @@
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { usePostcodeQuery } from '../../hooks/usePostcode';
 import {
   MAX_ADDRESS_LINE_LENGTH,
   useTextValidators,
 } from '../../hooks/useTextValidators';
 import { useI18n } from '../../i18n';
 import type { AddressFormValues } from '../../utils/address';
+import { parsePostcode } from '../../utils/postcode';
 import { getPrefectureName, PREFECTURES } from '../../utils/prefectures';
 import { PostcodeField } from '../quote/PostcodeField';
 import type { PostcodeArea } from '../quote/PostcodeField';
@@ -24,6 +27,21 @@ export function AddressFields<Values extends AddressFormValues>(props: {
   const { t, language } = useI18n();
   const validators = useTextValidators(MAX_ADDRESS_LINE_LENGTH);
   const filledValues = useRef<Partial<Record<FilledFieldName, string>>>({});
+  const postcode = useWatch({ control: form.control, name: 'postcode' });
+  const candidates = usePostcodeQuery(parsePostcode(postcode)).data?.candidates;
+
+  function validatePrefecture(value: string): true | string {
+    const isPossible =
+      candidates?.some(({ prefecture }) => prefecture === value) ?? true;
+    return isPossible || t('account.addresses.prefectureMismatch');
+  }
+
+  function validateStreetNumber(text: string): true | string {
+    return (
+      text.trim() !== filledValues.current.street ||
+      t('account.addresses.streetNumberMissing')
+    );
+  }
 
   /** Replaces an earlier postcode's suggestion, but never what the user entered. */
   function fillField(name: FilledFieldName, value: string): void {
@@ -32,7 +50,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
       filledValues.current[name] = value;
       form.setValue(name, value, {
         shouldDirty: true,
-        shouldValidate: value !== '',
+        shouldValidate: form.getFieldState(name).invalid,
       });
     }
   }
@@ -60,7 +78,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
           value,
           label: getPrefectureName(value, language),
         }))}
-        rules={{ required: true }}
+        rules={{ required: true, validate: validatePrefecture }}
       />
       <FormTextField
         form={form}
@@ -79,7 +97,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
         label={t('account.addresses.street')}
         placeholder={t('account.addresses.streetPlaceholder')}
         autoComplete="address-line1"
-        rules={{ validate: validators }}
+        rules={{ validate: { ...validators, validateStreetNumber } }}
       />
       <FormTextField
         form={form}

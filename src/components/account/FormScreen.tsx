@@ -61,6 +61,13 @@ export function FormScreen<Values extends FieldValues, Request>({
     }
   }, [mutation.isSuccess]);
 
+  // The screen outlives a rejected session, and the next user must not see this one's input.
+  useEffect(() => {
+    if (!isSignedIn) {
+      form.reset(undefined, { keepDirtyValues: false });
+    }
+  }, [form, isSignedIn]);
+
   if (!isSignedIn || (query && query.data === undefined)) {
     return (
       <Screen title={title}>

@@ -48,6 +48,8 @@ export const en = {
     cityPlaceholder: '千代田区',
     street: 'Street',
     streetPlaceholder: '丸の内1-2-3',
+    streetNumberMissing: 'Add the block and house number',
+    prefectureMismatch: 'This prefecture does not match the postcode',
     building: 'Building',
     buildingPlaceholder: 'Name and room number',
   },

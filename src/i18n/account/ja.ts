@@ -5,8 +5,7 @@ export const ja: typeof en = {
   tooLong: '{{maxLength}}文字以内で入力してください',
   myPage: {
     invitationTitle: 'Ruriをもっと便利に',
-    invitationMessage:
-      'ログインすると、見積もりの保存やご注文の確認、試乗の予約ができます。',
+    invitationMessage: '見積もりの保存やご注文の確認、\n試乗の予約ができます。',
     completeProfile: 'お名前と電話番号を登録',
     editProfile: 'プロフィールを編集',
     activity: 'ご利用履歴',
@@ -49,6 +48,8 @@ export const ja: typeof en = {
     cityPlaceholder: '千代田区',
     street: '町名・番地',
     streetPlaceholder: '丸の内1-2-3',
+    streetNumberMissing: '番地まで入力してください',
+    prefectureMismatch: '郵便番号と都道府県が一致しません',
     building: '建物名・部屋番号',
     buildingPlaceholder: '〇〇マンション 101',
   },
@@ -71,15 +72,14 @@ export const ja: typeof en = {
   referrals: {
     title: '紹介特典',
     cardTitle: 'お友達を紹介',
-    cardMessage: 'お友達への納車で、お二人に{{rewardJpy, yen}}ずつ進呈します。',
+    cardMessage: '納車後、お二人に{{rewardJpy, yen}}ずつ進呈',
     code: '紹介コード',
     copy: 'コピー',
     shareMessage:
       'Ruriの初めての注文で紹介コード「{{code}}」を使うと、納車後にお互い{{rewardJpy, yen}}を受け取れます。',
     signedOut: 'ログインして特典を確認しましょう',
     empty: '特典はまだありません',
-    emptyMessage:
-      'お友達が紹介コードを使ってご注文されると、ここに表示されます。',
+    emptyMessage: '紹介コードでご注文があると、\nここに表示されます。',
     referrer: 'お友達のご紹介',
     referee: '紹介コードのご利用',
     status: {
@@ -117,8 +117,7 @@ export const ja: typeof en = {
   },
   support: {
     title: 'お問い合わせ',
-    message:
-      'ご注文についてのお問い合わせは、注文番号をお手元にご用意ください。',
+    message: 'ご注文については、\n注文番号をお手元にご用意ください。',
     heading: 'お気軽にご相談ください',
     phone: '電話',
     email: 'メール',
@@ -143,13 +142,13 @@ export const ja: typeof en = {
   deletion: {
     title: 'アカウントを削除',
     removedTitle: '削除されるもの',
-    removedProfile: 'プロフィール、アドレス帳、受取口座',
+    removedProfile: 'プロフィール、住所、受取口座',
     removedQuotes: '保存した見積もり',
-    removedBookings: '今後の試乗予約（キャンセルされます）',
+    removedBookings: '今後の試乗予約',
     removedReferrals: '紹介コードと未確定の特典',
     retainedTitle: '当社が保管するもの',
     retained: '契約書、署名、入出金の記録（帳簿保存のため）',
-    confirmTitle: 'アカウントを削除しますか？',
+    confirmTitle: '本当に削除しますか？',
     confirmMessage:
       'この操作は取り消せません。契約書、署名、入出金の記録は、帳簿保存のため当社が保管します。',
     confirm: '完全に削除する',

@@ -16,6 +16,7 @@ export const en = {
   code: {
     title: 'Check your email',
     message: 'Tap the link in the email, or enter its six-digit code.',
+    sentTo: 'Sent to',
     editEmail: 'Edit email address',
     label: 'Verification code',
     resend: 'Resend email',

@@ -3,7 +3,7 @@ import type { en } from './en';
 export const ja: typeof en = {
   signIn: {
     title: 'Ruriへようこそ',
-    message: 'ログインも新規登録も、パスワードは不要です。',
+    message: 'パスワードなしでログイン・新規登録',
     email: 'メールアドレス',
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'name@example.com の形式で入力してください',
@@ -18,7 +18,8 @@ export const ja: typeof en = {
   },
   code: {
     title: 'メールをご確認ください',
-    message: 'メール内のリンクを開くか、6桁の確認コードを入力してください。',
+    message: 'メール内のリンクを開くか、\n6桁の確認コードを入力してください。',
+    sentTo: '送信先',
     editEmail: 'メールアドレスを編集',
     label: '確認コード',
     resend: 'メールを再送信',
@@ -42,7 +43,8 @@ export const ja: typeof en = {
       '送信回数の上限に達しました。最新のメールをお使いいただくか、{{retryAfterMinutes}}分後にもう一度お試しください。',
     sign_in_link_expired: 'ログイン用リンクの有効期限は15分です。',
     sign_in_link_used: 'リンクと確認コードは1回のみ有効です。',
-    sign_in_link_invalid: 'リンクが途中で切れているか、古い可能性があります。',
+    sign_in_link_invalid:
+      'リンクが途中で切れているか、\n古い可能性があります。',
     sign_in_code_incorrect:
       '確認コードが正しくありません（あと{{remainingAttemptCount}}回）',
     sign_in_code_expired:

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 
 import { AddressFields } from '../../components/account/AddressFields';
 import { FormScreen } from '../../components/account/FormScreen';
-import { useToast } from '../../components/ui';
 import {
   useAddressesQuery,
   useSaveAddressMutation,
@@ -21,7 +20,6 @@ export function AddressFormScreen({
 }: ScreenProps<'AddressForm'>): ReactNode {
   const addressId = route.params?.addressId;
   const { t } = useI18n();
-  const showToast = useToast();
   const addressesQuery = useAddressesQuery();
   const address = addressesQuery.data?.find(({ id }) => id === addressId);
   const mutation = useSaveAddressMutation(addressId);
@@ -41,11 +39,6 @@ export function AddressFormScreen({
     };
   }
 
-  function handleSaved(): void {
-    showToast({ message: t('account.saved') });
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       title={t(addressId ? 'account.addresses.edit' : 'account.addresses.add')}
@@ -53,7 +46,7 @@ export function AddressFormScreen({
       query={addressId ? addressesQuery : undefined}
       mutation={mutation}
       toRequest={toRequest}
-      onSaved={handleSaved}
+      onSaved={() => navigation.goBack()}
     >
       <AddressFields form={form} />
     </FormScreen>

@@ -19,12 +19,10 @@ function mockPostcode(
   city: string,
   town: string,
 ) {
-  mockApi
-    .onGet(`/postcodes/${postcode}`)
-    .reply(200, {
-      postcode,
-      candidates: [{ prefecture, city, town, isDeliverable: true }],
-    });
+  mockApi.onGet(`/postcodes/${postcode}`).reply(200, {
+    postcode,
+    candidates: [{ prefecture, city, town, isDeliverable: true }],
+  });
 }
 
 async function openNewAddressForm() {
@@ -79,6 +77,32 @@ test('replaces a postcode’s suggestion but not typed text', async () => {
   await enterPostcode('5300001', '大阪市北区');
 
   expect(screen.getByLabelText('Street')).toHaveDisplayValue('梅田1-1');
+});
+
+test('asks for the number after a suggested town', async () => {
+  await openNewAddressForm();
+  await enterPostcode('1000001', '千代田区');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(
+    await screen.findByText('Add the block and house number'),
+  ).toBeOnTheScreen();
+});
+
+test('refuses a prefecture that does not match the postcode', async () => {
+  mockAddresses(createAddress());
+  mockPostcode('5300001', '大阪府', '大阪市北区', '梅田');
+  await renderApp(options);
+  fireEvent.press(await screen.findByRole('button', { name: /^Edit address/ }));
+  fireEvent.changeText(await screen.findByLabelText(/postcode/i), '5300001');
+  await screen.findByText(/大阪市北区梅田/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(
+    await screen.findByText('This prefecture does not match the postcode'),
+  ).toBeOnTheScreen();
 });
 
 test.each([

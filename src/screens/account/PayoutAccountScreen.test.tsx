@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequestBodies, mockApi, renderApp } from '../../testing';
+import {
+  createProblem,
+  getRequestBodies,
+  mockApi,
+  renderApp,
+} from '../../testing';
 import { createUser } from '../../testing/userFixture';
 
 async function submitAccount(accountNumber: string) {
@@ -31,6 +36,29 @@ test('saves an account held in the profile’s kana name', async () => {
       holderName: 'ミホン タロウ',
     },
   ]);
+});
+
+test('hides unsaved input from the user who signs in after a rejected session', async () => {
+  mockApi
+    .onPut('/me/payout-account')
+    .reply(...createProblem(401, 'unauthenticated'));
+  mockApi.onPost('/auth/email-link').reply(204);
+  mockApi
+    .onPost('/auth/verify')
+    .reply(200, { token: 'new-token', user: createUser({ id: 'user-2' }) });
+  await submitAccount('1234567');
+
+  fireEvent.changeText(
+    await screen.findByLabelText('Email address'),
+    'second@example.com',
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Send sign-in link' }));
+  fireEvent.changeText(
+    await screen.findByLabelText('Verification code'),
+    '123456',
+  );
+
+  expect(await screen.findByLabelText('Account number')).toHaveDisplayValue('');
 });
 
 test('refuses an eighth digit instead of dropping it', async () => {

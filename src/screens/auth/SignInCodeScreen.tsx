@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Introduction } from '../../components/account/Introduction';
 import { CODE_LENGTH, CodeInput } from '../../components/auth/CodeInput';
@@ -21,6 +22,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/ApiError';
+import { spacing } from '../../theme';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -91,15 +93,18 @@ export function SignInCodeScreen({
         title={t('auth.code.title')}
         message={t('auth.code.message')}
       >
-        <IconTile name="mail-unread-outline" size={72} />
+        <IconTile name="mail-unread-outline" size={56} />
       </Introduction>
       <Card>
-        <Row gap="xs">
+        <Row>
           <Column fill>
-            <Text variant="bodyStrong">{email}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t('auth.code.sentTo')}
+            </Text>
+            <Text variant="label">{email}</Text>
           </Column>
           <Button
-            variant="secondary"
+            variant="ghost"
             size="small"
             label={t('common.edit')}
             accessibilityLabel={t('auth.code.editEmail')}
@@ -119,19 +124,30 @@ export function SignInCodeScreen({
           {t('auth.code.hint')}
         </Text>
         <ErrorNotice error={resend.error} />
-        <Button
-          variant="ghost"
-          size="small"
-          label={
-            remainingSeconds > 0
-              ? t('auth.code.resendIn', { seconds: remainingSeconds })
-              : t('auth.code.resend')
-          }
-          isLoading={resend.isPending}
-          disabled={remainingSeconds > 0 || !isOnline}
-          onPress={() => resend.mutate(email, { onSuccess: handleResent })}
-        />
+        {remainingSeconds > 0 ? (
+          <Text
+            variant="label"
+            color="textSecondary"
+            align="center"
+            style={styles.countdown}
+          >
+            {t('auth.code.resendIn', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('auth.code.resend')}
+            isLoading={resend.isPending}
+            disabled={!isOnline}
+            onPress={() => resend.mutate(email, { onSuccess: handleResent })}
+          />
+        )}
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.sm, fontVariant: ['tabular-nums'] },
+});
