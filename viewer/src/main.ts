@@ -58,6 +58,10 @@ if (context) {
   canvas.addEventListener('webglcontextlost', event =>
     reportError('context_lost', event.type),
   );
+  // A GLB that parses can still throw when it is drawn.
+  window.addEventListener('error', event =>
+    reportError('invalid_model', event.message),
+  );
   void startViewer(canvas, context);
 } else {
   reportError('unsupported', 'getContext("webgl2") returned null');
