@@ -1,1 +1,17 @@
-
+mod authorization;
+mod cancellation;
+mod card_payments;
+mod creation;
+mod delivery;
+mod exports;
+pub mod fixtures;
+mod fulfilment;
+mod next_step;
+mod notifications;
+mod races;
+mod referrals;
+mod refunds;
+mod reversals;
+mod search;
+mod signature;
+mod transfers;
