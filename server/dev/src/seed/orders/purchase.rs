@@ -45,8 +45,8 @@ impl<'a> Purchase<'a> {
 
     /// Takes the next step, paying by card, until the order has `status`.
     pub async fn advance_to(&self, status: &str) {
+        let mut order = self.get_order().await;
         loop {
-            let order = self.get_order().await;
             let response = match get_text(&order["status"]) {
                 current_status if current_status == status => return,
                 "awaiting_signature" => self.sign_contract(self.create_signature().await).await,
@@ -62,6 +62,9 @@ impl<'a> Purchase<'a> {
                 current_status => panic!("status {current_status} does not lead to {status}"),
             };
             response.expect_success();
+            let previous_status = order["status"].take();
+            order = self.get_order().await;
+            assert_ne!(order["status"], previous_status, "status did not advance");
         }
     }
 
