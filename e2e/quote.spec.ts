@@ -113,7 +113,7 @@ test('Order continues to Order Review after signing in with the code', async ({
     .fill(String(/(?<![\w-])\d{6}(?![\w-])/.exec(text)));
 
   await expect(
-    page.getByRole('heading', { name: 'Order Review' }),
+    page.getByRole('heading', { name: 'Review your order' }),
   ).toBeVisible();
   expect(await listQuotes(customer)).toHaveLength(1);
 });
