@@ -1,5 +1,6 @@
 import { createUniqueEmail } from './support/accounts';
 import { openApp } from './support/app';
+import { completeProfile, requestSignInMail } from './support/auth';
 import {
   markDelivered,
   recordTransfer,
@@ -17,7 +18,7 @@ import {
 } from './support/order';
 
 /** The dev seed's operator. */
-const OPERATOR_EMAIL = 'operator@example.com';
+const OPERATOR_EMAIL = 'operator@ruri.example';
 
 test('a new customer buys a car, from the Showroom to delivered', async ({
   page,
@@ -43,20 +44,16 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
   });
 
   await test.step('sign in by email link and complete the profile', async () => {
-    await page.getByLabel('Email address').fill(email);
-    await getButton(page, 'Send sign-in link').click();
+    await requestSignInMail(page, email);
     await page.goto(await waitForSignInLink(email));
-    await page.getByLabel('Full name').fill('山田 花子');
-    await page.getByLabel('Name in kana').fill('やまだ はなこ');
-    await page.getByLabel('Phone number').fill('09012345678');
-    await getButton(page, 'Continue').click();
+    await completeProfile(page);
   });
 
   await test.step('order, sign and pay the deposit', async () => {
     await expect(page.getByRole('heading', { name: 'Buyer' })).toBeVisible();
     await getButton(page, 'Place order').click();
     await acceptContract(page);
-    await page.getByLabel('Full name').fill('山田花子');
+    await page.getByLabel('Full name').fill('見本花子');
     await drawSignature(page, page.getByLabel('Signature pad'));
     await getButton(page, 'Confirm').click();
     await expect(page.getByText('Signed', { exact: true })).toBeVisible();
@@ -68,13 +65,13 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
   await test.step('an operator signs in and registers the vehicle', async () => {
     await consolePage.goto(`${consoleUrl}/orders`);
     await consolePage.getByLabel('Email address').fill(OPERATOR_EMAIL);
-    await consolePage.locator('button[type=submit]').click();
+    await getButton(consolePage, 'Send sign-in link').click();
     await consolePage.goto(await waitForSignInLink(OPERATOR_EMAIL));
+    await getButton(consolePage, 'Sign in').click();
     await consolePage.getByRole('menuitem', { name: /^Orders/ }).click();
     await consolePage.getByRole('searchbox').fill(email);
-    await consolePage.getByRole('searchbox').press('Enter');
     await expect(consolePage.getByRole('row')).toHaveCount(2);
-    await consolePage.getByRole('cell', { name: /山田 花子/ }).click();
+    await consolePage.getByRole('cell', { name: /見本 花子/ }).click();
     await registerVehicle(consolePage);
   });
 
@@ -96,6 +93,8 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
       .nth(1)
       .click();
     await page.getByRole('radio', { name: 'Afternoon' }).click();
+    await page.getByLabel('Postcode').last().fill('1000001');
+    await expect(page.getByLabel('City')).toHaveValue('千代田区');
     await page.getByLabel('Street').fill('千代田1-1');
     await getButton(page, 'Save').click();
     await expect(page.getByText('Your preferred date')).toBeVisible();

@@ -26,9 +26,11 @@ export interface DeliveryFormValues extends DestinationValues {
 
 export type DeliveryForm = UseFormReturn<DeliveryFormValues>;
 
-export function toDestinationValues(address: PostalAddress): DestinationValues {
+export function toDestinationValues(
+  address?: PostalAddress,
+): DestinationValues {
   const values = toAddressFormValues(address);
-  const { lat, lng } = address;
+  const { lat, lng } = address ?? {};
   const hasPoint = typeof lat === 'number' && typeof lng === 'number';
   return {
     ...values,
@@ -40,14 +42,8 @@ export function toDestinationValues(address: PostalAddress): DestinationValues {
 
 export function toDeliveryFormValues(order: Order): DeliveryFormValues {
   const { delivery, deliveryDate, offeredDeliveryDates } = order;
-  const quotedDestination = {
-    postcode: order.quotedPostcode,
-    prefecture: order.quotedPrefecture,
-    city: '',
-    street: '',
-  };
   return {
-    ...toDestinationValues(delivery?.address ?? quotedDestination),
+    ...toDestinationValues(delivery?.address),
     preferredDate:
       offeredDeliveryDates.find(date => date === deliveryDate) ??
       offeredDeliveryDates[0] ??

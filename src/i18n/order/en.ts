@@ -58,6 +58,7 @@ export const en = {
     edit: 'Edit delivery',
     when: 'When',
     where: 'Where',
+    quotedTo: 'Your price includes transport to 〒{{postcode}}.',
     date: 'Preferred date',
     earliestDates: 'Earliest dates',
     datesLater:

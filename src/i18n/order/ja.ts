@@ -60,6 +60,7 @@ export const ja: typeof en = {
     edit: '納車の設定を変更',
     when: '日時',
     where: '場所',
+    quotedTo: '〒{{postcode}}までの輸送費は、総額に含まれています。',
     date: 'ご希望日',
     earliestDates: '直近の納車可能日',
     datesLater:

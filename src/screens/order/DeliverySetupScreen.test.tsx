@@ -37,6 +37,7 @@ function renderSetup(dependencies: Partial<Dependencies> = {}) {
 }
 
 async function enterStreet() {
+  fireEvent.changeText(await screen.findByLabelText('Postcode'), '1000001');
   await screen.findByDisplayValue('千代田区');
   fireEvent.changeText(screen.getByLabelText(/^Street/), '千代田1-1');
 }

@@ -25,6 +25,7 @@ import type { Order } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
+import { formatPostcode } from '../../utils/postcode';
 
 const BANDS = ['am', 'pm', 'evening'] as const;
 
@@ -98,7 +99,12 @@ function DeliverySetupForm({ order }: { order: Order }): ReactNode {
           />
         </Field>
       </Section>
-      <Section title={t('order.delivery.where')}>
+      <Section
+        title={t('order.delivery.where')}
+        description={t('order.delivery.quotedTo', {
+          postcode: formatPostcode(order.quotedPostcode),
+        })}
+      >
         <SavedAddressPicker form={form} />
         <DeliveryMap form={form} />
         <AddressFields form={form} />
