@@ -25,6 +25,7 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
   browser,
 }) => {
   test.slow();
+  const startedAt = new Date();
   const email = createUniqueEmail();
   const consolePage = await browser.newPage({
     viewport: { width: 1440, height: 900 },
@@ -66,7 +67,7 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
     await consolePage.goto(`${consoleUrl}/orders`);
     await consolePage.getByLabel('Email address').fill(OPERATOR_EMAIL);
     await getButton(consolePage, 'Send sign-in link').click();
-    await consolePage.goto(await waitForSignInLink(OPERATOR_EMAIL));
+    await consolePage.goto(await waitForSignInLink(OPERATOR_EMAIL, startedAt));
     await getButton(consolePage, 'Sign in').click();
     await consolePage.getByRole('menuitem', { name: /^Orders/ }).click();
     await consolePage.getByRole('searchbox').fill(email);

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { inboxUrl } from './environment';
 
 export interface Mail {
+  time: string;
   subject: string;
   text: string;
   html: string;
@@ -15,6 +16,7 @@ export interface Mail {
 export async function waitForMail(
   recipient: string,
   pattern = /./,
+  receivedSince = new Date(0),
 ): Promise<Mail> {
   let mail: Mail | undefined;
   await expect
@@ -22,7 +24,8 @@ export async function waitForMail(
       async () => {
         const { data } = await axios.get<Mail[]>(`${inboxUrl}/api/email`);
         mail = data.findLast(
-          ({ to, subject, text }) =>
+          ({ time, to, subject, text }) =>
+            new Date(time) >= receivedSince &&
             to.some(({ address }) => address === recipient) &&
             pattern.test(`${subject}\n${text}`),
         );
@@ -34,8 +37,11 @@ export async function waitForMail(
   return mail as Mail;
 }
 
-export async function waitForSignInLink(recipient: string): Promise<string> {
+export async function waitForSignInLink(
+  recipient: string,
+  receivedSince?: Date,
+): Promise<string> {
   const linkPattern = /http\S+\/sign-in\?token=\S+/;
-  const { text } = await waitForMail(recipient, linkPattern);
+  const { text } = await waitForMail(recipient, linkPattern, receivedSince);
   return String(linkPattern.exec(text));
 }

@@ -56,7 +56,7 @@ export function SignatureField({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  field: { maxHeight: 380 },
+  field: { maxHeight: 320 },
   frame: {
     flex: 1,
     overflow: 'hidden',

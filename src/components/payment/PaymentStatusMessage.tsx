@@ -64,7 +64,7 @@ export function PaymentStatusMessage({
       ) : (
         <Button
           variant="secondary"
-          label={t('common.done')}
+          label={t('payment.dismiss')}
           onPress={onClose}
         />
       )}

@@ -96,7 +96,7 @@ export function TransferInstructions({
         {t('payment.transfer.note')}
       </Text>
       <Column gap="xxs">
-        <Button label={t('common.done')} onPress={onClose} />
+        <Button label={t('payment.dismiss')} onPress={onClose} />
         {payment.canAbandon && (
           <Button
             variant="dangerGhost"

@@ -31,7 +31,7 @@ export const ja: typeof en = {
   },
   cancel: {
     open: 'この注文をキャンセル',
-    title: 'ご注文をキャンセルしますか？',
+    title: 'キャンセルしますか？',
     message:
       'この操作は取り消せません。再注文の際は、その時点の価格が適用されます。',
     refund:

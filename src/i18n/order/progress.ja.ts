@@ -96,12 +96,12 @@ export const progressJa: typeof progressEn = {
   },
   celebrations: {
     confirmed: {
-      title: 'ご成約\nありがとうございます',
-      message: 'あなたの{{modelName, localized}}の準備を始めます。',
+      title: '{{modelName, localized}}のご成約\nありがとうございます',
+      message: '申込金を確認しました。おクルマの準備を始めます。',
     },
     delivered: {
-      title: 'ご納車\nおめでとうございます',
-      message: '{{modelName, localized}}との毎日を、どうぞお楽しみください。',
+      title: '{{modelName, localized}}のご納車\nおめでとうございます',
+      message: '新しい毎日を、どうぞお楽しみください。',
     },
   },
 };

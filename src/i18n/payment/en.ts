@@ -10,6 +10,7 @@ export const en = {
   },
   payAmount: 'Pay {{amountJpy, yen}}',
   startTransfer: 'Get transfer details',
+  dismiss: 'Done',
   chooseMethod: 'Choose how to pay',
   safeToRetry: 'Trying again never charges you twice.',
   transfer: {

@@ -12,6 +12,7 @@ export const ja: typeof en = {
   },
   payAmount: '{{amountJpy, yen}}を支払う',
   startTransfer: '振込先を表示する',
+  dismiss: '閉じる',
   chooseMethod: 'お支払い方法を選ぶ',
   safeToRetry: '再試行しても、二重に請求されることはありません。',
   transfer: {

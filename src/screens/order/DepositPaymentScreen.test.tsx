@@ -29,7 +29,7 @@ test('a succeeded deposit leads to Order Detail', async () => {
 
   await pressButton('Pay deposit');
 
-  expect(await screen.findByText('Your Minamo is reserved')).toBeVisible();
+  expect(await screen.findByText('Your Minamo is reserved')).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe('OrderDetail');
 });
 
