@@ -1,5 +1,5 @@
 import { signInAccount } from './support/accounts';
-import { openApp } from './support/app';
+import { openApp, setOffline } from './support/app';
 import {
   listQuotes,
   openNewQuote,
@@ -66,7 +66,7 @@ defineScreenshots('saved quote', async ({ page, capture }) => {
 });
 
 defineScreenshots('new quote', async ({ page, capture }) => {
-  await openNewQuote(page);
+  await openNewQuote(page, await signInAccount('customer'));
   await page.getByTestId('quote-total').waitFor();
   await capture('quote-new');
 
@@ -75,4 +75,17 @@ defineScreenshots('new quote', async ({ page, capture }) => {
     .getByRole('radio', { name: /Mie|三重県/ })
     .scrollIntoViewIfNeeded();
   await capture('quote-prefecture-choice');
+
+  await page.getByRole('textbox').fill('100-0001');
+  await page.getByRole('button', { name: /Save quote|見積もりを保存/ }).click();
+  await page.getByText(/Quote saved|保存しました/).waitFor();
+  await capture('quote-saved');
+
+  await page.route('**/quotes/calculate', route => route.abort());
+  await page.getByRole('switch').first().click();
+  await page.getByRole('button', { name: /Retry|再試行/ }).waitFor();
+  await capture('quote-error');
+
+  await setOffline(page, true);
+  await capture('quote-offline');
 });

@@ -27,6 +27,8 @@ export const lightColors = {
   track: '#E8EDF4',
   thumb: '#FFFFFF',
   studioCenter: '#FFFFFF',
+  // Light in both themes: most accessories are black.
+  thumbnail: '#E8EDF4',
   studioEdge: '#D3DAE6',
   // Text and controls on photographs and videos are the same in both themes.
   media: '#020617',
@@ -64,6 +66,7 @@ export const darkColors: Colors = {
   track: '#273449',
   thumb: '#475569',
   studioCenter: '#4B5A73',
+  thumbnail: '#B4BFCF',
   studioEdge: '#172033',
   shadow: 'rgba(0, 0, 0, 0.24)',
   swatchBorder: 'rgba(255, 255, 255, 0.35)',

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatSignedYen, useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
-import { radii, sizes } from '../../theme';
-import { RowGroup, Section, StudioImage, SwitchRow } from '../ui';
+import { createThemedStyles, radii, sizes } from '../../theme';
+import { RemoteImage, RowGroup, Section, SwitchRow } from '../ui';
 
 interface AccessoryListProps {
   accessories: readonly Schemas['Accessory'][];
@@ -20,6 +19,7 @@ export function AccessoryList({
   disabled,
 }: AccessoryListProps): ReactNode {
   const { t, localize } = useI18n();
+  const styles = useStyles();
   return (
     accessories.length > 0 && (
       <Section
@@ -32,7 +32,13 @@ export function AccessoryList({
               key={id}
               title={localize(name)}
               description={formatSignedYen(totalWithTaxJpy)}
-              leading={<StudioImage imageKey={imageKey} style={styles.image} />}
+              leading={
+                <RemoteImage
+                  contentFit="contain"
+                  imageKey={imageKey}
+                  style={styles.image}
+                />
+              }
               value={selectedIds.includes(id)}
               disabled={disabled}
               onValueChange={isSelected =>
@@ -50,10 +56,11 @@ export function AccessoryList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   image: {
     width: sizes.control,
     height: sizes.control,
     borderRadius: radii.input,
+    backgroundColor: colors.thumbnail,
   },
-});
+}));

@@ -116,7 +116,7 @@ export function QuoteEditor({
       footer={
         <>
           <ErrorNotice
-            error={draft.requestError}
+            error={isOnline && draft.requestError}
             onRetry={draft.retryCalculation}
           />
           <QuoteTotal

@@ -36,6 +36,7 @@ export function QuoteTotal({
       ) : (
         <PressableScale
           aria-label={t('quote.monthly.title')}
+          disabled={isStale}
           onPress={() => setIsEstimateOpen(true)}
           style={styles.label}
         >

@@ -24,6 +24,7 @@ export function Price({
       variant={variant}
       numberOfLines={1}
       adjustsFontSizeToFit
+      minimumFontScale={0.6}
       style={[styles.price, style]}
       {...props}
     >
