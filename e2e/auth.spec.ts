@@ -46,7 +46,7 @@ test('signs in with the mailed code and stays signed in after a restart', async 
   await signInByEmail(page, customer.email);
   await expect(page.getByText('Refer a friend')).toBeVisible();
 
-  await page.reload();
+  await openApp(page, { path: '/my-page' });
 
   await expect(page.getByText(customer.email)).toBeVisible();
 });
