@@ -57,8 +57,9 @@ pub async fn find_postcode_candidates(
     connection: &mut PgConnection,
     postcode: &Postcode,
 ) -> ApiResult<PostcodeCandidates> {
+    // min() reads the index. EXISTS would scan the pages that a repeated import has emptied.
     let row = sqlx::query!(
-        r#"SELECT revision, EXISTS (SELECT FROM postcodes) AS "is_imported!", (
+        r#"SELECT revision, (SELECT min(postcode) FROM postcodes) IS NOT NULL AS "is_imported!", (
                SELECT json_agg(candidate ORDER BY prefecture, city, town)
                FROM postcode_candidates candidate WHERE postcode = $1
            ) AS "candidates: Jsonb<Vec<PostcodeCandidate>>"

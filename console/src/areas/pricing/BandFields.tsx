@@ -2,12 +2,13 @@ import { Button, Form, Select } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PREFECTURES } from '../../../../src/utils/prefectures';
 import type { Schemas } from '../../api/client';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
 import { YenInput } from '../../components/YenInput';
+import { listPrefectureOptions } from '../../utils/prefectures';
 import { createYenRules, REQUIRED_RULES } from '../../utils/rules';
 import { ListCard } from './ListCard';
-import { PREFECTURES } from './prefectures';
 import styles from './pricing.module.css';
 
 export function BandFields(): ReactNode {
@@ -52,7 +53,10 @@ export function BandFields(): ReactNode {
       >
         <Select
           mode="multiple"
-          options={prefectures.map(value => ({ value }))}
+          showSearch={{ optionFilterProp: 'label' }}
+          options={listPrefectureOptions().filter(({ value }) =>
+            prefectures.includes(value),
+          )}
         />
       </Form.Item>
     );

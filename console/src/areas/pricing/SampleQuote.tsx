@@ -6,10 +6,10 @@ import { api, type Schemas } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { formatYen, localize } from '../../utils/format';
+import { listPrefectureOptions } from '../../utils/prefectures';
 import { selectModelRecords } from '../catalogue/records';
 import type { DraftProps } from './DraftForm';
 import { formatDifference } from './format';
-import { PREFECTURES } from './prefectures';
 
 export function SampleQuote({ draft, records }: DraftProps): ReactNode {
   const { t } = useTranslation();
@@ -40,11 +40,11 @@ export function SampleQuote({ draft, records }: DraftProps): ReactNode {
               options={gradeOptions}
             />
             <Select
-              showSearch
+              showSearch={{ optionFilterProp: 'label' }}
               aria-label={t('pricing.bands.prefectures')}
               value={prefecture}
               onChange={setPrefecture}
-              options={PREFECTURES.map(value => ({ value }))}
+              options={listPrefectureOptions()}
             />
           </div>
           <SampleQuoteLines gradeId={gradeId} prefecture={prefecture} />

@@ -2,6 +2,7 @@ mod calculation;
 mod context;
 pub mod fixtures;
 mod offer;
+mod ordered_quotes;
 mod postcodes;
 mod price_tables;
 mod quote_expiry;

@@ -17,7 +17,7 @@ use super::OPERATOR_EMAIL;
 use crate::api_client::ApiClient;
 use crate::local_server::LocalServer;
 
-/// How much dearer the first price table was for every grade.
+/// The difference in each base price between price table versions 1 and 2.
 const PRICE_REDUCTION_JPY: i64 = 50_000;
 
 pub async fn seed_catalogue(server: &LocalServer) -> anyhow::Result<()> {
