@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { APIRequestContext, Page } from '@playwright/test';
 
 import { clickDialogSubmit, getRow, submitDialog } from './support/console';
 import {
@@ -24,9 +24,11 @@ async function openModelTab(
   await openTab(page, tabName);
 }
 
-async function fetchModel(publicApi, name: string) {
+async function fetchModel(publicApi: APIRequestContext, name: string) {
   const { models } = await (await publicApi.get('/catalogue')).json();
-  return models.find(model => model.name.en === name);
+  return models.find(
+    (model: { name: { en: string } }) => model.name.en === name,
+  );
 }
 
 test('an edited grade reaches the catalogue', async ({
@@ -122,13 +124,11 @@ test('an uploaded gallery image can be moved', async ({
 test('a file that is not an image is refused', async ({ openConsole }) => {
   const page = await openConsole('/accessories');
   await clickButton(page, 'Add accessory');
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'photo.png',
-      mimeType: 'image/png',
-      buffer: Buffer.from('text'),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('text'),
+  });
   await expect(page.getByRole('alert')).toHaveText(
     'This file is damaged or not in a supported format.',
   );

@@ -55,7 +55,7 @@ export function BandFields(): ReactNode {
           mode="multiple"
           showSearch={{ optionFilterProp: 'label' }}
           options={listPrefectureOptions().filter(({ value }) =>
-            prefectures.includes(value),
+            prefectures.some(name => name === value),
           )}
         />
       </Form.Item>
