@@ -47,12 +47,24 @@ fn build_mail(
 ) -> Mail {
     let (subject, instruction) = match role {
         AccountRole::Customer => language.select(
-            ("Ruriにログイン", "スマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。"),
-            ("Sign in to Ruri", "Tap the button on the phone that has the app, or enter the code in the app."),
+            (
+                "Ruriにログイン",
+                "スマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。",
+            ),
+            (
+                "Sign in to Ruri",
+                "Tap the button on the phone that has the app, or enter the code in the app.",
+            ),
         ),
         AccountRole::Operator => language.select(
-            ("Ruri管理コンソールにログイン", "下のボタンを押すか、コンソールに確認コードを入力してください。"),
-            ("Sign in to the Ruri console", "Use the button, or enter the code in the console."),
+            (
+                "Ruri管理コンソールにログイン",
+                "下のボタンを押すか、コンソールに確認コードを入力してください。",
+            ),
+            (
+                "Sign in to the Ruri console",
+                "Use the button, or enter the code in the console.",
+            ),
         ),
     };
     let minutes = LINK_LIFETIME.num_minutes();

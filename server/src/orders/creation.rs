@@ -7,10 +7,11 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 
 use super::contract::{SaleTerm, create_contract, list_sale_terms};
+use super::mail::send_status_notice;
 use super::model::{DEPOSIT_JPY, Order, OrderBuyer};
 use super::responses::{OrderDetail, commit_customer_change};
 use super::search::store_search_terms;
-use super::transition::announce_status;
+use super::transition::append_status_event;
 use super::{Actor, Cause, OrderErrorCode, OrderId};
 use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult, ConstraintExt};
@@ -134,7 +135,8 @@ async fn create_order(
         create_referral(&mut transaction, referrer_id, user_id, order.id, now).await?;
     }
     let cause = Cause::new(Actor::Customer);
-    announce_status(&state, &mut transaction, &order, cause).await?;
+    append_status_event(&mut transaction, &order, cause).await?;
+    send_status_notice(&state, &mut transaction, &order, cause).await?;
     commit_customer_change(&state, transaction, order.id).await
 }
 

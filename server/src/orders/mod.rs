@@ -1,7 +1,7 @@
 //! Car orders, from the review of a quote to delivery.
 //!
 //! Every change happens under the order's row lock, and every change of status goes through
-//! `transition_order`.
+//! `apply_transition`.
 
 mod aggregate;
 mod contract;

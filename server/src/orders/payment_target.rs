@@ -3,9 +3,10 @@
 use sqlx::PgConnection;
 
 use super::contract::describe_delivery_timing;
+use super::mail::send_status_notice;
 use super::model::{Order, lock_order};
 use super::status::Progress;
-use super::transition::transition_order;
+use super::transition::apply_transition;
 use super::{Cause, OrderId, OrderStatus};
 use crate::error::ApiResult;
 use crate::language::{Language, LocalizedText};
@@ -69,8 +70,13 @@ pub async fn apply_payments(
         is_registered: order.chassis_number.is_some(),
         is_balance_paid: has_succeeded(PaymentKind::Balance),
     };
+    let initial_status = order.status;
     while let Some(status) = progress.find_next_status(order.status) {
-        transition_order(state, connection, &mut order, status, cause).await?;
+        apply_transition(state, connection, &mut order, status, cause).await?;
+    }
+    // Only the final status is mailed: one that was passed through asks for money already paid.
+    if order.status != initial_status {
+        send_status_notice(state, connection, &order, cause).await?;
     }
     Ok(())
 }

@@ -50,8 +50,20 @@ pub struct OrderEvent {
     pub created_at: DateTime<Utc>,
 }
 
-/// Changes the status of a locked order, with the event, mail and effects that belong to it.
+/// Changes the status of a locked order, and mails the customer.
 pub async fn transition_order(
+    state: &AppState,
+    connection: &mut PgConnection,
+    order: &mut Order,
+    status: OrderStatus,
+    cause: Cause<'_>,
+) -> ApiResult<()> {
+    apply_transition(state, connection, order, status, cause).await?;
+    send_status_notice(state, connection, order, cause).await
+}
+
+/// The only place that changes a status. It also appends the event and applies the effects.
+pub async fn apply_transition(
     state: &AppState,
     connection: &mut PgConnection,
     order: &mut Order,
@@ -84,7 +96,7 @@ pub async fn transition_order(
     )
     .execute(&mut *connection)
     .await?;
-    announce_status(state, connection, order, cause).await?;
+    append_status_event(connection, order, cause).await?;
 
     match status {
         OrderStatus::Delivered => {
@@ -100,9 +112,8 @@ pub async fn transition_order(
     }
 }
 
-/// Appends the event for the order's current status, and tells the customer.
-pub async fn announce_status(
-    state: &AppState,
+/// Appends the event for the order's current status, and publishes the update.
+pub async fn append_status_event(
     connection: &mut PgConnection,
     order: &Order,
     cause: Cause<'_>,
@@ -117,6 +128,5 @@ pub async fn announce_status(
     )
     .execute(&mut *connection)
     .await?;
-    send_status_notice(state, connection, order, cause).await?;
     publish_update(connection, order.user_id, LiveTopic::Orders).await
 }

@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use futures::future::join_all;
 use ruri_dev::api_client::get_id;
 use ruri_dev::payments::PausePoint;
-use ruri_server::payments::{PaymentMethod, PaymentProviders};
 use serde_json::json;
 
 use super::fixtures::{SalesServer, get_payment_path, get_totals, select_column, select_fields};
@@ -175,14 +174,6 @@ async fn names_invalid_field_of_payment_request() {
             .await
             .expect_invalid_field(field);
     }
-}
-
-#[test]
-fn offers_only_bank_transfer_in_production() {
-    assert_eq!(
-        PaymentProviders::default().list_methods(),
-        [PaymentMethod::BankTransfer]
-    );
 }
 
 #[tokio::test]

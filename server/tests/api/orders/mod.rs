@@ -8,6 +8,7 @@ pub mod fixtures;
 mod fulfilment;
 mod next_step;
 mod notifications;
+mod production_providers;
 mod races;
 mod referrals;
 mod refunds;

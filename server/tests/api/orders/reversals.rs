@@ -168,3 +168,17 @@ async fn refuses_change_of_ledger_in_database() {
         assert!(error.to_string().contains("append-only"), "{error}");
     }
 }
+
+#[tokio::test]
+async fn does_not_ask_again_for_balance_that_is_paid() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
+    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    purchase.advance_to("paid_in_full").await;
+    server.reverse_receipt(&entry).await.expect_success();
+    pay_by_transfer(&purchase, "deposit", 50_000).await;
+    assert_eq!(
+        server.list_buyer_mail("残金のお支払いのお願い").await.len(),
+        1
+    );
+}
