@@ -53,7 +53,7 @@ export function startTransfer(
   return confirmPayment(customer, orderId, kind, { method: 'bank_transfer' });
 }
 
-async function signContract(customer: Account, order: Order): Promise<void> {
+export async function signContract(customer: Account, order: Order): Promise<void> {
   const contract = await customer.api.get(`/orders/${order.id}/contract`);
   const buffer = await sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
   await customer.api.post(`/orders/${order.id}/signature`, {

@@ -9,3 +9,4 @@ mod reconciliation;
 mod shop;
 mod support;
 mod test_drives;
+mod work_queue;

@@ -85,13 +85,13 @@ pub fn create_row_error(code: Code, row_number: usize, value: &str, cause: &str)
         .with_parameter("value", value)
 }
 
-/// The result's lines all end in `\n`. A byte order mark overrides `encoding`.
+/// The result's lines are separated by `\n`. A byte order mark overrides `encoding`.
 fn decode_text(bytes: &[u8], encoding: StatementEncoding) -> ApiResult<String> {
     let (text, encoding, _) = match encoding {
         StatementEncoding::ShiftJis => encoding_rs::SHIFT_JIS.decode(bytes),
         StatementEncoding::Utf8 => encoding_rs::UTF_8.decode(bytes),
     };
-    let text = text.replace("\r\n", "\n").replace('\r', "\n") + "\n";
+    let text = text.replace("\r\n", "\n").replace('\r', "\n");
     let invalid_line_index = text
         .lines()
         .position(|line| line.contains(char::REPLACEMENT_CHARACTER));
@@ -111,18 +111,13 @@ fn read_records(text: &str) -> ApiResult<Vec<Record>> {
         .has_headers(false)
         .flexible(true)
         .from_reader(text.as_bytes());
-    let mut record = csv::StringRecord::new();
     let mut records = Vec::new();
-    while reader
-        .read_record(&mut record)
-        .map_err(ApiError::internal)?
-    {
-        // The record's own position is before the blank lines that the reader skipped.
-        let line_break_count = record.as_slice().matches('\n').count();
-        let is_terminated = !reader.is_done();
-        let row_number =
-            reader.position().line() as usize - line_break_count - usize::from(is_terminated);
-        if line_break_count > 0 {
+    for record in reader.records() {
+        let record = record.map_err(ApiError::internal)?;
+        let row_number = record
+            .position()
+            .map_or(0, |position| get_row_number(text, position));
+        if record.as_slice().contains('\n') {
             let (code, cause) = (
                 Code::StatementRowMalformed,
                 "starts a row with a line break in a quoted cell",
@@ -140,6 +135,12 @@ fn read_records(text: &str) -> ApiResult<Vec<Record>> {
         records.push(Record { row_number, cells });
     }
     Ok(records)
+}
+
+/// A record's position is before the blank lines that the reader skipped.
+fn get_row_number(text: &str, position: &csv::Position) -> usize {
+    let following_bytes = text.bytes().skip(position.byte() as usize);
+    position.line() as usize + following_bytes.take_while(|&byte| byte == b'\n').count()
 }
 
 fn normalize_cell(cell: &str) -> String {

@@ -1,1 +1,5 @@
-
+mod assignment;
+pub mod fixtures;
+mod format;
+mod import;
+mod linking;

@@ -1,0 +1,127 @@
+//! Rows of transfers that an operator has already recorded by hand.
+
+use serde_json::json;
+
+use super::fixtures::*;
+use crate::orders::fixtures::{SalesServer, get_totals};
+
+async fn record_deposit<'a>(server: &'a SalesServer, name_kana: &str) -> PendingDeposit<'a> {
+    let deposit = start_deposit(server, name_kana).await;
+    deposit
+        .purchase
+        .record_transfer(&deposit.payment, 50_000)
+        .await;
+    deposit
+}
+
+#[tokio::test]
+async fn links_row_with_reference_number_without_crediting() {
+    let server = SalesServer::start().await;
+    let deposit = record_deposit(&server, "ヤマダ タロウ").await;
+    assert_eq!(
+        import_deposit_row(&server, &deposit.reference).await["status"],
+        "linked"
+    );
+    assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
+}
+
+#[tokio::test]
+async fn links_only_row_with_date_and_amount_of_receipt() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "ヤマダ タロウ").await;
+    assert_eq!(
+        import_deposit_row(&server, "ｶ)ﾐﾎﾝｼﾖｳｼﾞ").await["status"],
+        "linked"
+    );
+}
+
+#[tokio::test]
+async fn links_receipt_to_one_row_only() {
+    let server = SalesServer::start().await;
+    let deposit = start_deposit(&server, "ヤマダ タロウ").await;
+    deposit
+        .purchase
+        .record_transfer(&deposit.payment, 25_000)
+        .await;
+    let first_part = create_row(&deposit.reference, 25_000, 25_000);
+    let second_part = create_row(&deposit.reference, 25_000, 50_000);
+    assert_eq!(
+        import_rows(&server, &[&first_part]).await,
+        json!(["linked"])
+    );
+    assert_eq!(
+        import_rows(&server, &[&second_part]).await,
+        json!(["matched"])
+    );
+}
+
+#[tokio::test]
+async fn credits_equal_deposit_with_another_reference_number() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "ヤマダ タロウ").await;
+    let other = start_deposit(&server, "サトウ キョウコ").await;
+    assert_eq!(
+        import_deposit_row(&server, &other.reference).await["status"],
+        "matched"
+    );
+}
+
+#[tokio::test]
+async fn chooses_between_equal_rows_by_payer_name() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "サトウ キョウコ").await;
+    let other_row = create_row("ﾔﾏﾀﾞ ﾀﾛｳ", 50_000, 50_000);
+    let payer_row = create_row("ｻﾄｳ ｷﾖｳｺ", 50_000, 100_000);
+    let outcomes = import_rows(&server, &[&other_row, &payer_row]).await;
+    assert_eq!(outcomes, json!(["unmatched", "linked"]));
+}
+
+#[tokio::test]
+async fn links_neither_of_two_equally_likely_rows() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "サトウ キョウコ").await;
+    let first_row = create_row("ﾔﾏﾀﾞ ﾀﾛｳ", 50_000, 50_000);
+    let second_row = create_row("ｽｽﾞｷ ﾊﾅｺ", 50_000, 100_000);
+    let outcomes = import_rows(&server, &[&first_row, &second_row]).await;
+    assert_eq!(outcomes, json!(["unmatched", "unmatched"]));
+}
+
+#[tokio::test]
+async fn never_links_reversed_receipt() {
+    let server = SalesServer::start().await;
+    let deposit = start_deposit(&server, "ヤマダ タロウ").await;
+    let entry = deposit
+        .purchase
+        .record_transfer(&deposit.payment, 50_000)
+        .await;
+    server.reverse_receipt(&entry).await.expect_success();
+    assert_eq!(
+        import_deposit_row(&server, &deposit.reference).await["status"],
+        "matched"
+    );
+}
+
+#[tokio::test]
+async fn assigning_row_recorded_after_its_import_only_links_it() {
+    let server = SalesServer::start().await;
+    let row = import_deposit_row(&server, "ﾔﾏﾀﾞ ﾀﾛｳ").await;
+    let deposit = record_deposit(&server, "ヤマダ タロウ").await;
+    assign_row(&server, &row, &deposit.payment)
+        .await
+        .expect_success();
+    assert_eq!(list_rows(&server).await[0]["status"], "linked");
+    assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
+}
+
+#[tokio::test]
+async fn reopening_linked_row_keeps_receipt() {
+    let server = SalesServer::start().await;
+    let deposit = record_deposit(&server, "ヤマダ タロウ").await;
+    let path = get_row_path(&import_deposit_row(&server, "ｻﾄｳ").await, "reopening");
+    server
+        .post_as_operator(&path, json!({}))
+        .await
+        .expect_success();
+    assert_eq!(list_rows(&server).await[0]["status"], "unmatched");
+    assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
+}
