@@ -102,6 +102,28 @@ test('dragging orbits the car, and the preset brings it back', async ({
     .toBe(true);
 });
 
+test('pinching zooms the car', async ({ page }) => {
+  await openConfigurator(page, 'Nagi');
+  await waitForViewer(page);
+  const presetImage = await readCanvas(page);
+  const session = await page.context().newCDPSession(page);
+
+  for (const [type, offset] of [
+    ['touchStart', 30],
+    ['touchMove', 90],
+  ] as const) {
+    const touchPoints = [
+      { x: 195 - offset, y: 260, id: 0 },
+      { x: 195 + offset, y: 260, id: 1 },
+    ];
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  await expect
+    .poll(async () => (await readCanvas(page)) === presetImage)
+    .toBe(false);
+});
+
 test('a lost context restarts the viewer in the chosen colour', async ({
   page,
 }) => {

@@ -141,7 +141,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radii.full,
-    backgroundColor: colors.track,
+    backgroundColor: colors.surface,
   },
   selectedPill: { backgroundColor: colors.primary },
 }));
