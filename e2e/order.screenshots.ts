@@ -151,3 +151,35 @@ defineScreenshots('delivery', async ({ page, language, capture }) => {
   await page.getByRole('alert').waitFor();
   await capture('order-delivery-setup-refused');
 });
+
+defineScreenshots('failures', async ({ page, language, capture }) => {
+  const { order: text, common } = TEXTS[language];
+  await openApp(page, { path: '/orders' });
+  await page.getByText(text.list.signedOut).waitFor();
+  await capture('orders-signed-out');
+
+  // Publishing a price table would change the prices of every other test.
+  const account = await signInAccount('customer');
+  const quote = await saveDemoQuote(account);
+  await page.route('**/orders/preview?*', async route => {
+    const response = await route.fetch();
+    const totalJpy = quote.totalJpy + 11_000;
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), totalJpy },
+    });
+  });
+  await openApp(page, { path: `/quotes/${quote.id}`, account });
+  await getButton(page, /^(Order|注文へ進む)$/).click();
+  await page.getByText(/¥11,000/).waitFor();
+  await capture('order-review-price-changed');
+
+  const operator = await signInAccount('operator');
+  const { id } = await createOrder(account, operator, 'balance_due');
+  await page.route('**/payments/*/confirm', route => route.abort());
+  await openApp(page, { path: `/orders/${id}` });
+  await getButton(page, text.actions.pay_balance).click();
+  await getButton(page, TEXTS[language].payment.startTransfer).click();
+  await getButton(page, common.retry).scrollIntoViewIfNeeded();
+  await capture('payment-unreachable');
+});
