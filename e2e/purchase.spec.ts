@@ -69,7 +69,9 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
     await getButton(consolePage, 'Send sign-in link').click();
     await consolePage.goto(await waitForSignInLink(OPERATOR_EMAIL, startedAt));
     await getButton(consolePage, 'Sign in').click();
-    await consolePage.getByRole('link', { name: 'Orders', exact: true }).click();
+    await consolePage
+      .getByRole('link', { name: 'Orders', exact: true })
+      .click();
     await consolePage.getByRole('searchbox').fill(email);
     await expect(consolePage.getByRole('row')).toHaveCount(2);
     await consolePage.getByRole('cell', { name: /見本 花子/ }).click();

@@ -6,10 +6,17 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
-import { Button, Card, Notice, QueryState, Screen } from '../ui';
+import {
+  Button,
+  Card,
+  DocumentSkeleton,
+  DocumentText,
+  Notice,
+  QueryState,
+  Screen,
+} from '../ui';
 import type { ScreenScrollRef } from '../ui';
 import { CheckoutSteps } from './CheckoutSteps';
-import { DocumentSkeleton, DocumentText } from './DocumentText';
 
 interface ContractReaderProps {
   contractQuery: UseQueryResult<Schemas['Contract']>;

@@ -18,6 +18,7 @@ import {
   Button,
   Column,
   DiscardChangesGuard,
+  DocumentText,
   FormError,
   FormTextField,
   IconButton,
@@ -28,7 +29,6 @@ import {
   useFormErrorHandler,
 } from '../ui';
 import { CheckoutSteps } from './CheckoutSteps';
-import { DocumentText } from './DocumentText';
 import { SignatureField } from './SignatureField';
 
 interface SignatureFormProps {

@@ -34,6 +34,12 @@ export function PaymentMethodForm({
     ? t('payment.payAmount', { amountJpy: payment.remainingJpy })
     : t('payment.startTransfer');
 
+  // Another method is a new choice, so the button names its action again instead of Retry.
+  function selectCard(card: PaymentCard | undefined): void {
+    confirmation.reset();
+    setSelectedCard(card);
+  }
+
   return (
     <>
       <Column accessible>
@@ -49,7 +55,7 @@ export function PaymentMethodForm({
           icon="business-outline"
           isSelected={!selectedCard}
           disabled={confirmation.isPending}
-          onPress={() => setSelectedCard(undefined)}
+          onPress={() => selectCard(undefined)}
         />
         {cards.map(card => (
           <RadioCard
@@ -59,7 +65,7 @@ export function PaymentMethodForm({
             icon="card-outline"
             isSelected={card === selectedCard}
             disabled={confirmation.isPending}
-            onPress={() => setSelectedCard(card)}
+            onPress={() => selectCard(card)}
           />
         ))}
       </Column>

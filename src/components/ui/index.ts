@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './ConfirmSheet';
 export * from './CopyableRow';
 export * from './DetailRow';
+export * from './DocumentText';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './FadeUp';

@@ -16,7 +16,8 @@ export const progressEn = {
     exact: 'On {{dueDate, dateWithWeekday}}',
     past: 'Was due {{dueDate, dateWithWeekday}}',
   },
-  expiry: 'Otherwise the order is cancelled on {{expiresAt, dateTime}}.',
+  expiry:
+    'After {{expiresAt, dateTime}}, the order is cancelled automatically.',
   nextSteps: {
     sign_contract: {
       title: 'Sign the contract',

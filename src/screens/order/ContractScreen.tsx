@@ -3,14 +3,12 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  DocumentSkeleton,
-  DocumentText,
-} from '../../components/order/DocumentText';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
 import {
   Card,
   DetailRow,
+  DocumentSkeleton,
+  DocumentText,
   ErrorNotice,
   Notice,
   Screen,

@@ -99,7 +99,7 @@ test('an unsigned order shows when it is cancelled automatically', async () => {
     createOrder('awaiting_signature', { expiresAt: '2027-01-17T03:00:00Z' }),
   );
 
-  expect(screen.getByText(/cancelled on 17 Jan 2027, 12:00/)).toBeVisible();
+  expect(screen.getByText(/^After 17 Jan 2027, 12:00/)).toBeVisible();
 });
 
 test('the timeline leaves a reversed step undone', async () => {

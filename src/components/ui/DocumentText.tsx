@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Column, Skeleton, SkeletonGroup, Text } from '../ui';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 const HEADING_PREFIX = '# ';
 
