@@ -73,7 +73,7 @@ export function ItemPriceTable({
       empty={t('pricing.draft.noItems')}
       columns={[
         {
-          title: t('catalogue.models.title'),
+          title: t('pricing.draft.model'),
           width: 160,
           render: (_, item) => formatModel(item),
         },

@@ -7,6 +7,7 @@ export const en = {
   hasChanges: 'Unpublished changes',
   draft: {
     title: 'Draft',
+    model: 'Model',
     save: 'Save draft',
     saved: 'Draft saved. Review it to publish.',
     noItems: 'Nothing to price yet. Add it in the catalogue first.',

@@ -9,6 +9,7 @@ export const ja: typeof en = {
   hasChanges: '未公開の変更あり',
   draft: {
     title: '下書き',
+    model: 'モデル',
     save: '下書きを保存',
     saved: '下書きを保存しました。「確認と公開」から公開できます。',
     noItems: '価格を設定する項目がありません。先にカタログへ登録してください。',
