@@ -23,7 +23,11 @@ export function MainMenu(): ReactNode {
       .filter(entry => entry.group === group)
       .map(({ path, icon, labelKey }) => ({
         key: path,
-        icon: <span aria-hidden>{icon}</span>,
+        icon: (
+          <span aria-hidden style={{ display: 'inline-flex' }}>
+            {icon}
+          </span>
+        ),
         label: <Link to={path}>{t(labelKey)}</Link>,
       })),
   }));

@@ -24,6 +24,7 @@ export function DeliveryCard({ order }: OrderProps): ReactNode {
           size="small"
           layout="vertical"
           colon={false}
+          styles={{ label: { marginBottom: -8, fontSize: 12 } }}
           column={1}
           items={[
             {
