@@ -3,9 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextPair } from '../../../components/TextPair';
-import type { OrderProps } from './types';
+import type { Order } from './types';
 
-export function CustomerCard({ order }: OrderProps): ReactNode {
+interface CustomerCardProps {
+  order: Pick<Order, 'buyer'> &
+    Partial<Pick<Order, 'referralCodeUsed' | 'referralStatus'>>;
+}
+
+export function CustomerCard({ order }: CustomerCardProps): ReactNode {
   const { t } = useTranslation();
   const { buyer, referralCodeUsed, referralStatus } = order;
   const items = [

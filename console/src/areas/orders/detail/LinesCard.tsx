@@ -54,11 +54,11 @@ export function LinesCard({ order }: OrderProps): ReactNode {
   );
 }
 
-function AmountRow({
+export function AmountRow({
   label,
   amountJpy,
 }: {
-  label: string;
+  label: ReactNode;
   amountJpy: number;
 }): ReactNode {
   return (
