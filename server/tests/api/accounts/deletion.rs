@@ -1,8 +1,7 @@
-use ruri_dev::api_client::get_id;
-use ruri_server::users::{UserId, lock_buyer};
 use serde_json::{Value, json};
 
 use super::fixtures::*;
+use crate::orders::fixtures::SalesServer;
 use crate::support::TestServer;
 
 #[tokio::test]
@@ -54,15 +53,55 @@ async fn starts_new_account_for_same_address() {
 }
 
 #[tokio::test]
-async fn refuses_purchase_authenticated_before_deletion() {
-    let server = TestServer::start().await;
-    let customer = server.sign_in_customer(EMAIL).await;
-    let user_id = UserId(
-        get_id(&customer.get("/me").await.expect_success())
-            .parse()
-            .unwrap(),
-    );
-    customer.delete("/me").await.expect_success();
-    let result = lock_buyer(&mut server.state.pool.acquire().await.unwrap(), user_id).await;
-    assert_eq!(result.err().unwrap().status, 401);
+async fn refuses_while_order_is_in_progress() {
+    let server = SalesServer::start().await;
+    server.create_purchase("confirmed").await;
+    server
+        .buyer
+        .delete("/me")
+        .await
+        .expect_problem(409, "deletion_blocked_by_order");
+    server.buyer.get("/me").await.expect_success();
+}
+
+#[tokio::test]
+async fn refuses_while_refund_is_owed() {
+    let server = SalesServer::start().await;
+    server
+        .create_purchase("confirmed")
+        .await
+        .cancel_order()
+        .await
+        .expect_success();
+    server
+        .buyer
+        .delete("/me")
+        .await
+        .expect_problem(409, "deletion_blocked_by_refund");
+}
+
+#[tokio::test]
+async fn refuses_while_reward_is_owed() {
+    let server = SalesServer::start().await;
+    let referrer = server.sign_in_customer("referrer@example.com").await;
+    let user = referrer.get("/me").await.expect_success();
+    server
+        .place_order(&server.buyer, user["referralCode"].as_str())
+        .await
+        .advance_to("delivered")
+        .await;
+    referrer
+        .delete("/me")
+        .await
+        .expect_problem(409, "deletion_blocked_by_reward");
+}
+
+#[tokio::test]
+async fn removes_quotes_and_retains_contract_and_payments() {
+    let server = SalesServer::start().await;
+    server.create_purchase("delivered").await;
+    server.buyer.delete("/me").await.expect_success();
+    for (table, expected_count) in [("quotes", 0), ("contracts", 1), ("payments", 2)] {
+        assert_eq!(count_rows(&server, table).await, expected_count, "{table}");
+    }
 }
