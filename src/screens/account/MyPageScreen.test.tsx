@@ -19,7 +19,8 @@ async function renderSignedIn(user = createUser()) {
 
 async function signOut() {
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' })[1]);
+  // The sheet's button has a label, and the row has only text.
+  fireEvent.press(screen.getByLabelText('Sign out'));
   await screen.findByText('Signed out');
 }
 
