@@ -1,31 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   Card,
   Column,
+  DocumentSkeleton,
+  DocumentText,
   QueryState,
   Screen,
-  Skeleton,
-  SkeletonGroup,
   Text,
 } from '../../components/ui';
 import { useLegalDocumentQuery, useSellerQuery } from '../../hooks/useSeller';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
-
-const HEADING_PREFIX = '# ';
-
-const textSkeleton = (
-  <SkeletonGroup>
-    {(['45%', '100%', '100%', '70%', '40%', '100%', '85%'] as const).map(
-      (width, index) => (
-        <Skeleton key={index} width={width} />
-      ),
-    )}
-  </SkeletonGroup>
-);
 
 export function LegalDocumentScreen({
   route,
@@ -37,30 +23,13 @@ export function LegalDocumentScreen({
   return (
     <Screen title={t(`account.legal.${kind}`)}>
       {kind === 'seller_notice' && <SellerDetails />}
-      <QueryState query={documentQuery} skeleton={textSkeleton}>
+      <QueryState query={documentQuery} skeleton={<DocumentSkeleton />}>
         {({ text, updatedAt }) => (
           <Column gap="xs">
             <Text variant="caption" color="textSecondary">
               {t('account.legal.updatedAt', { updatedAt })}
             </Text>
-            {localize(text)
-              .split(/\n+/)
-              .map((line, index) =>
-                line.startsWith(HEADING_PREFIX) ? (
-                  <Text
-                    key={index}
-                    role="heading"
-                    variant="heading"
-                    style={styles.heading}
-                  >
-                    {line.slice(HEADING_PREFIX.length)}
-                  </Text>
-                ) : (
-                  <Text key={index} color="textSecondary" selectable>
-                    {line}
-                  </Text>
-                ),
-              )}
+            <DocumentText text={localize(text)} />
           </Column>
         )}
       </QueryState>
@@ -72,7 +41,7 @@ function SellerDetails(): ReactNode {
   const { t, localize } = useI18n();
   const sellerQuery = useSellerQuery();
   return (
-    <QueryState query={sellerQuery} skeleton={textSkeleton}>
+    <QueryState query={sellerQuery} skeleton={<DocumentSkeleton />}>
       {seller => (
         <Card>
           {[
@@ -99,5 +68,3 @@ function SellerDetails(): ReactNode {
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({ heading: { marginTop: spacing.md } });
