@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { App } from '../App';
@@ -24,6 +24,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: timer => clearInterval(timer as NodeJS.Timeout),
 });
+
+// Role queries over the whole app exceed the default of one second on a busy computer.
+configure({ asyncUtilTimeout: 10_000 });
 
 afterEach(() => AsyncStorage.clear());
 

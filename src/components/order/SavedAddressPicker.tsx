@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useAddressesQuery } from '../../hooks/useAddresses';
+import type { Address } from '../../hooks/useAddresses';
 import { useI18n } from '../../i18n';
 import { formatAddressLines } from '../../utils/address';
 import { ListRow, RowGroup, SelectSheet } from '../ui';
@@ -11,11 +11,12 @@ import type { DeliveryForm } from './deliveryForm';
 /** Fills the form from the address book. Renders nothing while that is empty. */
 export function SavedAddressPicker({
   form,
+  addresses,
 }: {
   form: DeliveryForm;
+  addresses: readonly Address[];
 }): ReactNode {
   const { t } = useI18n();
-  const addresses = useAddressesQuery().data ?? [];
   const [isOpen, setIsOpen] = useState(false);
 
   function fillAddress(addressId: string): void {

@@ -20,6 +20,8 @@ import {
   SegmentedControl,
   useToast,
 } from '../../components/ui';
+import { useAddressesQuery } from '../../hooks/useAddresses';
+import type { Address } from '../../hooks/useAddresses';
 import { useOrderQuery, useSaveDeliveryMutation } from '../../hooks/useOrders';
 import type { Order } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
@@ -34,6 +36,7 @@ export function DeliverySetupScreen({
   navigation,
 }: ScreenProps<'DeliverySetup'>): ReactNode {
   const { t } = useI18n();
+  const addresses = useAddressesQuery().data ?? [];
   const title = t('order.delivery.setupTitle');
   return (
     <OrderQueryScreen
@@ -43,7 +46,7 @@ export function DeliverySetupScreen({
     >
       {order =>
         order.canSetUpDelivery ? (
-          <DeliverySetupForm order={order} />
+          <DeliverySetupForm order={order} addresses={addresses} />
         ) : (
           <Screen title={title}>
             <EmptyState
@@ -62,7 +65,15 @@ export function DeliverySetupScreen({
   );
 }
 
-function DeliverySetupForm({ order }: { order: Order }): ReactNode {
+interface DeliverySetupFormProps {
+  order: Order;
+  addresses: readonly Address[];
+}
+
+function DeliverySetupForm({
+  order,
+  addresses,
+}: DeliverySetupFormProps): ReactNode {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -105,7 +116,7 @@ function DeliverySetupForm({ order }: { order: Order }): ReactNode {
           postcode: formatPostcode(order.quotedPostcode),
         })}
       >
-        <SavedAddressPicker form={form} />
+        <SavedAddressPicker form={form} addresses={addresses} />
         <DeliveryMap form={form} />
         <AddressFields form={form} />
       </Section>
