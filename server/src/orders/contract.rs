@@ -40,6 +40,13 @@ pub struct SaleTerm {
     text: LocalizedText,
 }
 
+impl SaleTerm {
+    pub fn new(japanese_label: &str, english_label: &str, text: LocalizedText) -> Self {
+        let label = LocalizedText::new(japanese_label, english_label);
+        Self { label, text }
+    }
+}
+
 pub fn list_sale_terms(car: &CarDescription) -> Vec<SaleTerm> {
     let (offer_days, balance_days) = (OFFER_PERIOD.num_days(), BALANCE_PERIOD.num_days());
     let payment = LocalizedText::new(
@@ -69,10 +76,7 @@ pub fn list_sale_terms(car: &CarDescription) -> Vec<SaleTerm> {
         ("お申込みの期限", "Offer deadline", deadline),
         ("キャンセル・返品", "Cancellation and returns", cancellation),
     ]
-    .map(|(japanese, english, text)| SaleTerm {
-        label: LocalizedText::new(japanese, english),
-        text,
-    })
+    .map(|(japanese, english, text)| SaleTerm::new(japanese, english, text))
     .into()
 }
 

@@ -14,7 +14,7 @@ use super::search::store_search_terms;
 use super::transition::append_status_event;
 use super::{Actor, Cause, OrderErrorCode, OrderId};
 use crate::auth::AuthenticatedUser;
-use crate::error::{ApiError, ApiResult, ConstraintExt};
+use crate::error::{ApiError, ApiResult, ConstraintExt, ErrorCode};
 use crate::http::{ApiRouter, Json, Query};
 use crate::input::{Amount, LocalizedDocument, Postcode, Prefecture};
 use crate::money::Yen;
@@ -120,7 +120,11 @@ async fn create_order(
         return commit_customer_change(&state, transaction, order_id).await;
     }
     let quote = quote?;
-    validate_total(request.expected_total_jpy.0, quote.total_jpy)?;
+    validate_total(
+        request.expected_total_jpy.0,
+        quote.total_jpy,
+        OrderErrorCode::OrderTotalChanged,
+    )?;
     let code = request.referral_code.filter(|code| !code.is_empty());
     let referrer_id = match &code {
         Some(code) => Some(validate_referral_code(&mut transaction, user_id, code).await?),
@@ -154,12 +158,17 @@ async fn find_quote_order(
     .await?)
 }
 
-fn validate_total(expected_jpy: Yen, total_jpy: Yen) -> ApiResult<()> {
+/// Fails with `code` unless the total is the one that the customer saw.
+pub fn validate_total(
+    expected_jpy: Yen,
+    total_jpy: Yen,
+    code: impl Into<ErrorCode>,
+) -> ApiResult<()> {
     if expected_jpy == total_jpy {
         return Ok(());
     }
     let detail = format!("expectedTotalJpy {expected_jpy} differs from the total {total_jpy}");
-    let error = ApiError::conflict(OrderErrorCode::OrderTotalChanged, detail);
+    let error = ApiError::conflict(code, detail);
     Err(error
         .with_field("expectedTotalJpy")
         .with_parameter("totalJpy", total_jpy)
@@ -203,7 +212,7 @@ async fn insert_order(
     Ok(order)
 }
 
-fn copy_buyer(buyer: Buyer) -> OrderBuyer {
+pub fn copy_buyer(buyer: Buyer) -> OrderBuyer {
     OrderBuyer {
         name_kanji: buyer.name_kanji,
         name_kana: buyer.name_kana,

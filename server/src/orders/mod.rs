@@ -29,11 +29,14 @@ mod transition;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+pub use contract::SaleTerm;
+pub use creation::{copy_buyer, validate_total};
 pub use deletion::{DeletionBlocker, find_deletion_blocker};
-pub use model::OrderId;
+pub use model::{OrderBuyer, OrderId};
 pub use notice::Notice;
 pub use payment_target::{apply_payments, lock_payment_target};
 pub use scheduled_tasks::run_scheduled_tasks;
+pub use search::create_search_prefix;
 pub use status::OrderStatus;
 pub use transition::{Actor, Cause};
 

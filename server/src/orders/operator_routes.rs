@@ -18,7 +18,7 @@ use crate::error::ApiResult;
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
 use crate::input::BankAccount;
 use crate::money::Yen;
-use crate::payments::{LedgerEntry, LedgerEntryId, list_ledger_entries};
+use crate::payments::{LedgerEntry, LedgerEntryId, list_ledger_entries, list_reversible_ids};
 use crate::quotes::CarDescription;
 use crate::state::AppState;
 
@@ -123,28 +123,16 @@ pub async fn load_operator_detail(
 ) -> ApiResult<OperatorOrderDetail> {
     let aggregate = load_aggregate(connection, order_id).await?;
     let ledger_entries = list_ledger_entries(connection, order_id.0).await?;
+    let target = aggregate.order.to_payment_target();
     Ok(OperatorOrderDetail {
         contract: load_contract(connection, order_id).await?,
-        reversible_entry_ids: list_reversible_ids(&aggregate.order, &ledger_entries),
+        reversible_entry_ids: list_reversible_ids(&target, &ledger_entries),
         ledger_entries,
         payout_account: aggregate.payout_account.clone(),
         earliest_delivery_date: aggregate.get_earliest_delivery_date(),
         actions: list_actions(&aggregate.order),
         record: OrderRecord::new(aggregate, now),
     })
-}
-
-fn list_reversible_ids(order: &Order, entries: &[LedgerEntry]) -> Vec<LedgerEntryId> {
-    let reversed_ids: Vec<_> = entries
-        .iter()
-        .filter_map(|entry| entry.reversed_entry_id)
-        .collect();
-    entries
-        .iter()
-        .filter(|entry| order.status.allows_reversal() && entry.is_transfer_receipt())
-        .map(|entry| entry.id)
-        .filter(|id| !reversed_ids.contains(id))
-        .collect()
 }
 
 fn list_actions(order: &Order) -> Vec<OperatorOrderAction> {

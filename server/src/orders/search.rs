@@ -80,7 +80,7 @@ pub async fn find_orders(
     .await?)
 }
 
-fn create_search_prefix(search: &str) -> String {
+pub fn create_search_prefix(search: &str) -> String {
     let is_international = create_match_key(search).starts_with('+');
     match is_international.then(|| search.parse::<Phone>()) {
         Some(Ok(phone)) => create_term(&phone),

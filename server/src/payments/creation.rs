@@ -93,7 +93,7 @@ pub(super) async fn insert_payment(
     Ok(payment_id)
 }
 
-pub(super) fn create_key_reuse_error(key: impl Display) -> ApiError {
+pub fn create_key_reuse_error(key: impl Display) -> ApiError {
     let detail = format!("idempotency key {key} was used with different parameters");
     ApiError::conflict(PaymentErrorCode::IdempotencyKeyReused, detail).with_field("idempotencyKey")
 }

@@ -117,6 +117,7 @@ fn get_payment_label(kind: PaymentKind) -> &'static str {
     match kind {
         PaymentKind::Deposit => "申込金",
         PaymentKind::Balance => "残金",
+        PaymentKind::Shop => "ショップ",
     }
 }
 

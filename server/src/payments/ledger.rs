@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::creation::create_key_reuse_error;
-use super::{PaymentErrorCode, PaymentId};
+use super::{PaymentErrorCode, PaymentId, PaymentTarget};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::id::define_id;
 use crate::money::Yen;
@@ -111,4 +111,18 @@ pub async fn list_ledger_entries(
     .fetch_all(connection)
     .await?;
     Ok(entries.into_iter().map(|entry| entry.0).collect())
+}
+
+/// Returns the ids of the target's `entries` that an operator can reverse now.
+pub fn list_reversible_ids(target: &PaymentTarget, entries: &[LedgerEntry]) -> Vec<LedgerEntryId> {
+    let reversed_ids: Vec<_> = entries
+        .iter()
+        .filter_map(|entry| entry.reversed_entry_id)
+        .collect();
+    entries
+        .iter()
+        .filter(|entry| target.allows_reversal && entry.is_transfer_receipt())
+        .map(|entry| entry.id)
+        .filter(|id| !reversed_ids.contains(id))
+        .collect()
 }

@@ -25,7 +25,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 pub use cancellation::cancel_target_payments;
-pub use ledger::{LedgerEntry, LedgerEntryId, LedgerEntryKind, LedgerSource, list_ledger_entries};
+pub use creation::create_key_reuse_error;
+pub use ledger::{
+    LedgerEntry, LedgerEntryId, LedgerEntryKind, LedgerSource, list_ledger_entries,
+    list_reversible_ids,
+};
 pub use model::{
     IdempotencyKey, Payment, PaymentFailureReason, PaymentId, PaymentKind, PaymentMethod,
     PaymentStatus, list_target_payments,

@@ -44,6 +44,7 @@ fn parse_token(input: &str) -> Result<String, String> {
 pub enum PaymentKind {
     Deposit,
     Balance,
+    Shop,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
@@ -82,7 +83,7 @@ pub struct Payment {
     pub id: PaymentId,
     pub user_id: UserId,
     pub kind: PaymentKind,
-    /// The id of the order that this payment pays for.
+    /// The id of the order or shop order that this payment pays for.
     pub target_id: Uuid,
     /// That order's number.
     pub target_number: String,

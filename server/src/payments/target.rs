@@ -10,6 +10,7 @@ use crate::language::LocalizedText;
 use crate::live::LiveTopic;
 use crate::money::Yen;
 use crate::orders::{self, Cause};
+use crate::shop;
 use crate::state::AppState;
 use crate::users::UserId;
 
@@ -45,6 +46,7 @@ pub(super) async fn lock_target(
         PaymentKind::Deposit | PaymentKind::Balance => {
             orders::lock_payment_target(connection, target_id.into()).await
         }
+        PaymentKind::Shop => shop::lock_payment_target(connection, target_id.into()).await,
     }
 }
 
@@ -59,6 +61,7 @@ pub(super) async fn update_target_status(
         PaymentKind::Deposit | PaymentKind::Balance => {
             orders::apply_payments(state, connection, payment.target_id.into(), cause).await
         }
+        PaymentKind::Shop => shop::apply_payment(connection, payment, state.now()).await,
     }
 }
 

@@ -5,7 +5,8 @@ mod operator_routes;
 mod public_routes;
 mod store;
 
-pub use model::{ClosedDays, LegalDocumentKind, Seller};
+pub use model::{ClosedDays, LegalDocumentKind, Seller, Setting};
+pub use operator_routes::{Versioned, parse_row, save_setting};
 pub use store::{find_setting, load_legal_document, load_setting};
 
 use crate::http::ApiRouter;

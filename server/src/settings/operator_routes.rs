@@ -28,7 +28,7 @@ pub fn build_routes() -> ApiRouter {
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
-struct Versioned<T> {
+pub struct Versioned<T> {
     /// In a request, the version that was loaded, or 0 for a setting that is unset.
     version: i32,
     value: T,
@@ -139,12 +139,14 @@ async fn update_legal_document(
     save_setting(&state, operator, kind.get_key(), request).await
 }
 
-fn parse_row<T: DeserializeOwned>(row: Option<(i32, Value)>) -> ApiResult<Option<Versioned<T>>> {
+pub fn parse_row<T: DeserializeOwned>(
+    row: Option<(i32, Value)>,
+) -> ApiResult<Option<Versioned<T>>> {
     row.map(|(version, value)| parse_value(value).map(|value| Versioned { version, value }))
         .transpose()
 }
 
-async fn save_setting<T: Serialize>(
+pub async fn save_setting<T: Serialize>(
     state: &AppState,
     AuthenticatedOperator(operator_id): AuthenticatedOperator,
     key: &str,

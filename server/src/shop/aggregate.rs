@@ -57,7 +57,10 @@ pub struct ShopOrderDetail {
 impl From<ShopOrderAggregate> for ShopOrderDetail {
     fn from(aggregate: ShopOrderAggregate) -> Self {
         let is_open = |refund: &Refund| {
-            matches!(refund.status, RefundStatus::ToDecide | RefundStatus::Approved)
+            matches!(
+                refund.status,
+                RefundStatus::ToDecide | RefundStatus::Approved
+            )
         };
         let get_net_amount = |payment: &Payment| payment.received_jpy - payment.refunded_jpy;
         Self {

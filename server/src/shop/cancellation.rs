@@ -63,7 +63,9 @@ pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
 async fn cancel_if_expired(state: &AppState, order_id: ShopOrderId) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     let mut order = lock_shop_order(&mut transaction, order_id).await?;
-    let expiry = load_aggregate(&mut transaction, order_id).await?.get_expiry();
+    let expiry = load_aggregate(&mut transaction, order_id)
+        .await?
+        .get_expiry();
     if expiry.is_some_and(|expiry| expiry <= state.now()) {
         let cause = Cause::new(Actor::System);
         cancel_locked_order(state, &mut transaction, &mut order, cause).await?;

@@ -63,6 +63,9 @@ impl CartLine {
 impl Cart {
     pub fn matches_items(&self, items: &[ShopOrderItem]) -> bool {
         let quantities = items.iter().map(|item| (item.product_id, item.quantity));
-        quantities.eq(self.lines.iter().map(|line| (line.product_id, line.quantity)))
+        quantities.eq(self
+            .lines
+            .iter()
+            .map(|line| (line.product_id, line.quantity)))
     }
 }

@@ -115,7 +115,9 @@ async fn find_repeated_order(
         return Ok(Some(aggregate));
     }
     if earlier.unpaid_count >= MAX_UNPAID_ORDER_COUNT {
-        let detail = format!("user {user_id} has MAX_UNPAID_ORDER_COUNT {MAX_UNPAID_ORDER_COUNT} unpaid shop orders");
+        let detail = format!(
+            "user {user_id} has MAX_UNPAID_ORDER_COUNT {MAX_UNPAID_ORDER_COUNT} unpaid shop orders"
+        );
         let error = ApiError::conflict(ShopErrorCode::TooManyUnpaidShopOrders, detail);
         return Err(error.with_parameter("maxCount", MAX_UNPAID_ORDER_COUNT));
     }

@@ -38,7 +38,9 @@ async fn list_shop_orders(
     .fetch_all(&state.pool)
     .await?;
     let details = rows.into_iter().map(|row| ShopOrderDetail::from(row.0));
-    Ok(Json(page.build_page(details.collect(), |detail| detail.order.id.0)))
+    Ok(Json(
+        page.build_page(details.collect(), |detail| detail.order.id.0),
+    ))
 }
 
 /// Get a shop order with its payments and refunds.

@@ -34,7 +34,11 @@ pub async fn send_shipment_notice(
     let destination = &order.destination;
     notice
         .with_detail("配送業者", "Carrier", &shipment.carrier)
-        .with_detail("お問い合わせ番号", "Tracking number", &shipment.tracking_number)
+        .with_detail(
+            "お問い合わせ番号",
+            "Tracking number",
+            shipment.tracking_number.as_str(),
+        )
         .with_detail("お受取人", "Recipient", &destination.recipient_name)
         .with_detail("お届け先", "Address", destination.address.format_line())
         .send_notice(connection)
@@ -68,7 +72,10 @@ pub async fn send_cancellation_notice(
     let Some(notice) = start_notice(state, connection, order).await? else {
         return Ok(());
     };
-    let notice = notice.with_subject("ショップのご注文をキャンセルしました", "Your shop order is cancelled");
+    let notice = notice.with_subject(
+        "ショップのご注文をキャンセルしました",
+        "Your shop order is cancelled",
+    );
     let mut notice = match cause.actor {
         Actor::System => notice.with_paragraph(
             "期限までにお支払いのお手続きがなかったため、下記のご注文をキャンセルしました。ショップから改めてご注文いただけます。",
@@ -90,5 +97,8 @@ async fn start_notice(
     connection: &mut PgConnection,
     order: &ShopOrder,
 ) -> ApiResult<Option<Notice>> {
-    order.to_payment_target().start_notice(state, connection).await
+    order
+        .to_payment_target()
+        .start_notice(state, connection)
+        .await
 }

@@ -36,7 +36,8 @@ impl ShopOrder {
 
     fn format_items(&self, language: Language) -> String {
         let items = self.items.iter();
-        let lines = items.map(|item| format!("{} × {}", item.name.get_text(language), item.quantity));
+        let lines =
+            items.map(|item| format!("{} × {}", item.name.get_text(language), item.quantity));
         Vec::from_iter(lines).join(language.select("、", ", "))
     }
 }
@@ -45,7 +46,9 @@ pub async fn lock_payment_target(
     connection: &mut PgConnection,
     order_id: ShopOrderId,
 ) -> ApiResult<PaymentTarget> {
-    Ok(lock_shop_order(connection, order_id).await?.to_payment_target())
+    Ok(lock_shop_order(connection, order_id)
+        .await?
+        .to_payment_target())
 }
 
 /// Marks the locked order paid when `payment` has succeeded, and unpaid after a reversal.

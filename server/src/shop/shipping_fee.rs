@@ -42,9 +42,12 @@ async fn get_shipping_fee(
     State(state): State<AppState>,
     _: AuthenticatedOperator,
 ) -> ApiResult<Json<ShopSettings>> {
-    let row = sqlx::query!("SELECT version, value FROM settings WHERE key = $1", ShippingFee::KEY)
-        .fetch_optional(&state.pool)
-        .await?;
+    let row = sqlx::query!(
+        "SELECT version, value FROM settings WHERE key = $1",
+        ShippingFee::KEY
+    )
+    .fetch_optional(&state.pool)
+    .await?;
     let shipping_fee = parse_row(row.map(|row| (row.version, row.value)))?;
     Ok(Json(ShopSettings { shipping_fee }))
 }

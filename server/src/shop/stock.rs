@@ -34,7 +34,10 @@ pub async fn reserve_stock(
     let products = lock_products(connection, product_ids).await?;
     let (mut items, mut short_ids) = (Vec::new(), Vec::new());
     for line in &cart.lines {
-        match products.iter().find(|product| product.id == line.product_id) {
+        match products
+            .iter()
+            .find(|product| product.id == line.product_id)
+        {
             Some(product) if product.is_active && product.stock >= line.quantity => {
                 items.push(ShopOrderItem::new(product, line.quantity));
             }

@@ -58,12 +58,18 @@ fn list_sale_terms() -> Vec<SaleTerm> {
         "Pay after placing the order, by a method offered in the app. Bank transfer fees are at your expense.",
     );
     let deadline = LocalizedText::new(
-        format!("ご注文から{minutes}分以内にお支払いのお手続きがない場合、ご注文は自動的にキャンセルされます。"),
+        format!(
+            "ご注文から{minutes}分以内にお支払いのお手続きがない場合、ご注文は自動的にキャンセルされます。"
+        ),
         format!("The order is cancelled unless you start its payment within {minutes} minutes."),
     );
     let returns = LocalizedText::new(
-        format!("発送前はアプリからキャンセルできます。発送後は、お客様のご都合による返品はできません。不良品は、到着から{DEFECT_REPORT_DAYS}日以内にご連絡いただければ、当社の負担で交換します。"),
-        format!("You can cancel in the app until we ship. After that, you cannot return goods for your own reasons. Tell us about a defect within {DEFECT_REPORT_DAYS} days of arrival, and we will replace the item at our expense."),
+        format!(
+            "発送前はアプリからキャンセルできます。発送後は、お客様のご都合による返品はできません。不良品は、到着から{DEFECT_REPORT_DAYS}日以内にご連絡いただければ、当社の負担で交換します。"
+        ),
+        format!(
+            "You can cancel in the app until we ship. After that, you cannot return goods for your own reasons. Tell us about a defect within {DEFECT_REPORT_DAYS} days of arrival, and we will replace the item at our expense."
+        ),
     );
     vec![
         SaleTerm::new("お支払いの時期と方法", "When and how to pay", payment),

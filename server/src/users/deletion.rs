@@ -12,6 +12,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
 use crate::live::publish_session_revocation;
 use crate::orders::{self, DeletionBlocker};
+use crate::shop;
 use crate::state::AppState;
 
 pub fn build_routes() -> ApiRouter {
@@ -51,6 +52,12 @@ async fn find_blocker(
 ) -> ApiResult<Option<(AccountErrorCode, &'static str)>> {
     use AccountErrorCode::*;
 
+    if shop::has_order_in_progress(connection, user_id).await? {
+        return Ok(Some((
+            DeletionBlockedByShopOrder,
+            "a shop order in progress",
+        )));
+    }
     let blocker = orders::find_deletion_blocker(connection, user_id).await?;
     Ok(blocker.map(|blocker| match blocker {
         DeletionBlocker::OrderInProgress => (DeletionBlockedByOrder, "an order in progress"),

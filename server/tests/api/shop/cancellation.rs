@@ -22,7 +22,12 @@ async fn releases_stock_once_for_repeated_cancellation() {
 #[tokio::test]
 async fn opens_refund_when_paid_order_is_cancelled() {
     let server = ShopServer::start().await;
-    let order = server.order_mugs("paid").await.cancel_order().await.expect_success();
+    let order = server
+        .order_mugs("paid")
+        .await
+        .cancel_order()
+        .await
+        .expect_success();
     assert_eq!(
         select_fields(&order["refunds"][0], &["status", "amountJpy"]),
         json!(["to_decide", 4660])
@@ -39,7 +44,10 @@ async fn keeps_order_cancelled_when_its_refund_is_paid() {
     server.decide_refund(refund, 4660).await.expect_success();
     server.pay_refund(refund).await.expect_success();
     let order = purchase.get_order().await;
-    assert_eq!(select_fields(&order, &["status", "paidJpy"]), json!(["cancelled", 0]));
+    assert_eq!(
+        select_fields(&order, &["status", "paidJpy"]),
+        json!(["cancelled", 0])
+    );
 }
 
 #[tokio::test]
@@ -95,7 +103,10 @@ async fn restarts_reservation_period_at_declined_payment() {
     server.clock.advance_by(TimeDelta::minutes(20));
     purchase.pay_by_card("test_declined").await.expect_success();
     run_tasks_after(&server, TimeDelta::minutes(29)).await;
-    assert_eq!(purchase.get_order().await["expiresAt"], "2027-04-01T03:50:00Z");
+    assert_eq!(
+        purchase.get_order().await["expiresAt"],
+        "2027-04-01T03:50:00Z"
+    );
 }
 
 #[tokio::test]
@@ -103,7 +114,10 @@ async fn refuses_payment_of_expired_order() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
     run_tasks_after(&server, TimeDelta::minutes(30)).await;
-    purchase.create_payment().await.expect_problem(409, "payment_not_due");
+    purchase
+        .create_payment()
+        .await
+        .expect_problem(409, "payment_not_due");
 }
 
 #[tokio::test]

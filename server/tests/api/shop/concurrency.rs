@@ -11,13 +11,20 @@ const LOCK_SHOP_ORDERS: &str = "SELECT FROM shop_orders FOR UPDATE";
 async fn sign_in_customers(server: &ShopServer, count: usize) -> Vec<ApiClient> {
     let mut customers = Vec::new();
     for index in 0..count {
-        customers.push(server.sign_in_customer(&format!("buyer{index}@example.com")).await);
+        customers.push(
+            server
+                .sign_in_customer(&format!("buyer{index}@example.com"))
+                .await,
+        );
     }
     customers
 }
 
 fn count_code(responses: &[ApiResponse], code: &str) -> usize {
-    responses.iter().filter(|response| response.body["code"] == code).count()
+    responses
+        .iter()
+        .filter(|response| response.body["code"] == code)
+        .count()
 }
 
 /// Returns an order that is due to expire, and its unconfirmed payment.
@@ -42,7 +49,10 @@ async fn sells_last_unit_once_to_50_concurrent_checkouts() {
         .map(|customer| customer.post("/shop-orders", create_checkout_request(&[(&cap, 1)])));
     let responses = join_all(checkouts).await;
     assert_eq!(count_code(&responses, "stock_shortfall"), 49);
-    let orders = server.get_as_operator("/shop-orders").await.expect_success();
+    let orders = server
+        .get_as_operator("/shop-orders")
+        .await
+        .expect_success();
     assert_eq!(select_column(&orders["items"], "totalJpy"), json!([3660]));
     assert_eq!(server.get_stock(&cap).await, 0);
 }
@@ -79,7 +89,10 @@ async fn creates_one_order_for_concurrent_requests_with_one_key() {
 async fn limits_concurrent_unpaid_orders_to_three() {
     let server = ShopServer::start().await;
     let checkouts = (0..8).map(|_| server.submit_checkout(server.create_mug_request(json!({}))));
-    assert_eq!(count_code(&join_all(checkouts).await, "too_many_unpaid_shop_orders"), 5);
+    assert_eq!(
+        count_code(&join_all(checkouts).await, "too_many_unpaid_shop_orders"),
+        5
+    );
     assert_eq!(server.get_stock(&server.mug).await, 14);
 }
 
@@ -89,7 +102,9 @@ async fn keeps_order_when_expiry_waits_behind_payment() {
     let (purchase, payment) = create_expiring_order(&server).await;
     let locks = server.hold_locks(LOCK_SHOP_ORDERS).await;
     let confirmation = purchase.confirm_payment(&payment, create_card_confirmation());
-    server.run_in_lock_order(locks, confirmation, server.run_scheduled_tasks()).await;
+    server
+        .run_in_lock_order(locks, confirmation, server.run_scheduled_tasks())
+        .await;
     assert_eq!(get_status(&purchase).await, "paid");
     assert_eq!(server.get_stock(&server.mug).await, 18);
 }
@@ -102,7 +117,10 @@ async fn charges_nothing_when_payment_waits_behind_expiry() {
     let confirmation = purchase.confirm_payment(&payment, create_card_confirmation());
     let expiry = server.run_scheduled_tasks();
     let ((), response) = server.run_in_lock_order(locks, expiry, confirmation).await;
-    assert_eq!(response.expect_success()["failureReason"], "order_cancelled");
+    assert_eq!(
+        response.expect_success()["failureReason"],
+        "order_cancelled"
+    );
     assert_eq!(server.list_charges().await, [0; 0]);
     assert_eq!(server.get_stock(&server.mug).await, 20);
 }
@@ -113,7 +131,9 @@ async fn releases_stock_once_when_expiry_waits_behind_cancellation() {
     let (purchase, _) = create_expiring_order(&server).await;
     let locks = server.hold_locks(LOCK_SHOP_ORDERS).await;
     let expiry = server.run_scheduled_tasks();
-    server.run_in_lock_order(locks, purchase.cancel_order(), expiry).await;
+    server
+        .run_in_lock_order(locks, purchase.cancel_order(), expiry)
+        .await;
     assert_eq!(server.get_stock(&server.mug).await, 20);
 }
 
@@ -123,7 +143,9 @@ async fn refuses_cancellation_that_waits_behind_shipment() {
     let purchase = server.order_mugs("paid").await;
     let locks = server.hold_locks(LOCK_SHOP_ORDERS).await;
     let (shipment, cancellation) = (purchase.ship_order("1"), purchase.cancel_order());
-    let (_, response) = server.run_in_lock_order(locks, shipment, cancellation).await;
+    let (_, response) = server
+        .run_in_lock_order(locks, shipment, cancellation)
+        .await;
     response.expect_problem(409, "invalid_shop_order_status");
 }
 
@@ -132,6 +154,8 @@ async fn refuses_account_deletion_that_waits_behind_checkout() {
     let server = ShopServer::start().await;
     let locks = server.hold_locks("SELECT FROM products FOR UPDATE").await;
     let checkout = server.submit_checkout(server.create_mug_request(json!({})));
-    let (_, response) = server.run_in_lock_order(locks, checkout, server.buyer.delete("/me")).await;
+    let (_, response) = server
+        .run_in_lock_order(locks, checkout, server.buyer.delete("/me"))
+        .await;
     response.expect_problem(409, "deletion_blocked_by_shop_order");
 }

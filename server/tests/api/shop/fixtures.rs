@@ -55,7 +55,9 @@ impl ShopServer {
     pub async fn update_mug(&self, overrides: Value) -> ApiResponse {
         let mut request = create_product_request(overrides);
         request["version"] = self.mug["version"].clone();
-        self.operator.put(&get_product_path(&self.mug), request).await
+        self.operator
+            .put(&get_product_path(&self.mug), request)
+            .await
     }
 
     pub async fn submit_checkout(&self, request: Value) -> ApiResponse {
@@ -75,7 +77,11 @@ impl ShopServer {
     }
 
     pub async fn get_stock(&self, product: &Value) -> Value {
-        let page = self.operator.get("/operator/products").await.expect_success();
+        let page = self
+            .operator
+            .get("/operator/products")
+            .await
+            .expect_success();
         let mut products = page["items"].as_array().unwrap().iter();
         products.find(|item| item["id"] == product["id"]).unwrap()["stock"].clone()
     }

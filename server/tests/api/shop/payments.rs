@@ -8,10 +8,16 @@ use crate::orders::fixtures::{select_column, select_fields};
 async fn charges_order_total_once() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("paid").await;
-    purchase.pay_by_card("test_succeeded").await.expect_success();
+    purchase
+        .pay_by_card("test_succeeded")
+        .await
+        .expect_success();
     assert_eq!(server.list_charges().await, [4660]);
     assert_eq!(
-        select_fields(&purchase.get_order().await, &["paidJpy", "paidAt", "expiresAt"]),
+        select_fields(
+            &purchase.get_order().await,
+            &["paidJpy", "paidAt", "expiresAt"]
+        ),
         json!([4660, "2027-04-01T03:00:00Z", null])
     );
 }
@@ -24,7 +30,10 @@ async fn keeps_order_payable_after_declined_card() {
     assert_eq!(get_status(&purchase).await, "awaiting_payment");
     purchase.advance_to("paid").await;
     let payments = &purchase.get_order().await["payments"];
-    assert_eq!(select_column(payments, "status"), json!(["failed", "succeeded"]));
+    assert_eq!(
+        select_column(payments, "status"),
+        json!(["failed", "succeeded"])
+    );
 }
 
 #[tokio::test]
@@ -47,7 +56,11 @@ async fn matches_statement_row_to_shop_transfer() {
     let text = format!("日付,摘要,入金金額,出金金額,残高\r\n20270401,{reference} ﾐﾎﾝ,4660,,4660");
     let statement = encoding_rs::SHIFT_JIS.encode(&text).0.into_owned();
     let path = "/operator/uploads/statements";
-    server.operator.upload(path, statement).await.expect_success();
+    server
+        .operator
+        .upload(path, statement)
+        .await
+        .expect_success();
     assert_eq!(get_status(&purchase).await, "paid");
 }
 
@@ -55,10 +68,15 @@ async fn matches_statement_row_to_shop_transfer() {
 async fn returns_order_to_awaiting_payment_after_reversal() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
-    let entry = server.record_transfer(&purchase.start_transfer().await, 4660).await;
+    let entry = server
+        .record_transfer(&purchase.start_transfer().await, 4660)
+        .await;
     server.reverse_receipt(&entry).await.expect_success();
     assert_eq!(
-        select_fields(&purchase.get_order().await, &["status", "paidJpy", "paidAt"]),
+        select_fields(
+            &purchase.get_order().await,
+            &["status", "paidJpy", "paidAt"]
+        ),
         json!(["awaiting_payment", 0, null])
     );
 }
@@ -67,7 +85,9 @@ async fn returns_order_to_awaiting_payment_after_reversal() {
 async fn refuses_reversal_after_shipping() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
-    let entry = server.record_transfer(&purchase.start_transfer().await, 4660).await;
+    let entry = server
+        .record_transfer(&purchase.start_transfer().await, 4660)
+        .await;
     purchase.advance_to("shipped").await;
     let response = server.reverse_receipt(&entry).await;
     response.expect_problem(409, "receipt_not_reversible");
@@ -79,8 +99,18 @@ async fn mails_prepayment_notice_with_goods_and_delivery_timing() {
     server.order_mugs("paid").await;
     let notices = server.list_buyer_mail("ご入金を確認しました").await;
     assert_eq!(notices.len(), 1);
-    for expected in ["S100001", "マグカップ × 2", "¥4,660", "5営業日以内", "Ruri株式会社"] {
-        assert!(notices[0].contains(expected), "{expected} in {}", notices[0]);
+    for expected in [
+        "S100001",
+        "マグカップ × 2",
+        "¥4,660",
+        "5営業日以内",
+        "Ruri株式会社",
+    ] {
+        assert!(
+            notices[0].contains(expected),
+            "{expected} in {}",
+            notices[0]
+        );
     }
 }
 

@@ -7,7 +7,8 @@ use crate::support::TestServer;
 
 async fn adjust_stock(server: &ShopServer, change: i64) -> ApiResponse {
     let path = format!("{}/stock-adjustments", get_product_path(&server.mug));
-    let request = json!({ "version": server.mug["version"], "change": change, "reason": "Stocktake" });
+    let request =
+        json!({ "version": server.mug["version"], "change": change, "reason": "Stocktake" });
     server.operator.post(&path, request).await
 }
 
@@ -27,7 +28,10 @@ async fn lists_products_newest_first_without_session() {
 #[tokio::test]
 async fn shows_inactive_product_only_to_operators() {
     let server = ShopServer::start().await;
-    server.update_mug(json!({ "isActive": false })).await.expect_success();
+    server
+        .update_mug(json!({ "isActive": false }))
+        .await
+        .expect_success();
     assert_eq!(list_public_products(&server).await, json!([]));
     assert_eq!(server.get_stock(&server.mug).await, 20);
 }
@@ -39,7 +43,10 @@ async fn refuses_invalid_product_fields() {
         ("priceJpy", json!({ "priceJpy": 0 })),
         ("priceJpy", json!({ "priceJpy": -1 })),
         ("imageKeys", json!({ "imageKeys": [] })),
-        ("imageKeys", json!({ "imageKeys": vec!["public/a.webp"; 9] })),
+        (
+            "imageKeys",
+            json!({ "imageKeys": vec!["public/a.webp"; 9] }),
+        ),
         ("imageKeys[0]", json!({ "imageKeys": ["signatures/a.png"] })),
         ("name.ja", json!({ "name": { "ja": " ", "en": "Mug" } })),
         ("category", json!({ "category": "food" })),
@@ -53,7 +60,10 @@ async fn refuses_invalid_product_fields() {
 #[tokio::test]
 async fn refuses_product_update_with_stale_version() {
     let server = ShopServer::start().await;
-    server.update_mug(json!({ "priceJpy": 2100 })).await.expect_success();
+    server
+        .update_mug(json!({ "priceJpy": 2100 }))
+        .await
+        .expect_success();
     let response = server.update_mug(json!({ "priceJpy": 2200 })).await;
     response.expect_problem(409, "version_conflict");
 }
@@ -62,8 +72,14 @@ async fn refuses_product_update_with_stale_version() {
 async fn keeps_stock_and_order_price_when_product_is_updated_after_sale() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("paid").await;
-    let product = server.update_mug(json!({ "priceJpy": 2100 })).await.expect_success();
-    assert_eq!(select_fields(&product, &["priceJpy", "stock"]), json!([2100, 18]));
+    let product = server
+        .update_mug(json!({ "priceJpy": 2100 }))
+        .await
+        .expect_success();
+    assert_eq!(
+        select_fields(&product, &["priceJpy", "stock"]),
+        json!([2100, 18])
+    );
     assert_eq!(purchase.get_order().await["items"][0]["priceJpy"], 2000);
 }
 
@@ -72,7 +88,10 @@ async fn deletes_product_without_orders() {
     let server = ShopServer::start().await;
     let path = get_product_path(&server.mug);
     server.operator.delete(&path).await.expect_success();
-    server.update_mug(json!({})).await.expect_problem(404, "not_found");
+    server
+        .update_mug(json!({}))
+        .await
+        .expect_problem(404, "not_found");
 }
 
 #[tokio::test]
@@ -95,7 +114,9 @@ async fn adjusts_stock_relative_to_sales_since_loading() {
 async fn counts_repeated_stock_adjustment_once() {
     let server = ShopServer::start().await;
     adjust_stock(&server, -20).await.expect_success();
-    adjust_stock(&server, -20).await.expect_problem(409, "version_conflict");
+    adjust_stock(&server, -20)
+        .await
+        .expect_problem(409, "version_conflict");
     assert_eq!(server.get_stock(&server.mug).await, 0);
 }
 
@@ -103,7 +124,9 @@ async fn counts_repeated_stock_adjustment_once() {
 async fn refuses_adjustment_that_leaves_stock_range() {
     let server = ShopServer::start().await;
     for change in [-21, 999_981, i32::MAX.into()] {
-        adjust_stock(&server, change).await.expect_problem(422, "stock_out_of_range");
+        adjust_stock(&server, change)
+            .await
+            .expect_problem(422, "stock_out_of_range");
     }
 }
 
@@ -111,7 +134,10 @@ async fn refuses_adjustment_that_leaves_stock_range() {
 async fn audits_stock_adjustment_with_its_reason() {
     let server = ShopServer::start().await;
     adjust_stock(&server, -3).await.expect_success();
-    let page = server.get_as_operator("/audit-entries").await.expect_success();
+    let page = server
+        .get_as_operator("/audit-entries")
+        .await
+        .expect_success();
     assert_eq!(
         select_fields(&page["items"][0], &["action", "details"]),
         json!(["adjust_stock", { "change": -3, "stock": 17, "reason": "Stocktake" }])

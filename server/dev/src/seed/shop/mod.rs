@@ -30,10 +30,14 @@ pub async fn seed_shop(server: &LocalServer) -> anyhow::Result<()> {
         let slug = get_text(&sample["slug"]);
         let mut image_keys = Vec::new();
         for number in 1..=2 {
-            image_keys.push(upload_asset(&operator, &format!("products/{slug}-{number}.webp")).await);
+            image_keys
+                .push(upload_asset(&operator, &format!("products/{slug}-{number}.webp")).await);
         }
         let request = merge_fields(sample, json!({ "imageKeys": image_keys, "isActive": true }));
-        products.insert(slug, create_stocked_product(&operator, request, &sample["stock"]).await);
+        products.insert(
+            slug,
+            create_stocked_product(&operator, request, &sample["stock"]).await,
+        );
     }
     seed_shop_orders(server, &products).await;
     Ok(())
@@ -41,26 +45,36 @@ pub async fn seed_shop(server: &LocalServer) -> anyhow::Result<()> {
 
 pub async fn save_shipping_fee(operator: &ApiClient) {
     let request = json!({ "version": 0, "value": { "amountJpy": SHIPPING_JPY } });
-    operator.put("/operator/shipping-fee", request).await.expect_success();
+    operator
+        .put("/operator/shipping-fee", request)
+        .await
+        .expect_success();
 }
 
 pub async fn create_stocked_product(operator: &ApiClient, request: Value, stock: &Value) -> Value {
-    let product = operator.post("/operator/products", request).await.expect_success();
+    let product = operator
+        .post("/operator/products", request)
+        .await
+        .expect_success();
     let path = format!("/operator/products/{}/stock-adjustments", get_id(&product));
-    let adjustment = json!({ "version": product["version"], "change": stock, "reason": "初回入荷" });
+    let adjustment =
+        json!({ "version": product["version"], "change": stock, "reason": "初回入荷" });
     operator.post(&path, adjustment).await.expect_success()
 }
 
 async fn seed_shop_orders(server: &LocalServer, products: &HashMap<&str, Value>) {
     let customer = server.sign_in_customer(SHOP_EMAIL).await;
-    let profile =
-        json!({ "nameKanji": "見本 三郎", "nameKana": "ミホン サブロウ", "phone": "090-1234-5678" });
+    let profile = json!({ "nameKanji": "見本 三郎", "nameKana": "ミホン サブロウ", "phone": "090-1234-5678" });
     customer.put("/me/profile", profile).await.expect_success();
     let address = create_checkout_request(&[])["address"].take();
     customer.post("/addresses", address).await.expect_success();
     let place_past_order = async |age_days, lines: &[(&str, i64)]| {
-        server.clock.set_time(Utc::now() - TimeDelta::days(age_days));
-        let items = lines.iter().map(|&(slug, quantity)| (&products[slug], quantity));
+        server
+            .clock
+            .set_time(Utc::now() - TimeDelta::days(age_days));
+        let items = lines
+            .iter()
+            .map(|&(slug, quantity)| (&products[slug], quantity));
         ShopPurchase::place_order(server, &customer, &Vec::from_iter(items)).await
     };
 
@@ -76,7 +90,13 @@ async fn seed_shop_orders(server: &LocalServer, products: &HashMap<&str, Value>)
     shipped.advance_to("paid").await;
     server.clock.advance_by(TimeDelta::days(3));
     shipped.advance_to("shipped").await;
-    place_past_order(2, &[("phone-mount", 1)]).await.advance_to("paid").await;
+    place_past_order(2, &[("phone-mount", 1)])
+        .await
+        .advance_to("paid")
+        .await;
     // The transfer keeps this order from expiring.
-    place_past_order(1, &[("cap", 2)]).await.start_transfer().await;
+    place_past_order(1, &[("cap", 2)])
+        .await
+        .start_transfer()
+        .await;
 }

@@ -39,7 +39,9 @@ impl<'a> ShopPurchase<'a> {
         customer: &ApiClient,
         items: &[(&Value, i64)],
     ) -> Self {
-        let response = customer.post("/shop-orders", create_checkout_request(items)).await;
+        let response = customer
+            .post("/shop-orders", create_checkout_request(items))
+            .await;
         Self {
             server,
             customer: customer.clone(),
@@ -90,7 +92,9 @@ impl<'a> ShopPurchase<'a> {
     pub async fn start_transfer(&self) -> Value {
         let payment = self.create_payment().await.expect_success();
         let confirmation = json!({ "method": "bank_transfer" });
-        self.confirm_payment(&payment, confirmation).await.expect_success()
+        self.confirm_payment(&payment, confirmation)
+            .await
+            .expect_success()
     }
 
     pub async fn cancel_order(&self) -> ApiResponse {
@@ -102,11 +106,15 @@ impl<'a> ShopPurchase<'a> {
         let shipment = json!({ "carrier": "見本運輸", "trackingNumber": tracking_number });
         let request = json!({ "version": self.get_order().await["version"], "shipment": shipment });
         let operator = self.server.sign_in_operator(OPERATOR_EMAIL).await;
-        operator.put(&format!("/operator{}/shipment", self.get_path()), request).await
+        operator
+            .put(&format!("/operator{}/shipment", self.get_path()), request)
+            .await
     }
 
     pub async fn post_as_operator(&self, action: &str, request: Value) -> ApiResponse {
         let operator = self.server.sign_in_operator(OPERATOR_EMAIL).await;
-        operator.post(&format!("/operator{}/{action}", self.get_path()), request).await
+        operator
+            .post(&format!("/operator{}/{action}", self.get_path()), request)
+            .await
     }
 }
