@@ -21,7 +21,7 @@ use crate::media::ImageKey;
 use crate::money::Yen;
 use crate::state::AppState;
 
-const MAX_IMAGE_COUNT: usize = 8;
+const MAX_IMAGE_COUNT: usize = 4;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()

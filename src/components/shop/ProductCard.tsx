@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Product } from '../../hooks/useProducts';
+import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/rootNavigation';
+import { radii, spacing } from '../../theme';
+import { Card, Column, Price, RemoteImage, Row, Skeleton, SkeletonGroup, StudioBackdrop, Text } from '../ui';
+import { StockBadge } from './StockBadge';
+
+export const GRID_COLUMN_COUNT = 2;
+
+/** An explicit width keeps the last card of an odd row from stretching. */
+function useCardWidth(): number {
+  const { width } = useWindowDimensions();
+  return (width - 2 * spacing.screen - spacing.sm) / GRID_COLUMN_COUNT;
+}
+
+export function ProductCard({ product }: { product: Product }): ReactNode {
+  const { t, localize } = useI18n();
+  const navigation = useAppNavigation();
+  const width = useCardWidth();
+  return (
+    <Card
+      isFlush
+      style={[styles.card, { width }]}
+      onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+    >
+      <StudioBackdrop style={{ height: width }}>
+        <RemoteImage
+          imageKey={product.imageKeys[0]}
+          contentFit="contain"
+          style={[StyleSheet.absoluteFill, product.stock === 0 && styles.soldOut]}
+        />
+        <StockBadge stock={product.stock} style={styles.badge} />
+      </StudioBackdrop>
+      <Column gap="xxs" justify="space-between" style={styles.content}>
+        <Text variant="label">{localize(product.name)}</Text>
+        <Row gap="xxs" align="baseline" wrap>
+          <Price amountJpy={product.priceJpy} />
+          <Text variant="caption" color="textSecondary">
+            {t('common.taxIncluded')}
+          </Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+export function ProductGridSkeleton(): ReactNode {
+  const width = useCardWidth();
+  return (
+    <SkeletonGroup>
+      <Row gap="sm" wrap>
+        {Array.from({ length: 6 }, (_, index) => (
+          <Skeleton key={index} width={width} height={width + 72} radius={radii.card} />
+        ))}
+      </Row>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  soldOut: { opacity: 0.45 },
+  badge: { margin: spacing.xs, alignSelf: 'flex-start' },
+  content: { flexGrow: 1, padding: spacing.sm },
+});

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { getCurrentRoute, mockApi, pressButton, renderApp } from '../../testing';
+import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
+
+const route = { name: 'ShopOrders' } as const;
+
+test('invites a signed-out shopper to sign in', async () => {
+  await renderApp({ route });
+
+  expect(screen.getByText('Sign in to see your shop orders')).toBeOnTheScreen();
+});
+
+test('shows the empty state', async () => {
+  mockShopOrders();
+
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByText('No shop orders yet')).toBeOnTheScreen();
+});
+
+test('shows the error state', async () => {
+  mockApi.onGet('/shop-orders').networkError();
+
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+});
+
+test('opens a listed order', async () => {
+  mockShopOrders(createShopOrder({ status: 'paid' }));
+  await renderApp({ route, isSignedIn: true });
+
+  await pressButton(/Preparing to ship.*S100001.*Mug.*¥4,660/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'ShopOrderDetail', params: { shopOrderId: 'shop-order-1' } });
+});
