@@ -2,14 +2,29 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { clickDialogSubmit, getRow, submitDialog } from './support/console';
-import { getOrderHeader, markDelivered, recordTransfer } from './support/consoleOrders';
+import {
+  getOrderHeader,
+  markDelivered,
+  recordTransfer,
+} from './support/consoleOrders';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/order';
-import { createProduct, findProduct, payShopOrder, placeShopOrder } from './support/shop';
+import {
+  createProduct,
+  findProduct,
+  payShopOrder,
+  placeShopOrder,
+} from './support/shop';
 
-const IMAGE_PATH = path.resolve(__dirname, '../dev/media/assets/products/cap-1.webp');
+const IMAGE_PATH = path.resolve(
+  __dirname,
+  '../dev/media/assets/products/cap-1.webp',
+);
 
-test('adds a product and puts it in stock', async ({ openConsole, operator }) => {
+test('adds a product and puts it in stock', async ({
+  openConsole,
+  operator,
+}) => {
   const name = `Cap ${randomUUID().slice(0, 8)}`;
   const page = await openConsole('/products');
   await getButton(page, 'Add product').click();
@@ -23,19 +38,29 @@ test('adds a product and puts it in stock', async ({ openConsole, operator }) =>
   await submitDialog(page);
   await expect(getRow(page, name)).toContainText('Sold out');
 
-  await getRow(page, name).getByRole('button', { name: 'Adjust stock' }).click();
+  await getRow(page, name)
+    .getByRole('button', { name: 'Adjust stock' })
+    .click();
   await page.getByLabel('Change').fill('１２');
   await page.getByLabel('Reason').fill('First delivery');
   await submitDialog(page);
 
-  expect(await findProduct(operator, name)).toMatchObject({ priceJpy: 3850, stock: 12 });
+  expect(await findProduct(operator, name)).toMatchObject({
+    priceJpy: 3850,
+    stock: 12,
+  });
 });
 
-test('editing a product keeps its images and stock', async ({ openConsole, operator }) => {
+test('editing a product keeps its images and stock', async ({
+  openConsole,
+  operator,
+}) => {
   const product = await createProduct(operator, 3);
   const page = await openConsole('/products');
 
-  await getRow(page, product.name.en).getByRole('button', { name: 'Edit' }).click();
+  await getRow(page, product.name.en)
+    .getByRole('button', { name: 'Edit' })
+    .click();
   await page.getByLabel('Price incl. tax').fill('2200');
   await submitDialog(page);
 
@@ -46,15 +71,23 @@ test('editing a product keeps its images and stock', async ({ openConsole, opera
   });
 });
 
-test('refuses to delete an ordered product, with the reason', async ({ openConsole, operator, customer }) => {
+test('refuses to delete an ordered product, with the reason', async ({
+  openConsole,
+  operator,
+  customer,
+}) => {
   const product = await createProduct(operator, 1);
   await placeShopOrder(customer, product);
   const page = await openConsole('/products');
 
-  await getRow(page, product.name.en).getByRole('button', { name: 'Delete' }).click();
+  await getRow(page, product.name.en)
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await clickDialogSubmit(page);
 
-  await expect(page.getByRole('dialog')).toContainText('This product has been ordered');
+  await expect(page.getByRole('dialog')).toContainText(
+    'This product has been ordered',
+  );
 });
 
 test('saves the shipping fee', async ({ openConsole }) => {
@@ -68,8 +101,15 @@ test('saves the shipping fee', async ({ openConsole }) => {
   await expect(page.getByText('Shipping costs ¥660 per order')).toBeVisible();
 });
 
-test('takes an order from bank transfer to delivery', async ({ openConsole, operator, customer }) => {
-  const order = await placeShopOrder(customer, await createProduct(operator, 1));
+test('takes an order from bank transfer to delivery', async ({
+  openConsole,
+  operator,
+  customer,
+}) => {
+  const order = await placeShopOrder(
+    customer,
+    await createProduct(operator, 1),
+  );
   await payShopOrder(customer, order, 'bank_transfer');
   const page = await openConsole(`/shop-orders?search=${customer.email}`);
   await page.getByRole('link', { name: order.orderNumber }).click();
@@ -85,8 +125,15 @@ test('takes an order from bank transfer to delivery', async ({ openConsole, oper
   await expect(page.getByText('00001111')).toBeVisible();
 });
 
-test('cancelling a paid order opens a refund', async ({ openConsole, operator, customer }) => {
-  const order = await placeShopOrder(customer, await createProduct(operator, 1));
+test('cancelling a paid order opens a refund', async ({
+  openConsole,
+  operator,
+  customer,
+}) => {
+  const order = await placeShopOrder(
+    customer,
+    await createProduct(operator, 1),
+  );
   await payShopOrder(customer, order, 'card');
   const page = await openConsole(`/shop-orders/${order.id}`);
 

@@ -12,12 +12,17 @@ import { findProduct, listProducts, type ShopOrder } from './support/shop';
 const TEXTS = { en, ja };
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page.getByRole('heading', { name, exact: true }).evaluate(element => element.scrollIntoView());
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate(element => element.scrollIntoView());
 }
 
 async function listSeededOrders(): Promise<[Account, ShopOrder[]]> {
   const account = await signInAccount('customer', 'shop@example.com');
-  return [account, (await (await account.api.get('/shop-orders')).json()).items];
+  return [
+    account,
+    (await (await account.api.get('/shop-orders')).json()).items,
+  ];
 }
 
 defineScreenshots('shop browsing', async ({ page, language, capture }) => {
@@ -28,7 +33,8 @@ defineScreenshots('shop browsing', async ({ page, language, capture }) => {
     await getButton(page, new RegExp(name[language])).click();
     await page.getByRole('heading', { name: name[language] }).waitFor();
   }
-  const goBack = (): Promise<void> => getButton(page, TEXTS[language].common.back).click();
+  const goBack = (): Promise<void> =>
+    getButton(page, TEXTS[language].common.back).click();
 
   await openApp(page, { path: '/cart' });
   await page.getByText(text.cart.empty).waitFor();
@@ -59,7 +65,9 @@ defineScreenshots('shop browsing', async ({ page, language, capture }) => {
     stock: product.stock === 1 ? 0 : product.stock,
     priceJpy: product.priceJpy + (product.category === 'car_goods' ? 550 : 0),
   }));
-  await page.route('**/products?*', route => route.fulfill({ json: { items, nextCursor: null } }));
+  await page.route('**/products?*', route =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
   await page.reload();
   await page.getByText(text.cart.unavailable).waitFor();
   await setOffline(page, true);
@@ -70,7 +78,10 @@ defineScreenshots('shop checkout', async ({ page, language, capture }) => {
   const { shop: text, payment, common } = TEXTS[language];
   const account = await signInAccount('customer');
   await account.api.put('/me/language', { data: { language } });
-  const [mug, cap] = [await findProduct(account, 'Mug'), await findProduct(account, 'Logo cap')];
+  const [mug, cap] = [
+    await findProduct(account, 'Mug'),
+    await findProduct(account, 'Logo cap'),
+  ];
   for (const { id } of [mug, cap]) {
     await openApp(page, { path: `/products/${id}`, account });
     await getButton(page, text.product.addToCart).click();
@@ -81,10 +92,18 @@ defineScreenshots('shop checkout', async ({ page, language, capture }) => {
   await capture('shop-checkout');
 
   await page.getByRole('textbox').first().fill('1000001');
-  await page.waitForFunction(() => [...document.querySelectorAll('input')].some(input => input.value === '千代田区'));
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('input')].some(
+      input => input.value === '千代田区',
+    ),
+  );
   await page.route(
     '**/shop-orders',
-    route => route.fulfill({ status: 409, json: { code: 'stock_shortfall', parameters: { productIds: [cap.id] } } }),
+    route =>
+      route.fulfill({
+        status: 409,
+        json: { code: 'stock_shortfall', parameters: { productIds: [cap.id] } },
+      }),
     { times: 1 },
   );
   await getButton(page, text.checkout.placeOrder).click();
@@ -93,12 +112,16 @@ defineScreenshots('shop checkout', async ({ page, language, capture }) => {
   await capture('shop-checkout-shortfall');
 
   await getButton(page, text.checkout.placeOrder).click();
-  await page.getByRole('radio', { name: /Declined card|拒否されるカード/ }).click();
+  await page
+    .getByRole('radio', { name: /Declined card|拒否されるカード/ })
+    .click();
   await capture('shop-payment');
   await getButton(page, /¥3,410/).click();
   await page.getByText(payment.results.declined.title).waitFor();
   await getButton(page, common.close).last().click();
-  await page.getByText(payment.results.declined.title).waitFor({ state: 'hidden' });
+  await page
+    .getByText(payment.results.declined.title)
+    .waitFor({ state: 'hidden' });
   await capture('shop-order-declined');
   await getButton(page, text.cancel.open).click();
   await getButton(page, text.cancel.keep).waitFor();
@@ -128,16 +151,21 @@ for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
     const [, orders] = await listSeededOrders();
     const shippedOrder = orders.find(({ status }) => status === 'shipped')!;
     const page = await openConsole('/products', { locale });
-    const capture = (name: string): Promise<void> => captureConsolePage(page, `${name}-${language}`);
+    const capture = (name: string): Promise<void> =>
+      captureConsolePage(page, `${name}-${language}`);
 
     await page.getByRole('row').nth(5).waitFor();
     await capture('products');
-    await getButton(page, /^(Edit|編\s?集)$/).first().click();
+    await getButton(page, /^(Edit|編\s?集)$/)
+      .first()
+      .click();
     await page.getByRole('dialog').waitFor();
     await capture('product-form');
     await page.keyboard.press('Escape');
     await page.locator('a[href$="/shop-orders"]').click();
-    const orderLink = page.getByRole('link', { name: shippedOrder.orderNumber });
+    const orderLink = page.getByRole('link', {
+      name: shippedOrder.orderNumber,
+    });
     await orderLink.waitFor();
     await capture('shop-orders');
     await orderLink.click();

@@ -1,27 +1,49 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueEmail, signInAccount, type Account } from './support/accounts';
+import {
+  createUniqueEmail,
+  signInAccount,
+  type Account,
+} from './support/accounts';
 import { openApp } from './support/app';
 import { completeProfile, signInByEmail } from './support/auth';
 import { submitDialog } from './support/console';
 import { expect, test } from './support/fixtures';
 import { getButton, payByCard } from './support/order';
-import { createProduct, findProduct, payShopOrder, placeShopOrder, SHIPPING_ADDRESS, type Product } from './support/shop';
+import {
+  createProduct,
+  findProduct,
+  payShopOrder,
+  placeShopOrder,
+  SHIPPING_ADDRESS,
+  type Product,
+} from './support/shop';
 
-async function openCartWith(page: Page, product: Product, account?: Account): Promise<void> {
+async function openCartWith(
+  page: Page,
+  product: Product,
+  account?: Account,
+): Promise<void> {
   await openApp(page, { path: `/products/${product.id}`, account });
   await getButton(page, 'Add to cart').click();
   await getButton(page, 'View cart').click();
 }
 
-async function openCheckoutWith(page: Page, product: Product, customer: Account): Promise<void> {
+async function openCheckoutWith(
+  page: Page,
+  product: Product,
+  customer: Account,
+): Promise<void> {
   await customer.api.post('/addresses', { data: SHIPPING_ADDRESS });
   await openCartWith(page, product, customer);
   await getButton(page, 'Check out').click();
   await getButton(page, 'Place order').waitFor();
 }
 
-test('acceptance check 11: with stock 1, a quantity of 2 is capped at 1 with a notice', async ({ page, operator }) => {
+test('acceptance check 11: with stock 1, a quantity of 2 is capped at 1 with a notice', async ({
+  page,
+  operator,
+}) => {
   const product = await createProduct(operator, 1);
   await openApp(page, { path: '/shop' });
   await getButton(page, new RegExp(product.name.en)).click();
@@ -29,10 +51,15 @@ test('acceptance check 11: with stock 1, a quantity of 2 is capped at 1 with a n
   await getButton(page, /^Increase the quantity/).click();
 
   await expect(page.getByLabel('Quantity: 1')).toHaveText('1');
-  await expect(page.getByRole('alert')).toHaveText('Only 1 in stock, so the quantity is limited to 1.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Only 1 in stock, so the quantity is limited to 1.',
+  );
 });
 
-test('a signed-out cart survives a restart and sign-in, and ships to a new address', async ({ page, operator }) => {
+test('a signed-out cart survives a restart and sign-in, and ships to a new address', async ({
+  page,
+  operator,
+}) => {
   await openCartWith(page, await createProduct(operator, 5));
   await page.reload();
   await getButton(page, 'Check out').click();
@@ -51,7 +78,11 @@ test('a signed-out cart survives a restart and sign-in, and ships to a new addre
   await expect(getButton(page, 'Cart, 0 items')).toBeVisible();
 });
 
-test('a declined card can be followed by a successful one', async ({ page, customer, operator }) => {
+test('a declined card can be followed by a successful one', async ({
+  page,
+  customer,
+  operator,
+}) => {
   await openCheckoutWith(page, await createProduct(operator, 1), customer);
   await getButton(page, 'Place order').click();
 
@@ -63,18 +94,30 @@ test('a declined card can be followed by a successful one', async ({ page, custo
   await expect(page.getByText('Thank you for your order')).toBeVisible();
 });
 
-test('a shortfall at checkout removes the item and orders nothing', async ({ page, customer, operator }) => {
+test('a shortfall at checkout removes the item and orders nothing', async ({
+  page,
+  customer,
+  operator,
+}) => {
   const product = await createProduct(operator, 1);
   await openCheckoutWith(page, product, customer);
   await placeShopOrder(await signInAccount('customer'), product);
 
   await getButton(page, 'Place order').click();
 
-  await expect(page.getByRole('alert')).toContainText(`we removed ${product.name.en} from your cart`);
-  expect((await (await customer.api.get('/shop-orders')).json()).items).toEqual([]);
+  await expect(page.getByRole('alert')).toContainText(
+    `we removed ${product.name.en} from your cart`,
+  );
+  expect((await (await customer.api.get('/shop-orders')).json()).items).toEqual(
+    [],
+  );
 });
 
-test('a lost checkout response ends in one order', async ({ page, customer, operator }) => {
+test('a lost checkout response ends in one order', async ({
+  page,
+  customer,
+  operator,
+}) => {
   await openCheckoutWith(page, await createProduct(operator, 1), customer);
   await page.route(
     '**/shop-orders',
@@ -90,10 +133,16 @@ test('a lost checkout response ends in one order', async ({ page, customer, oper
   await getButton(page, 'Place order').click();
 
   await expect(page.getByText('Your items are reserved')).toBeVisible();
-  expect((await (await customer.api.get('/shop-orders')).json()).items).toHaveLength(1);
+  expect(
+    (await (await customer.api.get('/shop-orders')).json()).items,
+  ).toHaveLength(1);
 });
 
-test('cancelling an unpaid order returns its stock', async ({ page, customer, operator }) => {
+test('cancelling an unpaid order returns its stock', async ({
+  page,
+  customer,
+  operator,
+}) => {
   const product = await createProduct(operator, 1);
   await placeShopOrder(customer, product);
   await openApp(page, { path: '/shop', account: customer });
@@ -106,8 +155,16 @@ test('cancelling an unpaid order returns its stock', async ({ page, customer, op
   expect((await findProduct(customer, product.name.en)).stock).toBe(1);
 });
 
-test('the open order shows the tracking number when an operator ships it', async ({ page, customer, operator, openConsole }) => {
-  const order = await placeShopOrder(customer, await createProduct(operator, 1));
+test('the open order shows the tracking number when an operator ships it', async ({
+  page,
+  customer,
+  operator,
+  openConsole,
+}) => {
+  const order = await placeShopOrder(
+    customer,
+    await createProduct(operator, 1),
+  );
   await payShopOrder(customer, order, 'card');
   await openApp(page, { path: `/shop-orders/${order.id}`, account: customer });
   await page.getByText('Thank you for your order').waitFor();
@@ -121,7 +178,10 @@ test('the open order shows the tracking number when an operator ships it', async
   await expect(page.getByText('123456789012')).toBeVisible();
 });
 
-test('signing out empties the cart for the next user', async ({ page, customer }) => {
+test('signing out empties the cart for the next user', async ({
+  page,
+  customer,
+}) => {
   await openCartWith(page, await findProduct(customer, 'Mug'), customer);
   await openApp(page, { path: '/my-page' });
   await expect(page.getByLabel('Shop (1)')).toBeVisible();
@@ -130,7 +190,10 @@ test('signing out empties the cart for the next user', async ({ page, customer }
   await page.getByText('Sign out of Ruri?').waitFor();
   await getButton(page, 'Sign out').last().click();
   await expect(page.getByLabel('Shop (1)')).toBeHidden();
-  await openApp(page, { path: '/cart', account: await signInAccount('customer') });
+  await openApp(page, {
+    path: '/cart',
+    account: await signInAccount('customer'),
+  });
 
   await expect(page.getByText('Your cart is empty')).toBeVisible();
 });

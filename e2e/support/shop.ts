@@ -11,26 +11,42 @@ export async function listProducts(account: Account): Promise<Product[]> {
   return (await (await account.api.get('/products?limit=100')).json()).items;
 }
 
-export async function findProduct(account: Account, englishName: string): Promise<Product> {
+export async function findProduct(
+  account: Account,
+  englishName: string,
+): Promise<Product> {
   const products = await listProducts(account);
   return products.find(({ name }) => name.en === englishName)!;
 }
 
 /** Creates a ¥2,000 product with a unique name, whose stock no other test changes. */
-export async function createProduct(operator: Account, stock: number): Promise<Product> {
+export async function createProduct(
+  operator: Account,
+  stock: number,
+): Promise<Product> {
   const name = `Mug ${randomUUID().slice(0, 8)}`;
   const response = await operator.api.post('/operator/products', {
-    data: { ...(await findProduct(operator, 'Mug')), name: { ja: name, en: name }, priceJpy: 2000 },
+    data: {
+      ...(await findProduct(operator, 'Mug')),
+      name: { ja: name, en: name },
+      priceJpy: 2000,
+    },
   });
   const { id, version } = await response.json();
-  const adjustment = await operator.api.post(`/operator/products/${id}/stock-adjustments`, {
-    data: { version, change: stock, reason: 'Initial stock' },
-  });
+  const adjustment = await operator.api.post(
+    `/operator/products/${id}/stock-adjustments`,
+    {
+      data: { version, change: stock, reason: 'Initial stock' },
+    },
+  );
   return adjustment.json();
 }
 
 /** Orders one unit, and leaves the order unpaid. */
-export async function placeShopOrder(customer: Account, product: Product): Promise<ShopOrder> {
+export async function placeShopOrder(
+  customer: Account,
+  product: Product,
+): Promise<ShopOrder> {
   const { shippingJpy } = await (await customer.api.get('/shop-terms')).json();
   const response = await customer.api.post('/shop-orders', {
     data: {
@@ -45,7 +61,12 @@ export async function placeShopOrder(customer: Account, product: Product): Promi
   return response.json();
 }
 
-export const SHIPPING_ADDRESS = { postcode: '1000001', prefecture: '東京都', city: '千代田区', street: '千代田0-1' };
+export const SHIPPING_ADDRESS = {
+  postcode: '1000001',
+  prefecture: '東京都',
+  city: '千代田区',
+  street: '千代田0-1',
+};
 
 export async function payShopOrder(
   customer: Account,

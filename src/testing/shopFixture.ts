@@ -38,8 +38,13 @@ export function mockShop(products = [mug, cap], shippingJpy = 660): void {
   });
 }
 
-export function storeCart(...lines: [product: Product, quantity: number][]): Promise<void> {
-  return writeStoredJson(CART_STORAGE_KEY, lines.map(line => createCartLine(...line)));
+export function storeCart(
+  ...lines: [product: Product, quantity: number][]
+): Promise<void> {
+  return writeStoredJson(
+    CART_STORAGE_KEY,
+    lines.map(line => createCartLine(...line)),
+  );
 }
 
 /** An unpaid order of two mugs, unless `overrides` say otherwise. */
@@ -51,8 +56,17 @@ export function createShopOrder(overrides: Partial<ShopOrder> = {}): ShopOrder {
     orderNumber: 'S100001',
     userId: 'user-1',
     status,
-    buyer: { nameKanji: '見本 太郎', nameKana: 'ミホン タロウ', phone, email: 'buyer@example.com' },
-    destination: { recipientName: '見本 太郎', phone, address: createAddress() },
+    buyer: {
+      nameKanji: '見本 太郎',
+      nameKana: 'ミホン タロウ',
+      phone,
+      email: 'buyer@example.com',
+    },
+    destination: {
+      recipientName: '見本 太郎',
+      phone,
+      address: createAddress(),
+    },
     items: [createCartLine(mug, 2)],
     shippingJpy: 660,
     totalJpy: 4660,

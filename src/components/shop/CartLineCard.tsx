@@ -4,11 +4,25 @@ import { useCart } from '../../context/CartContext';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { CartEntry } from '../../utils/cart';
-import { Card, Column, IconButton, Notice, PressableScale, Price, Row, Text, useToast } from '../ui';
+import {
+  Card,
+  Column,
+  IconButton,
+  Notice,
+  PressableScale,
+  Price,
+  Row,
+  Text,
+  useToast,
+} from '../ui';
 import { ProductThumbnail } from './ProductThumbnail';
 import { QuantityStepper } from './QuantityStepper';
 
-export function CartLineCard({ storedLine, line, maxQuantity }: CartEntry): ReactNode {
+export function CartLineCard({
+  storedLine,
+  line,
+  maxQuantity,
+}: CartEntry): ReactNode {
   const { productId, priceJpy, quantity } = line;
   const { t, localize } = useI18n();
   const navigation = useAppNavigation();
@@ -20,7 +34,10 @@ export function CartLineCard({ storedLine, line, maxQuantity }: CartEntry): Reac
     cart.removeProducts([productId]);
     showToast({
       message: t('shop.cart.removed', { productName }),
-      action: { label: t('common.undo'), onPress: () => cart.saveLine(storedLine) },
+      action: {
+        label: t('common.undo'),
+        onPress: () => cart.saveLine(storedLine),
+      },
     });
   }
 
@@ -35,7 +52,11 @@ export function CartLineCard({ storedLine, line, maxQuantity }: CartEntry): Reac
         </PressableScale>
         <Column fill gap="xxs">
           <Text variant="bodyStrong">{productName}</Text>
-          <Price amountJpy={priceJpy} variant="bodySmall" color="textSecondary" />
+          <Price
+            amountJpy={priceJpy}
+            variant="bodySmall"
+            color="textSecondary"
+          />
         </Column>
         <IconButton
           icon="trash-outline"
@@ -44,24 +65,36 @@ export function CartLineCard({ storedLine, line, maxQuantity }: CartEntry): Reac
         />
       </Row>
       {quantity === 0 ? (
-        <Notice tone="warning" title={t('shop.soldOut')} message={t('shop.cart.unavailable')} />
+        <Notice
+          tone="warning"
+          title={t('shop.soldOut')}
+          message={t('shop.cart.unavailable')}
+        />
       ) : (
         <>
           <QuantityStepper
             productName={productName}
             quantity={quantity}
             maxQuantity={maxQuantity}
-            onChange={newQuantity => cart.saveLine({ ...line, quantity: newQuantity })}
+            onChange={newQuantity =>
+              cart.saveLine({ ...line, quantity: newQuantity })
+            }
           >
             <Price amountJpy={priceJpy * quantity} variant="heading" />
           </QuantityStepper>
           {quantity < storedLine.quantity && (
-            <Notice tone="warning" message={t('shop.cart.quantityReduced', { quantity })} />
+            <Notice
+              tone="warning"
+              message={t('shop.cart.quantityReduced', { quantity })}
+            />
           )}
           {priceJpy !== storedLine.priceJpy && (
             <Notice
               tone="warning"
-              message={t('shop.cart.priceChanged', { previousPriceJpy: storedLine.priceJpy, priceJpy })}
+              message={t('shop.cart.priceChanged', {
+                previousPriceJpy: storedLine.priceJpy,
+                priceJpy,
+              })}
             />
           )}
         </>

@@ -7,7 +7,10 @@ import { useSaveAddressMutation } from '../../hooks/useAddresses';
 import type { Address } from '../../hooks/useAddresses';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ShopTerms } from '../../hooks/useProducts';
-import { listShortProductIds, useCheckoutMutation } from '../../hooks/useShopOrders';
+import {
+  listShortProductIds,
+  useCheckoutMutation,
+} from '../../hooks/useShopOrders';
 import type { User } from '../../hooks/useUser';
 import { useI18n } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/rootNavigation';
@@ -38,7 +41,11 @@ interface CheckoutFormProps {
   terms: ShopTerms;
 }
 
-export function CheckoutForm({ user, addresses, terms }: CheckoutFormProps): ReactNode {
+export function CheckoutForm({
+  user,
+  addresses,
+  terms,
+}: CheckoutFormProps): ReactNode {
   const { t, getErrorMessage } = useI18n();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -81,21 +88,33 @@ export function CheckoutForm({ user, addresses, terms }: CheckoutFormProps): Rea
 
   function placeOrder(values: DestinationValues): void {
     const savedAddress = addresses.find(({ id }) => id === values.addressId);
-    const address = toPostalAddress(savedAddress ? toAddressFormValues(savedAddress) : values);
+    const address = toPostalAddress(
+      savedAddress ? toAddressFormValues(savedAddress) : values,
+    );
 
     function saveNewAddress(): void {
       if (!savedAddress && values.shouldSaveAddress) {
         // This screen closes first, which would drop `mutate`'s callbacks.
-        addressSaving.mutateAsync(address).catch(error =>
-          showToast({ tone: 'warning', message: t('shop.checkout.addressNotSaved', { cause: getErrorMessage(error) }) }),
-        );
+        addressSaving
+          .mutateAsync(address)
+          .catch(error =>
+            showToast({
+              tone: 'warning',
+              message: t('shop.checkout.addressNotSaved', {
+                cause: getErrorMessage(error),
+              }),
+            }),
+          );
       }
     }
 
     setRemovedLines([]);
     checkout.mutate(
       {
-        items: lines.map(({ productId, quantity }) => ({ productId, quantity })),
+        items: lines.map(({ productId, quantity }) => ({
+          productId,
+          quantity,
+        })),
         recipientName: values.recipientName,
         phone: values.phone,
         address,
@@ -140,17 +159,28 @@ export function CheckoutForm({ user, addresses, terms }: CheckoutFormProps): Rea
       <Text variant="caption" color="textSecondary">
         {t('shop.checkout.agreement')}
       </Text>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !checkout.isSuccess} />
+      <DiscardChangesGuard
+        hasChanges={form.formState.isDirty && !checkout.isSuccess}
+      />
     </Screen>
   );
 }
 
-function ShortfallNotice({ removedLines }: { removedLines: CartLine[] }): ReactNode {
+function ShortfallNotice({
+  removedLines,
+}: {
+  removedLines: CartLine[];
+}): ReactNode {
   const { t, localize } = useI18n();
-  const productNames = removedLines.map(line => localize(line.name)).join(t('shop.listSeparator'));
+  const productNames = removedLines
+    .map(line => localize(line.name))
+    .join(t('shop.listSeparator'));
   return (
     removedLines.length > 0 && (
-      <Notice tone="warning" message={t('shop.checkout.shortfall', { productNames })} />
+      <Notice
+        tone="warning"
+        message={t('shop.checkout.shortfall', { productNames })}
+      />
     )
   );
 }

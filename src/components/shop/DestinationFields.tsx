@@ -3,13 +3,23 @@ import { useController } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { Address } from '../../hooks/useAddresses';
-import { MAX_NAME_LENGTH, useTextValidators } from '../../hooks/useTextValidators';
+import {
+  MAX_NAME_LENGTH,
+  useTextValidators,
+} from '../../hooks/useTextValidators';
 import { useI18n } from '../../i18n';
 import { formatAddressLines } from '../../utils/address';
 import type { AddressFormValues } from '../../utils/address';
 import { AddressFields } from '../account/AddressFields';
 import { PhoneField } from '../account/PhoneField';
-import { CheckboxRow, Column, FormTextField, RadioCardGroup, RowGroup, Section } from '../ui';
+import {
+  CheckboxRow,
+  Column,
+  FormTextField,
+  RadioCardGroup,
+  RowGroup,
+  Section,
+} from '../ui';
 
 export const NEW_ADDRESS_ID = 'new';
 
@@ -26,12 +36,18 @@ interface DestinationFieldsProps {
   addresses: readonly Address[];
 }
 
-export function DestinationFields({ form, addresses }: DestinationFieldsProps): ReactNode {
+export function DestinationFields({
+  form,
+  addresses,
+}: DestinationFieldsProps): ReactNode {
   const { t } = useI18n();
   const nameValidators = useTextValidators(MAX_NAME_LENGTH);
   const { control } = form;
   const addressId = useController({ control, name: 'addressId' }).field;
-  const shouldSave = useController({ control, name: 'shouldSaveAddress' }).field;
+  const shouldSave = useController({
+    control,
+    name: 'shouldSaveAddress',
+  }).field;
   const savedOptions = addresses.map(address => {
     const [description, ...lines] = formatAddressLines(address);
     return { value: address.id, label: lines.join(' '), description };
@@ -43,7 +59,10 @@ export function DestinationFields({ form, addresses }: DestinationFieldsProps): 
         {addresses.length > 0 && (
           <RadioCardGroup
             label={t('shop.destination')}
-            options={[...savedOptions, { value: NEW_ADDRESS_ID, label: t('shop.checkout.newAddress') }]}
+            options={[
+              ...savedOptions,
+              { value: NEW_ADDRESS_ID, label: t('shop.checkout.newAddress') },
+            ]}
             value={addressId.value}
             onChange={addressId.onChange}
           />

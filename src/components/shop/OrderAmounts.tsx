@@ -3,7 +3,16 @@ import type { ReactNode } from 'react';
 import { formatYen, useI18n } from '../../i18n';
 import { calculateSubtotal, countUnits } from '../../utils/cart';
 import type { CartLine } from '../../utils/cart';
-import { AmountRow, Card, Column, Divider, Price, Row, Section, Text } from '../ui';
+import {
+  AmountRow,
+  Card,
+  Column,
+  Divider,
+  Price,
+  Row,
+  Section,
+  Text,
+} from '../ui';
 import { ProductThumbnail } from './ProductThumbnail';
 
 interface OrderAmountsProps {
@@ -12,23 +21,36 @@ interface OrderAmountsProps {
 }
 
 /** The subtotal, shipping fee and total, as rows of a `Card`. */
-export function OrderAmounts({ items, shippingJpy }: OrderAmountsProps): ReactNode {
+export function OrderAmounts({
+  items,
+  shippingJpy,
+}: OrderAmountsProps): ReactNode {
   const { t } = useI18n();
   const subtotalJpy = calculateSubtotal(items);
   return (
     <>
-      <AmountRow label={t('shop.subtotal', { count: countUnits(items) })} amountJpy={subtotalJpy} />
+      <AmountRow
+        label={t('shop.subtotal', { count: countUnits(items) })}
+        amountJpy={subtotalJpy}
+      />
       <AmountRow
         label={t('shop.shipping')}
         amountJpy={shippingJpy}
         amountText={shippingJpy === 0 ? t('shop.free') : undefined}
       />
-      <AmountRow variant="total" label={t('shop.total')} amountJpy={subtotalJpy + shippingJpy} />
+      <AmountRow
+        variant="total"
+        label={t('shop.total')}
+        amountJpy={subtotalJpy + shippingJpy}
+      />
     </>
   );
 }
 
-export function OrderItemsSection({ items, shippingJpy }: OrderAmountsProps): ReactNode {
+export function OrderItemsSection({
+  items,
+  shippingJpy,
+}: OrderAmountsProps): ReactNode {
   const { t, localize } = useI18n();
   return (
     <Section title={t('shop.items')}>

@@ -5,7 +5,17 @@ import type { Product } from '../../hooks/useProducts';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import { radii, spacing } from '../../theme';
-import { Card, Column, Price, RemoteImage, Row, Skeleton, SkeletonGroup, StudioBackdrop, Text } from '../ui';
+import {
+  Card,
+  Column,
+  Price,
+  RemoteImage,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  StudioBackdrop,
+  Text,
+} from '../ui';
 import { StockBadge } from './StockBadge';
 
 export const GRID_COLUMN_COUNT = 2;
@@ -24,13 +34,18 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
     <Card
       isFlush
       style={[styles.card, { width }]}
-      onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+      onPress={() =>
+        navigation.navigate('ProductDetail', { productId: product.id })
+      }
     >
       <StudioBackdrop style={{ height: width }}>
         <RemoteImage
           imageKey={product.imageKeys[0]}
           contentFit="contain"
-          style={[StyleSheet.absoluteFill, product.stock === 0 && styles.soldOut]}
+          style={[
+            StyleSheet.absoluteFill,
+            product.stock === 0 && styles.soldOut,
+          ]}
         />
         <StockBadge stock={product.stock} style={styles.badge} />
       </StudioBackdrop>
@@ -53,7 +68,12 @@ export function ProductGridSkeleton(): ReactNode {
     <SkeletonGroup>
       <Row gap="sm" wrap>
         {Array.from({ length: 6 }, (_, index) => (
-          <Skeleton key={index} width={width} height={width + 72} radius={radii.card} />
+          <Skeleton
+            key={index}
+            width={width}
+            height={width + 72}
+            radius={radii.card}
+          />
         ))}
       </Row>
     </SkeletonGroup>

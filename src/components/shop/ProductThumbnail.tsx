@@ -8,7 +8,10 @@ interface ProductThumbnailProps {
   size?: number;
 }
 
-export function ProductThumbnail({ imageKey, size = 64 }: ProductThumbnailProps): ReactNode {
+export function ProductThumbnail({
+  imageKey,
+  size = 64,
+}: ProductThumbnailProps): ReactNode {
   return (
     <StudioImage
       imageKey={imageKey}

@@ -58,7 +58,10 @@ export function QuantityStepper({
         </Row>
       </Row>
       {isCapExceeded && quantity === maxQuantity && (
-        <Notice tone="warning" message={t(getCapMessageKey(maxQuantity), { maxQuantity })} />
+        <Notice
+          tone="warning"
+          message={t(getCapMessageKey(maxQuantity), { maxQuantity })}
+        />
       )}
     </Column>
   );
@@ -67,7 +70,9 @@ export function QuantityStepper({
 export function getCapMessageKey(
   maxQuantity: number,
 ): 'shop.quantity.stockCap' | 'shop.quantity.orderCap' {
-  return maxQuantity < MAX_QUANTITY ? 'shop.quantity.stockCap' : 'shop.quantity.orderCap';
+  return maxQuantity < MAX_QUANTITY
+    ? 'shop.quantity.stockCap'
+    : 'shop.quantity.orderCap';
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -8,7 +8,11 @@ import { useI18n } from '../../i18n';
 import { Button, ConfirmSheet, OfflineHint } from '../ui';
 
 /** The sheet outlives the button, so that it can say why an order that has just shipped stays. */
-export function ShopOrderCancellation({ order }: { order: ShopOrder }): ReactNode {
+export function ShopOrderCancellation({
+  order,
+}: {
+  order: ShopOrder;
+}): ReactNode {
   const { paidJpy, canCancel } = order;
   const { t } = useI18n();
   const isOnline = useIsOnline();
@@ -22,13 +26,23 @@ export function ShopOrderCancellation({ order }: { order: ShopOrder }): ReactNod
 
   return (
     <>
-      {canCancel && <Button variant="dangerGhost" label={t('shop.cancel.open')} onPress={openSheet} />}
+      {canCancel && (
+        <Button
+          variant="dangerGhost"
+          label={t('shop.cancel.open')}
+          onPress={openSheet}
+        />
+      )}
       {isOpen && order.status !== 'cancelled' && (
         <ConfirmSheet
           isOpen
           isDestructive
           title={t('shop.cancel.title')}
-          message={paidJpy > 0 ? t('shop.cancel.refund', { paidJpy }) : t('shop.cancel.nothingPaid')}
+          message={
+            paidJpy > 0
+              ? t('shop.cancel.refund', { paidJpy })
+              : t('shop.cancel.nothingPaid')
+          }
           confirmLabel={t('shop.cancel.confirm')}
           cancelLabel={t('shop.cancel.keep')}
           isLoading={cancellation.isPending}

@@ -13,9 +13,16 @@ export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
   const state = getShopOrderState(order);
   const productNames = order.items.map(item => localize(item.name));
   return (
-    <Card onPress={() => navigation.navigate('ShopOrderDetail', { shopOrderId: order.id })}>
+    <Card
+      onPress={() =>
+        navigation.navigate('ShopOrderDetail', { shopOrderId: order.id })
+      }
+    >
       <Row gap="xs" justify="space-between" wrap>
-        <Badge label={t(`shop.states.${state}.label`)} tone={STATE_APPEARANCES[state].tone} />
+        <Badge
+          label={t(`shop.states.${state}.label`)}
+          tone={STATE_APPEARANCES[state].tone}
+        />
         <Text variant="caption" color="textSecondary">
           {`${formatDate(order.createdAt)} · ${order.orderNumber}`}
         </Text>

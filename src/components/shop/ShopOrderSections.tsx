@@ -4,22 +4,42 @@ import type { ShopOrder } from '../../hooks/useShopOrders';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import { formatAddressLines } from '../../utils/address';
-import { Card, Column, CopyableRow, DetailRow, ListRow, RowGroup, Section, Text } from '../ui';
+import {
+  Card,
+  Column,
+  CopyableRow,
+  DetailRow,
+  ListRow,
+  RowGroup,
+  Section,
+  Text,
+} from '../ui';
 import { findConfirmedPayment } from './shopOrderState';
 
-const EVENT_TIMES = ['createdAt', 'paidAt', 'shippedAt', 'deliveredAt', 'cancelledAt'] as const;
+const EVENT_TIMES = [
+  'createdAt',
+  'paidAt',
+  'shippedAt',
+  'deliveredAt',
+  'cancelledAt',
+] as const;
 
 interface ShopOrderProps {
   order: ShopOrder;
 }
 
-export function TrackingCard({ order: { shipment } }: ShopOrderProps): ReactNode {
+export function TrackingCard({
+  order: { shipment },
+}: ShopOrderProps): ReactNode {
   const { t } = useI18n();
   return (
     shipment && (
       <RowGroup>
         <ListRow title={t('shop.orders.carrier')} value={shipment.carrier} />
-        <CopyableRow label={t('shop.orders.trackingNumber')} value={shipment.trackingNumber} />
+        <CopyableRow
+          label={t('shop.orders.trackingNumber')}
+          value={shipment.trackingNumber}
+        />
       </RowGroup>
     )
   );
@@ -51,13 +71,20 @@ export function InformationSection({ order }: ShopOrderProps): ReactNode {
       <Card>
         <DetailRow label={t('shop.orders.number')} value={order.orderNumber} />
         {payment?.method && payment.status !== 'failed' && (
-          <DetailRow label={t('payment.method')} value={t(`payment.methods.${payment.method}`)} />
+          <DetailRow
+            label={t('payment.method')}
+            value={t(`payment.methods.${payment.method}`)}
+          />
         )}
         {EVENT_TIMES.map(name => {
           const time = order[name];
           return (
             time && (
-              <DetailRow key={name} label={t(`shop.orders.times.${name}`)} value={formatDate(time, 'dateTime')} />
+              <DetailRow
+                key={name}
+                label={t(`shop.orders.times.${name}`)}
+                value={formatDate(time, 'dateTime')}
+              />
             )
           );
         })}

@@ -5,20 +5,36 @@ import type { ShopOrder } from '../../hooks/useShopOrders';
 import { useI18n } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Column, IconTile, StepIndicator, Text } from '../ui';
-import { findConfirmedPayment, getShopOrderState, STATE_APPEARANCES } from './shopOrderState';
+import {
+  findConfirmedPayment,
+  getShopOrderState,
+  STATE_APPEARANCES,
+} from './shopOrderState';
 
 const ACTIVE_STATUSES = ['awaiting_payment', 'paid', 'shipped'] as const;
 
-export function ShopOrderStatusCard({ order }: { order: ShopOrder }): ReactNode {
+export function ShopOrderStatusCard({
+  order,
+}: {
+  order: ShopOrder;
+}): ReactNode {
   const { expiresAt, cancelledReason } = order;
   const { t } = useI18n();
   const state = getShopOrderState(order);
   const { tone, icon } = STATE_APPEARANCES[state];
   const payment = findConfirmedPayment(order);
-  const stepIndex = ACTIVE_STATUSES.findIndex(status => status === order.status);
+  const stepIndex = ACTIVE_STATUSES.findIndex(
+    status => status === order.status,
+  );
   return (
     <Card isFlush>
-      <Column accessible aria-live="polite" gap="xs" align="center" style={styles.summary}>
+      <Column
+        accessible
+        aria-live="polite"
+        gap="xs"
+        align="center"
+        style={styles.summary}
+      >
         <IconTile name={icon} tone={tone} size={56} />
         <Text variant="heading" align="center">
           {t(`shop.states.${state}.title`)}
@@ -37,7 +53,10 @@ export function ShopOrderStatusCard({ order }: { order: ShopOrder }): ReactNode 
         ) : null}
       </Column>
       {stepIndex >= 0 && (
-        <StepIndicator labels={ACTIVE_STATUSES.map(status => t(`shop.steps.${status}`))} currentIndex={stepIndex} />
+        <StepIndicator
+          labels={ACTIVE_STATUSES.map(status => t(`shop.steps.${status}`))}
+          currentIndex={stepIndex}
+        />
       )}
     </Card>
   );

@@ -19,7 +19,11 @@ export function StockBadge({ stock, style }: StockBadgeProps): ReactNode {
   }
   return (
     stock <= MAX_LOW_STOCK && (
-      <Badge label={t('shop.lowStock', { stock })} tone="warning" style={style} />
+      <Badge
+        label={t('shop.lowStock', { stock })}
+        tone="warning"
+        style={style}
+      />
     )
   );
 }

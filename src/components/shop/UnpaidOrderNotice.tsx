@@ -14,10 +14,14 @@ export function UnpaidOrderNotice(): ReactNode {
     order && (
       <Notice
         icon="time"
-        message={t('shop.orders.unpaid', { orderNumber: order.orderNumber, expiresAt: order.expiresAt })}
+        message={t('shop.orders.unpaid', {
+          orderNumber: order.orderNumber,
+          expiresAt: order.expiresAt,
+        })}
         action={{
           label: t('shop.orders.view'),
-          onPress: () => navigation.navigate('ShopOrderDetail', { shopOrderId: order.id }),
+          onPress: () =>
+            navigation.navigate('ShopOrderDetail', { shopOrderId: order.id }),
         }}
       />
     )

@@ -18,7 +18,9 @@ export const STATE_APPEARANCES = {
 type ShopOrderState = keyof typeof STATE_APPEARANCES;
 
 /** Opening the payment sheet creates a payment without a method, which says nothing about the order. */
-export function findConfirmedPayment(order: ShopOrder): ShopOrder['payments'][number] | undefined {
+export function findConfirmedPayment(
+  order: ShopOrder,
+): ShopOrder['payments'][number] | undefined {
   return order.payments.findLast(({ method }) => method !== null);
 }
 
@@ -30,5 +32,7 @@ export function getShopOrderState(order: ShopOrder): ShopOrderState {
   if (payment?.status === 'pending') {
     return payment.method === 'card' ? 'card_pending' : 'transfer_pending';
   }
-  return payment?.failureReason === 'declined' ? 'payment_declined' : 'awaiting_payment';
+  return payment?.failureReason === 'declined'
+    ? 'payment_declined'
+    : 'awaiting_payment';
 }

@@ -4,7 +4,13 @@ export const en = {
   browse: 'Browse the Shop',
   empty: 'Nothing is on sale right now',
   category: 'Category',
-  categories: { all: 'All', car_goods: 'For your car', lifestyle: 'Lifestyle', apparel: 'Apparel', collectibles: 'Collectibles' },
+  categories: {
+    all: 'All',
+    car_goods: 'For your car',
+    lifestyle: 'Lifestyle',
+    apparel: 'Apparel',
+    collectibles: 'Collectibles',
+  },
   soldOut: 'Sold out',
   lowStock: 'Only {{stock}} left',
   items: 'Your items',
@@ -20,7 +26,8 @@ export const en = {
     value: 'Quantity: {{quantity}}',
     increase: 'Increase the quantity of {{productName}}',
     decrease: 'Decrease the quantity of {{productName}}',
-    stockCap: 'Only {{maxQuantity}} in stock, so the quantity is limited to {{maxQuantity}}.',
+    stockCap:
+      'Only {{maxQuantity}} in stock, so the quantity is limited to {{maxQuantity}}.',
     orderCap: 'You can order up to {{maxQuantity}} of each item.',
   },
   product: {
@@ -44,25 +51,30 @@ export const en = {
     removed: 'Removed {{productName}}',
     unavailable: 'This item will be left out of your order.',
     quantityReduced: 'Only {{quantity}} left, so we lowered the quantity.',
-    priceChanged: 'The price changed from {{previousPriceJpy, yen}} to {{priceJpy, yen}}.',
+    priceChanged:
+      'The price changed from {{previousPriceJpy, yen}} to {{priceJpy, yen}}.',
   },
   checkout: {
     title: 'Checkout',
     signedOut: 'Sign in to place your order',
     newAddress: 'A new address',
     saveAddress: 'Save to my addresses',
-    addressNotSaved: 'Your order is placed, but its address was not added to your list. {{cause}}',
+    addressNotSaved:
+      'Your order is placed, but its address was not added to your list. {{cause}}',
     recipientName: 'Recipient’s name',
     placeOrder: 'Place order',
-    agreement: 'By placing the order, you accept the terms above. You choose how to pay next.',
-    shortfall: 'Not enough stock: we removed {{productNames}} from your cart. You have not been charged.',
+    agreement:
+      'By placing the order, you accept the terms above. You choose how to pay next.',
+    shortfall:
+      'Not enough stock: we removed {{productNames}} from your cart. You have not been charged.',
   },
   orders: {
     title: 'Shop orders',
     detailTitle: 'Shop order',
     empty: 'No shop orders yet',
     signedOut: 'Sign in to see your shop orders',
-    unpaid: 'Order {{orderNumber}} is held for you until {{expiresAt, time}} (Japan time).',
+    unpaid:
+      'Order {{orderNumber}} is held for you until {{expiresAt, time}} (Japan time).',
     view: 'View the order',
     pay: 'Continue to payment',
     carrier: 'Carrier',
@@ -70,7 +82,13 @@ export const en = {
     cancelledReason: 'Reason: {{reason}}',
     information: 'Order information',
     number: 'Order number',
-    times: { createdAt: 'Ordered', paidAt: 'Paid', shippedAt: 'Shipped', deliveredAt: 'Delivered', cancelledAt: 'Cancelled' },
+    times: {
+      createdAt: 'Ordered',
+      paidAt: 'Paid',
+      shippedAt: 'Shipped',
+      deliveredAt: 'Delivered',
+      cancelledAt: 'Cancelled',
+    },
     support: 'Ask about this order',
   },
   steps: { awaiting_payment: 'Payment', paid: 'Packing', shipped: 'Delivery' },
@@ -78,12 +96,14 @@ export const en = {
     awaiting_payment: {
       label: 'Awaiting payment',
       title: 'Your items are reserved',
-      message: 'Start your payment by {{expiresAt, time}} (Japan time), or the order will be cancelled.',
+      message:
+        'Start your payment by {{expiresAt, time}} (Japan time), or the order will be cancelled.',
     },
     payment_declined: {
       label: 'Card declined',
       title: 'Your payment did not go through',
-      message: 'You have not been charged. Your items are reserved until {{expiresAt, time}} (Japan time).',
+      message:
+        'You have not been charged. Your items are reserved until {{expiresAt, time}} (Japan time).',
     },
     card_pending: {
       label: 'Confirming payment',
@@ -94,13 +114,15 @@ export const en = {
     transfer_pending: {
       label: 'Awaiting transfer',
       title: 'Waiting for your transfer',
-      message: 'Please transfer {{remainingJpy, yen}} by {{dueAt, dateTime}}. We ship once it arrives.',
+      message:
+        'Please transfer {{remainingJpy, yen}} by {{dueAt, dateTime}}. We ship once it arrives.',
       action: 'View transfer details',
     },
     paid: {
       label: 'Preparing to ship',
       title: 'Thank you for your order',
-      message: 'We have received your payment, and will email you the tracking number when we ship.',
+      message:
+        'We have received your payment, and will email you the tracking number when we ship.',
     },
     shipped: {
       label: 'Shipped',
@@ -120,20 +142,26 @@ export const en = {
     expired: {
       label: 'Expired',
       title: 'This order has expired',
-      message: 'Its payment was not made in time. You can order again in the Shop.',
+      message:
+        'Its payment was not made in time. You can order again in the Shop.',
     },
   },
   cancel: {
     open: 'Cancel this order',
     title: 'Cancel this order?',
-    refund: 'We will arrange the refund of the {{paidJpy, yen}} you paid, to your bank account.',
-    nothingPaid: 'We have received no payment, and your items will go back on sale. Any money that arrives later is refunded.',
+    refund:
+      'We will arrange the refund of the {{paidJpy, yen}} you paid, to your bank account.',
+    nothingPaid:
+      'We have received no payment, and your items will go back on sale. Any money that arrives later is refunded.',
     confirm: 'Cancel order',
     keep: 'Keep order',
   },
   errors: {
-    shop_total_changed: 'The total has changed to {{totalJpy, yen}}. Please check it and place the order again.',
-    too_many_unpaid_shop_orders: 'You have {{maxCount}} unpaid orders. Pay or cancel one in Shop orders first.',
-    invalid_shop_order_status: 'This order has already shipped, so it cannot be cancelled.',
+    shop_total_changed:
+      'The total has changed to {{totalJpy, yen}}. Please check it and place the order again.',
+    too_many_unpaid_shop_orders:
+      'You have {{maxCount}} unpaid orders. Pay or cancel one in Shop orders first.',
+    invalid_shop_order_status:
+      'This order has already shipped, so it cannot be cancelled.',
   },
 };

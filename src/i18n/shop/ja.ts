@@ -6,7 +6,13 @@ export const ja: typeof en = {
   browse: 'ショップを見る',
   empty: '現在、販売中の商品はありません',
   category: 'カテゴリー',
-  categories: { all: 'すべて', car_goods: 'カー用品', lifestyle: '生活雑貨', apparel: 'アパレル', collectibles: 'コレクション' },
+  categories: {
+    all: 'すべて',
+    car_goods: 'カー用品',
+    lifestyle: '生活雑貨',
+    apparel: 'アパレル',
+    collectibles: 'コレクション',
+  },
   soldOut: '売り切れ',
   lowStock: '残り{{stock}}点',
   items: 'ご注文の商品',
@@ -22,7 +28,8 @@ export const ja: typeof en = {
     value: '数量：{{quantity}}',
     increase: '{{productName}}の数量を増やす',
     decrease: '{{productName}}の数量を減らす',
-    stockCap: '在庫が残り{{maxQuantity}}点のため、数量は{{maxQuantity}}点までとなります。',
+    stockCap:
+      '在庫が残り{{maxQuantity}}点のため、数量は{{maxQuantity}}点までとなります。',
     orderCap: '同じ商品は{{maxQuantity}}点までご注文いただけます。',
   },
   product: {
@@ -46,25 +53,30 @@ export const ja: typeof en = {
     removed: '{{productName}}を削除しました',
     unavailable: 'この商品はご注文に含まれません。',
     quantityReduced: '在庫が残り{{quantity}}点のため、数量を変更しました。',
-    priceChanged: '価格が{{previousPriceJpy, yen}}から{{priceJpy, yen}}に変わりました。',
+    priceChanged:
+      '価格が{{previousPriceJpy, yen}}から{{priceJpy, yen}}に変わりました。',
   },
   checkout: {
     title: 'ご注文内容の確認',
     signedOut: 'ご注文にはログインが必要です',
     newAddress: '新しい住所に届ける',
     saveAddress: 'この住所を登録する',
-    addressNotSaved: 'ご注文は承りましたが、住所を登録できませんでした。{{cause}}',
+    addressNotSaved:
+      'ご注文は承りましたが、住所を登録できませんでした。{{cause}}',
     recipientName: 'お受取人のお名前',
     placeOrder: '注文を確定する',
-    agreement: '注文を確定すると、上記の条件に同意したものとみなされます。お支払い方法は次の画面でお選びいただけます。',
-    shortfall: '在庫が不足したため、{{productNames}}をカートから削除しました。ご請求は発生していません。',
+    agreement:
+      '注文を確定すると、上記の条件に同意したものとみなされます。お支払い方法は次の画面でお選びいただけます。',
+    shortfall:
+      '在庫が不足したため、{{productNames}}をカートから削除しました。ご請求は発生していません。',
   },
   orders: {
     title: 'ショップの注文',
     detailTitle: 'ご注文の詳細',
     empty: 'ショップでのご注文はまだありません',
     signedOut: 'ログインすると、ショップのご注文を確認できます',
-    unpaid: 'ご注文{{orderNumber}}の商品を、{{expiresAt, time}}までお取り置きしています。',
+    unpaid:
+      'ご注文{{orderNumber}}の商品を、{{expiresAt, time}}までお取り置きしています。',
     view: 'ご注文を見る',
     pay: 'お支払いに進む',
     carrier: '配送業者',
@@ -72,7 +84,13 @@ export const ja: typeof en = {
     cancelledReason: '理由：{{reason}}',
     information: 'ご注文情報',
     number: '注文番号',
-    times: { createdAt: 'ご注文', paidAt: 'ご入金', shippedAt: '発送', deliveredAt: 'お届け', cancelledAt: 'キャンセル' },
+    times: {
+      createdAt: 'ご注文',
+      paidAt: 'ご入金',
+      shippedAt: '発送',
+      deliveredAt: 'お届け',
+      cancelledAt: 'キャンセル',
+    },
     support: 'このご注文について問い合わせる',
   },
   steps: { awaiting_payment: 'お支払い', paid: '発送準備', shipped: 'お届け' },
@@ -80,12 +98,14 @@ export const ja: typeof en = {
     awaiting_payment: {
       label: 'お支払い待ち',
       title: '商品をお取り置きしています',
-      message: '{{expiresAt, time}}までにお支払いのお手続きがない場合、ご注文はキャンセルされます。',
+      message:
+        '{{expiresAt, time}}までにお支払いのお手続きがない場合、ご注文はキャンセルされます。',
     },
     payment_declined: {
       label: 'お支払い未完了',
       title: 'お支払いが完了していません',
-      message: 'ご請求は発生していません。商品は{{expiresAt, time}}までお取り置きします。',
+      message:
+        'ご請求は発生していません。商品は{{expiresAt, time}}までお取り置きします。',
     },
     card_pending: {
       label: 'お支払い確認中',
@@ -96,13 +116,15 @@ export const ja: typeof en = {
     transfer_pending: {
       label: 'お振込み待ち',
       title: 'お振込みをお待ちしています',
-      message: '{{dueAt, dateTime}}までに{{remainingJpy, yen}}をお振込みください。ご入金の確認後に発送します。',
+      message:
+        '{{dueAt, dateTime}}までに{{remainingJpy, yen}}をお振込みください。ご入金の確認後に発送します。',
       action: 'お振込先を見る',
     },
     paid: {
       label: '発送準備中',
       title: 'ご注文ありがとうございます',
-      message: 'お支払いを確認しました。発送しましたら、お問い合わせ番号をメールでお知らせします。',
+      message:
+        'お支払いを確認しました。発送しましたら、お問い合わせ番号をメールでお知らせします。',
     },
     shipped: {
       label: '発送済み',
@@ -112,7 +134,8 @@ export const ja: typeof en = {
     delivered: {
       label: 'お届け済み',
       title: '商品をお届けしました',
-      message: 'お買い上げありがとうございました。万一不具合がございましたら、ご連絡ください。',
+      message:
+        'お買い上げありがとうございました。万一不具合がございましたら、ご連絡ください。',
     },
     cancelled: {
       label: 'キャンセル済み',
@@ -122,20 +145,26 @@ export const ja: typeof en = {
     expired: {
       label: '期限切れ',
       title: 'お支払いの期限が過ぎました',
-      message: 'ご注文はキャンセルされました。ショップから改めてご注文いただけます。',
+      message:
+        'ご注文はキャンセルされました。ショップから改めてご注文いただけます。',
     },
   },
   cancel: {
     open: 'この注文をキャンセル',
     title: 'ご注文をキャンセルしますか？',
-    refund: 'お支払い済みの{{paidJpy, yen}}について、ご登録の口座へのご返金手続きを進めます。',
-    nothingPaid: 'ご入金はまだありません。商品のお取り置きを解除します。行き違いでご入金があった場合は、ご返金いたします。',
+    refund:
+      'お支払い済みの{{paidJpy, yen}}について、ご登録の口座へのご返金手続きを進めます。',
+    nothingPaid:
+      'ご入金はまだありません。商品のお取り置きを解除します。行き違いでご入金があった場合は、ご返金いたします。',
     confirm: '注文をキャンセルする',
     keep: 'キャンセルしない',
   },
   errors: {
-    shop_total_changed: '合計金額が{{totalJpy, yen}}に変わりました。ご確認のうえ、もう一度注文を確定してください。',
-    too_many_unpaid_shop_orders: 'お支払い前のご注文が{{maxCount}}件あります。「ショップの注文」で、お支払いまたはキャンセルをお願いします。',
-    invalid_shop_order_status: 'このご注文は発送済みのため、キャンセルできません。',
+    shop_total_changed:
+      '合計金額が{{totalJpy, yen}}に変わりました。ご確認のうえ、もう一度注文を確定してください。',
+    too_many_unpaid_shop_orders:
+      'お支払い前のご注文が{{maxCount}}件あります。「ショップの注文」で、お支払いまたはキャンセルをお願いします。',
+    invalid_shop_order_status:
+      'このご注文は発送済みのため、キャンセルできません。',
   },
 };

@@ -1,13 +1,23 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '../../services/api';
-import { createProblem, getCurrentRoute, mockApi, pressButton, renderApp } from '../../testing';
+import {
+  createProblem,
+  getCurrentRoute,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 import { cap, mockShop, mug, storeCart } from '../../testing/shopFixture';
 
 const route = { name: 'Cart' } as const;
 
 function waitForTotal(total: string) {
-  return waitFor(() => expect(screen.getByTestId('price-footer')).toHaveTextContent(total, { exact: false }));
+  return waitFor(() =>
+    expect(screen.getByTestId('price-footer')).toHaveTextContent(total, {
+      exact: false,
+    }),
+  );
 }
 
 beforeEach(() => {
@@ -49,7 +59,9 @@ test('shows a changed price', async () => {
 
   await renderApp({ route });
 
-  expect(await screen.findByText('The price changed from ¥2,000 to ¥2,500.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The price changed from ¥2,000 to ¥2,500.'),
+  ).toBeOnTheScreen();
   await waitForTotal('¥8,660');
 });
 
@@ -58,7 +70,9 @@ test('lowers a quantity to the remaining stock', async () => {
 
   await renderApp({ route });
 
-  expect(await screen.findByText('Only 1 left, so we lowered the quantity.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Only 1 left, so we lowered the quantity.'),
+  ).toBeOnTheScreen();
   await waitForTotal('¥5,660');
 });
 
@@ -67,7 +81,9 @@ test('leaves a withdrawn product out of the total', async () => {
 
   await renderApp({ route });
 
-  expect(await screen.findByText('This item will be left out of your order.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This item will be left out of your order.'),
+  ).toBeOnTheScreen();
   await waitForTotal('¥4,660');
 });
 

@@ -4,11 +4,23 @@ import { CartLineCard } from '../../components/shop/CartLineCard';
 import { EmptyCart } from '../../components/shop/EmptyCart';
 import { OrderAmounts } from '../../components/shop/OrderAmounts';
 import { UnpaidOrderNotice } from '../../components/shop/UnpaidOrderNotice';
-import { Card, Column, ErrorNotice, ListSkeleton, OfflineHint, PriceFooter, Screen } from '../../components/ui';
+import {
+  Card,
+  Column,
+  ErrorNotice,
+  ListSkeleton,
+  OfflineHint,
+  PriceFooter,
+  Screen,
+} from '../../components/ui';
 import { useCart } from '../../context/CartContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { shopKeys, useProductsQuery, useShopTermsQuery } from '../../hooks/useProducts';
+import {
+  shopKeys,
+  useProductsQuery,
+  useShopTermsQuery,
+} from '../../hooks/useProducts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useI18n } from '../../i18n';
 import { requestSignIn } from '../../navigation/signInFlow';
@@ -24,8 +36,12 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
   const termsQuery = useShopTermsQuery();
   useRefetchOnFocus(shopKeys.all);
 
-  const entries = cart.lines.map(line => createCartEntry(line, productsQuery.data));
-  const items = entries.map(({ line }) => line).filter(line => line.quantity > 0);
+  const entries = cart.lines.map(line =>
+    createCartEntry(line, productsQuery.data),
+  );
+  const items = entries
+    .map(({ line }) => line)
+    .filter(line => line.quantity > 0);
   const terms = items.length > 0 ? termsQuery.data : undefined;
 
   function refetchShop(): Promise<unknown> {
@@ -59,7 +75,9 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
           <OfflineHint />
           <PriceFooter
             label={t('shop.total')}
-            amountJpy={terms ? calculateSubtotal(items) + terms.shippingJpy : null}
+            amountJpy={
+              terms ? calculateSubtotal(items) + terms.shippingJpy : null
+            }
             action={{
               label: t('shop.cart.checkOut'),
               disabled: !isOnline || !terms,
@@ -71,7 +89,10 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
     >
       <Column gap="md">
         <UnpaidOrderNotice />
-        <ErrorNotice error={termsQuery.error ?? productsQuery.error} onRetry={refetchShop} />
+        <ErrorNotice
+          error={termsQuery.error ?? productsQuery.error}
+          onRetry={refetchShop}
+        />
         {entries.map(entry => (
           <CartLineCard key={entry.line.productId} {...entry} />
         ))}

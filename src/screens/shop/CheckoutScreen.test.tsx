@@ -10,15 +10,28 @@ import {
   renderApp,
   setOnline,
 } from '../../testing';
-import { cap, createShopOrder, mockShop, mockShopOrders, mug, storeCart } from '../../testing/shopFixture';
+import {
+  cap,
+  createShopOrder,
+  mockShop,
+  mockShopOrders,
+  mug,
+  storeCart,
+} from '../../testing/shopFixture';
 import { createAddress, createUser } from '../../testing/userFixture';
+
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
 
 function renderCheckout() {
   return renderApp({ route: { name: 'Checkout' }, isSignedIn: true });
 }
 
 function listRequestValues(name: string) {
-  return getRequestBodies('post', '/shop-orders').map(body => (body as Record<string, unknown>)[name]);
+  return getRequestBodies('post', '/shop-orders').map(
+    body => (body as Record<string, unknown>)[name],
+  );
 }
 
 function waitForOrderScreen() {
@@ -26,7 +39,9 @@ function waitForOrderScreen() {
 }
 
 function refuseOnce(code: string, parameters: Record<string, unknown>) {
-  mockApi.onPost('/shop-orders').replyOnce(...createProblem(409, code, { parameters }));
+  mockApi
+    .onPost('/shop-orders')
+    .replyOnce(...createProblem(409, code, { parameters }));
 }
 
 function acceptOrder() {
@@ -37,7 +52,9 @@ beforeEach(() => {
   mockShop();
   mockShopOrders(createShopOrder());
   mockApi.onGet('/me').reply(200, createUser());
-  mockApi.onGet('/addresses').reply(200, { items: [createAddress()], nextCursor: null });
+  mockApi
+    .onGet('/addresses')
+    .reply(200, { items: [createAddress()], nextCursor: null });
   mockApi.onPost('/payments').reply(200, createPayment({ kind: 'shop' }));
   return storeCart([mug, 2], [cap, 1]);
 });
@@ -146,14 +163,18 @@ test('repeats the idempotency key after a lost response and a restart', async ()
 });
 
 test('orders again when the repeated key’s order has expired', async () => {
-  mockApi.onPost('/shop-orders').replyOnce(200, createShopOrder({ id: 'expired', status: 'cancelled' }));
+  mockApi
+    .onPost('/shop-orders')
+    .replyOnce(200, createShopOrder({ id: 'expired', status: 'cancelled' }));
   acceptOrder();
   await renderCheckout();
 
   await pressButton('Place order');
 
   await waitForOrderScreen();
-  expect(getCurrentRoute().params).toMatchObject({ shopOrderId: 'shop-order-1' });
+  expect(getCurrentRoute().params).toMatchObject({
+    shopOrderId: 'shop-order-1',
+  });
 });
 
 test('explains the limit of unpaid orders', async () => {

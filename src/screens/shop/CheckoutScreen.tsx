@@ -11,8 +11,16 @@ import { useI18n } from '../../i18n';
 export function CheckoutScreen(): ReactNode {
   const { t } = useI18n();
   const { isSignedIn } = useSession();
-  const queries = [useUserQuery(), useAddressesQuery(), useShopTermsQuery()] as const;
-  const [user, addresses, terms] = [queries[0].data, queries[1].data, queries[2].data];
+  const queries = [
+    useUserQuery(),
+    useAddressesQuery(),
+    useShopTermsQuery(),
+  ] as const;
+  const [user, addresses, terms] = [
+    queries[0].data,
+    queries[1].data,
+    queries[2].data,
+  ];
 
   if (isSignedIn && user && addresses && terms) {
     return <CheckoutForm user={user} addresses={addresses} terms={terms} />;
@@ -30,7 +38,10 @@ export function CheckoutScreen(): ReactNode {
           }}
         />
       ) : (
-        <SignedOutState icon="cart-outline" title={t('shop.checkout.signedOut')} />
+        <SignedOutState
+          icon="cart-outline"
+          title={t('shop.checkout.signedOut')}
+        />
       )}
     </Screen>
   );

@@ -15,7 +15,9 @@ test('acceptance check 11: a quantity above the stock of 1 is capped with a noti
   await pressButton('Increase the quantity of Cap');
 
   expect(screen.getByLabelText('Quantity: 1')).toBeOnTheScreen();
-  expect(screen.getByRole('alert')).toHaveTextContent('Only 1 in stock, so the quantity is limited to 1.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Only 1 in stock, so the quantity is limited to 1.',
+  );
 });
 
 test('adds the chosen quantity to the product’s line', async () => {
@@ -35,13 +37,17 @@ test('caps the cart’s line at 10 and says so', async () => {
   await pressButton('Add to cart');
 
   expect(screen.getByText('10 in your cart')).toBeOnTheScreen();
-  expect(screen.getByText('You can order up to 10 of each item.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You can order up to 10 of each item.'),
+  ).toBeOnTheScreen();
 });
 
 test('shows the shipping fee', async () => {
   await renderProduct('mug');
 
-  expect(await screen.findByText('¥660 shipping across Japan')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('¥660 shipping across Japan'),
+  ).toBeOnTheScreen();
 });
 
 test('a sold-out product cannot be added', async () => {
@@ -49,11 +55,15 @@ test('a sold-out product cannot be added', async () => {
 
   await renderProduct('mug');
 
-  expect(await screen.findByRole('button', { name: 'Sold out' })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: 'Sold out' }),
+  ).toBeDisabled();
 });
 
 test('explains a product that is no longer on sale', async () => {
   await renderProduct('withdrawn');
 
-  expect(await screen.findByText('This item is no longer on sale')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This item is no longer on sale'),
+  ).toBeOnTheScreen();
 });

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { CartButton } from '../../components/shop/CartButton';
-import { getCapMessageKey, QuantityStepper } from '../../components/shop/QuantityStepper';
+import {
+  getCapMessageKey,
+  QuantityStepper,
+} from '../../components/shop/QuantityStepper';
 import { StockBadge } from '../../components/shop/StockBadge';
 import {
   Card,
@@ -40,10 +43,14 @@ const skeleton = (
   </SkeletonGroup>
 );
 
-export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): ReactNode {
+export function ProductDetailScreen({
+  route,
+}: ScreenProps<'ProductDetail'>): ReactNode {
   const { t } = useI18n();
   const productsQuery = useProductsQuery();
-  const product = productsQuery.data?.find(({ id }) => id === route.params.productId);
+  const product = productsQuery.data?.find(
+    ({ id }) => id === route.params.productId,
+  );
 
   if (product) {
     return <ProductDetail key={product.id} product={product} />;
@@ -73,7 +80,8 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
   const maxQuantity = getMaxQuantity(product);
   const quantity = Math.min(chosenQuantity, maxQuantity);
   const isSoldOut = maxQuantity === 0;
-  const cartQuantity = cart.lines.find(line => line.productId === product.id)?.quantity ?? 0;
+  const cartQuantity =
+    cart.lines.find(line => line.productId === product.id)?.quantity ?? 0;
 
   function addToCart(): void {
     const requestedQuantity = cartQuantity + quantity;
@@ -81,7 +89,9 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
     cart.saveLine(createCartLine(product, requestedQuantity));
     showToast({
       tone: isCapped ? 'warning' : 'success',
-      message: isCapped ? t(getCapMessageKey(maxQuantity), { maxQuantity }) : t('shop.product.added'),
+      message: isCapped
+        ? t(getCapMessageKey(maxQuantity), { maxQuantity })
+        : t('shop.product.added'),
       action: {
         label: t('shop.product.viewCart'),
         onPress: () => navigation.navigate('Cart', undefined, { pop: true }),
@@ -93,7 +103,13 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
     <HeroScreen
       title={name}
       headerRight={<CartButton variant="overlay" />}
-      hero={<Gallery imageKeys={product.imageKeys} label={name} aspectRatio={GALLERY_ASPECT_RATIO} />}
+      hero={
+        <Gallery
+          imageKeys={product.imageKeys}
+          label={name}
+          aspectRatio={GALLERY_ASPECT_RATIO}
+        />
+      }
       footer={
         <PriceFooter
           label={t('shop.product.price')}
@@ -119,7 +135,12 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
       </Column>
       {!isSoldOut && (
         <Card>
-          <QuantityStepper productName={name} quantity={quantity} maxQuantity={maxQuantity} onChange={setChosenQuantity}>
+          <QuantityStepper
+            productName={name}
+            quantity={quantity}
+            maxQuantity={maxQuantity}
+            onChange={setChosenQuantity}
+          >
             <Column>
               <Text variant="bodyStrong">{t('shop.quantity.label')}</Text>
               {cartQuantity > 0 && (
@@ -146,16 +167,23 @@ function ShippingFacts(): ReactNode {
       {terms && (
         <ListRow
           icon="cube-outline"
-          title={t(terms.shippingJpy === 0 ? 'shop.product.freeShipping' : 'shop.product.shippingFee', {
-            shippingJpy: terms.shippingJpy,
-          })}
+          title={t(
+            terms.shippingJpy === 0
+              ? 'shop.product.freeShipping'
+              : 'shop.product.shippingFee',
+            {
+              shippingJpy: terms.shippingJpy,
+            },
+          )}
           description={localize(terms.deliveryTiming)}
         />
       )}
       <ListRow
         icon="refresh-outline"
         title={t('shop.product.returns')}
-        onPress={() => navigation.navigate('LegalDocument', { kind: 'seller_notice' })}
+        onPress={() =>
+          navigation.navigate('LegalDocument', { kind: 'seller_notice' })
+        }
       />
     </RowGroup>
   );

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ShopOrder } from '../../hooks/useShopOrders';
-import { createPayment, createProblem, getRequestBodies, mockApi, pressButton, renderApp } from '../../testing';
+import {
+  createPayment,
+  createProblem,
+  getRequestBodies,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
 
 const CANCEL_PATH = '/shop-orders/shop-order-1/cancel';
@@ -14,18 +21,42 @@ function renderOrder(overrides: Partial<ShopOrder> = {}) {
   });
 }
 
-const declinedPayment = createPayment({ method: 'card', status: 'failed', failureReason: 'declined' });
-const transfer = createPayment({ method: 'bank_transfer', remainingJpy: 660, dueAt: '2027-04-08T03:00:00Z' });
+const declinedPayment = createPayment({
+  method: 'card',
+  status: 'failed',
+  failureReason: 'declined',
+});
+const transfer = createPayment({
+  method: 'bank_transfer',
+  remainingJpy: 660,
+  dueAt: '2027-04-08T03:00:00Z',
+});
 
 test.each<[string, Partial<ShopOrder>, RegExp]>([
   ['unpaid', {}, /Start your payment by 12:30/],
-  ['declined', { payments: [declinedPayment, createPayment()] }, /did not go through/],
-  ['card pending', { payments: [createPayment({ method: 'card' })] }, /no need to pay again/],
+  [
+    'declined',
+    { payments: [declinedPayment, createPayment()] },
+    /did not go through/,
+  ],
+  [
+    'card pending',
+    { payments: [createPayment({ method: 'card' })] },
+    /no need to pay again/,
+  ],
   ['transfer pending', { payments: [transfer] }, /transfer ¥660 by 8 Apr 2027/],
   ['paid', { status: 'paid' }, /Thank you for your order/],
   ['delivered', { status: 'delivered' }, /Your order has arrived/],
-  ['expired', { status: 'cancelled', cancelledBy: 'system' }, /This order has expired/],
-  ['cancelled', { status: 'cancelled', cancelledReason: 'Damaged' }, /Reason: Damaged/],
+  [
+    'expired',
+    { status: 'cancelled', cancelledBy: 'system' },
+    /This order has expired/,
+  ],
+  [
+    'cancelled',
+    { status: 'cancelled', cancelledReason: 'Damaged' },
+    /Reason: Damaged/,
+  ],
 ])('describes the %s state', async (_, overrides, expectedText) => {
   await renderOrder(overrides);
 
@@ -33,7 +64,10 @@ test.each<[string, Partial<ShopOrder>, RegExp]>([
 });
 
 test('a shipped order shows its tracking number and cannot be cancelled', async () => {
-  await renderOrder({ status: 'shipped', shipment: { carrier: '見本運輸', trackingNumber: '123456789012' } });
+  await renderOrder({
+    status: 'shipped',
+    shipment: { carrier: '見本運輸', trackingNumber: '123456789012' },
+  });
 
   expect(await screen.findByText('123456789012')).toBeOnTheScreen();
   expect(screen.queryByText('Cancel this order')).toBeNull();
@@ -49,11 +83,15 @@ test('resumes the payment of an unpaid order', async () => {
   await pressButton('Continue to payment');
 
   expect(await screen.findByText('Thank you for your order')).toBeOnTheScreen();
-  expect(getRequestBodies('post', '/payments')).toMatchObject([{ orderId: 'shop-order-1', kind: 'shop' }]);
+  expect(getRequestBodies('post', '/payments')).toMatchObject([
+    { orderId: 'shop-order-1', kind: 'shop' },
+  ]);
 });
 
 test('cancels a paid order after stating its refund', async () => {
-  mockApi.onPost(CANCEL_PATH).reply(200, createShopOrder({ status: 'cancelled' }));
+  mockApi
+    .onPost(CANCEL_PATH)
+    .reply(200, createShopOrder({ status: 'cancelled' }));
   await renderOrder({ status: 'paid', paidJpy: 4660 });
 
   await pressButton('Cancel this order');

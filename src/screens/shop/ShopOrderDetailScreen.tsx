@@ -6,10 +6,20 @@ import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { RefundSection } from '../../components/payment/RefundSection';
 import { OrderItemsSection } from '../../components/shop/OrderAmounts';
 import { ShopOrderCancellation } from '../../components/shop/ShopOrderCancellation';
-import { DestinationSection, InformationSection, TrackingCard } from '../../components/shop/ShopOrderSections';
+import {
+  DestinationSection,
+  InformationSection,
+  TrackingCard,
+} from '../../components/shop/ShopOrderSections';
 import { getShopOrderState } from '../../components/shop/shopOrderState';
 import { ShopOrderStatusCard } from '../../components/shop/ShopOrderStatusCard';
-import { Button, Column, ListSkeleton, OfflineHint, Screen } from '../../components/ui';
+import {
+  Button,
+  Column,
+  ListSkeleton,
+  OfflineHint,
+  Screen,
+} from '../../components/ui';
 import type { ScreenScrollRef } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -18,7 +28,10 @@ import type { ShopOrder } from '../../hooks/useShopOrders';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ShopOrderDetailScreen({ route, navigation }: ScreenProps<'ShopOrderDetail'>): ReactNode {
+export function ShopOrderDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ShopOrderDetail'>): ReactNode {
   const { shopOrderId, isPaying } = route.params;
   const { t } = useI18n();
   const orderQuery = useShopOrderQuery(shopOrderId);
@@ -36,7 +49,12 @@ export function ShopOrderDetailScreen({ route, navigation }: ScreenProps<'ShopOr
   }
 
   return (
-    <OrderQueryScreen title={t('shop.orders.detailTitle')} route={route} query={orderQuery} skeleton={<ListSkeleton />}>
+    <OrderQueryScreen
+      title={t('shop.orders.detailTitle')}
+      route={route}
+      query={orderQuery}
+      skeleton={<ListSkeleton />}
+    >
       {order => (
         <>
           <Screen
@@ -45,7 +63,10 @@ export function ShopOrderDetailScreen({ route, navigation }: ScreenProps<'ShopOr
             onRefresh={() => orderQuery.refetch()}
             footer={
               status === 'awaiting_payment' && (
-                <PaymentButton order={order} onPress={() => navigation.setParams({ isPaying: true })} />
+                <PaymentButton
+                  order={order}
+                  onPress={() => navigation.setParams({ isPaying: true })}
+                />
               )
             }
           >
@@ -53,8 +74,14 @@ export function ShopOrderDetailScreen({ route, navigation }: ScreenProps<'ShopOr
               <ShopOrderStatusCard order={order} />
               <TrackingCard order={order} />
             </Column>
-            <RefundSection refunds={order.refunds} needsPayoutAccount={order.needsPayoutAccount} />
-            <OrderItemsSection items={order.items} shippingJpy={order.shippingJpy} />
+            <RefundSection
+              refunds={order.refunds}
+              needsPayoutAccount={order.needsPayoutAccount}
+            />
+            <OrderItemsSection
+              items={order.items}
+              shippingJpy={order.shippingJpy}
+            />
             <DestinationSection order={order} />
             <InformationSection order={order} />
             <ShopOrderCancellation order={order} />

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCurrentRoute, mockApi, pressButton, renderApp } from '../../testing';
+import {
+  getCurrentRoute,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
 
 const route = { name: 'ShopOrders' } as const;
@@ -33,5 +38,8 @@ test('opens a listed order', async () => {
 
   await pressButton(/Preparing to ship.*S100001.*Mug.*¥4,660/);
 
-  expect(getCurrentRoute()).toEqual({ name: 'ShopOrderDetail', params: { shopOrderId: 'shop-order-1' } });
+  expect(getCurrentRoute()).toEqual({
+    name: 'ShopOrderDetail',
+    params: { shopOrderId: 'shop-order-1' },
+  });
 });

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { ShopOrderCard } from '../../components/shop/ShopOrderCard';
-import { EmptyState, FadeUp, ListScreen, Screen, SignedOutState } from '../../components/ui';
+import {
+  EmptyState,
+  FadeUp,
+  ListScreen,
+  Screen,
+  SignedOutState,
+} from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { shopOrderKeys, useShopOrdersQuery } from '../../hooks/useShopOrders';
@@ -34,7 +40,10 @@ export function ShopOrdersScreen(): ReactNode {
     />
   ) : (
     <Screen title={t('shop.orders.title')}>
-      <SignedOutState icon="bag-handle-outline" title={t('shop.orders.signedOut')} />
+      <SignedOutState
+        icon="bag-handle-outline"
+        title={t('shop.orders.signedOut')}
+      />
     </Screen>
   );
 }

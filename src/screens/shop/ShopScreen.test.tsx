@@ -1,21 +1,44 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createDeferredResponse, createProblem, getCurrentRoute, mockApi, pressButton, renderApp } from '../../testing';
-import { cap, createShopOrder, mockShop, mockShopOrders, mug, storeCart } from '../../testing/shopFixture';
+import {
+  createDeferredResponse,
+  createProblem,
+  getCurrentRoute,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
+import {
+  cap,
+  createShopOrder,
+  mockShop,
+  mockShopOrders,
+  mug,
+  storeCart,
+} from '../../testing/shopFixture';
 
 test('shows prices, low stock and sold-out products while signed out', async () => {
   mockShop([{ ...mug, stock: 0 }, cap]);
 
   await renderApp({ tab: 'Shop' });
 
-  expect(await screen.findByRole('button', { name: /Mug/ })).toHaveTextContent(/Sold out.*¥2,000/);
-  expect(screen.getByRole('button', { name: /Cap/ })).toHaveTextContent(/Only 1 left.*¥3,000/);
+  expect(await screen.findByRole('button', { name: /Mug/ })).toHaveTextContent(
+    /Sold out.*¥2,000/,
+  );
+  expect(screen.getByRole('button', { name: /Cap/ })).toHaveTextContent(
+    /Only 1 left.*¥3,000/,
+  );
 });
 
 test('includes the products of later pages', async () => {
   mockApi
     .onGet('/products')
-    .reply(({ params }) => [200, params.cursor ? { items: [cap], nextCursor: null } : { items: [mug], nextCursor: 'mug' }]);
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: [cap], nextCursor: null }
+        : { items: [mug], nextCursor: 'mug' },
+    ]);
 
   await renderApp({ tab: 'Shop' });
 
@@ -46,11 +69,15 @@ test('shows the empty state', async () => {
 
   await renderApp({ tab: 'Shop' });
 
-  expect(await screen.findByText('Nothing is on sale right now')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nothing is on sale right now'),
+  ).toBeOnTheScreen();
 });
 
 test('Retry loads the products after a failure', async () => {
-  mockApi.onGet('/products').reply(...createProblem(503, 'service_unavailable'));
+  mockApi
+    .onGet('/products')
+    .reply(...createProblem(503, 'service_unavailable'));
   await renderApp({ tab: 'Shop' });
   await screen.findByText('Could not load this');
   mockShop();
@@ -63,7 +90,9 @@ test('Retry loads the products after a failure', async () => {
 test('shows the offline state', async () => {
   await renderApp({ tab: 'Shop', isOnline: false });
 
-  expect(screen.getByText('This will load when you are back online.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('This will load when you are back online.'),
+  ).toBeOnTheScreen();
 });
 
 test('counts the cart’s units on the tab and the cart button', async () => {
@@ -83,5 +112,8 @@ test('leads to an order that is about to expire', async () => {
 
   await pressButton('View the order');
 
-  expect(getCurrentRoute()).toEqual({ name: 'ShopOrderDetail', params: { shopOrderId: 'shop-order-1' } });
+  expect(getCurrentRoute()).toEqual({
+    name: 'ShopOrderDetail',
+    params: { shopOrderId: 'shop-order-1' },
+  });
 });

@@ -2,9 +2,20 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { CartButton } from '../../components/shop/CartButton';
-import { GRID_COLUMN_COUNT, ProductCard, ProductGridSkeleton } from '../../components/shop/ProductCard';
+import {
+  GRID_COLUMN_COUNT,
+  ProductCard,
+  ProductGridSkeleton,
+} from '../../components/shop/ProductCard';
 import { UnpaidOrderNotice } from '../../components/shop/UnpaidOrderNotice';
-import { ChipGroup, Column, EmptyState, FadeUp, IconButton, ListScreen } from '../../components/ui';
+import {
+  ChipGroup,
+  Column,
+  EmptyState,
+  FadeUp,
+  IconButton,
+  ListScreen,
+} from '../../components/ui';
 import { shopKeys, useProductsQuery } from '../../hooks/useProducts';
 import type { Product } from '../../hooks/useProducts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -13,7 +24,12 @@ import { openTab, useAppNavigation } from '../../navigation/rootNavigation';
 
 type CategoryFilter = Product['category'] | 'all';
 
-const CATEGORIES = ['car_goods', 'lifestyle', 'apparel', 'collectibles'] as const;
+const CATEGORIES = [
+  'car_goods',
+  'lifestyle',
+  'apparel',
+  'collectibles',
+] as const;
 
 export function ShopScreen(): ReactNode {
   const { t } = useI18n();
@@ -23,10 +39,14 @@ export function ShopScreen(): ReactNode {
   const [chosenFilter, setChosenFilter] = useState<CategoryFilter>('all');
 
   const products = productsQuery.data;
-  const categories = CATEGORIES.filter(category => products?.some(product => product.category === category));
+  const categories = CATEGORIES.filter(category =>
+    products?.some(product => product.category === category),
+  );
   // The chosen category's last product may have been withdrawn.
   const filter = categories.find(value => value === chosenFilter) ?? 'all';
-  const data = products?.filter(({ category }) => filter === 'all' || category === filter);
+  const data = products?.filter(
+    ({ category }) => filter === 'all' || category === filter,
+  );
 
   return (
     <ListScreen
@@ -66,7 +86,10 @@ export function ShopScreen(): ReactNode {
         <EmptyState
           icon="bag-handle-outline"
           title={t('shop.empty')}
-          action={{ label: t('showroom.open'), onPress: () => openTab('Showroom') }}
+          action={{
+            label: t('showroom.open'),
+            onPress: () => openTab('Showroom'),
+          }}
         />
       }
       renderItem={({ item, index }) => (

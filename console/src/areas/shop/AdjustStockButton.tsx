@@ -10,7 +10,11 @@ import { createRangeRule, NumberInput } from '../catalogue/NumberInput';
 
 const MAX_STOCK = 1_000_000;
 
-export function AdjustStockButton({ product }: { product: Schemas['Product'] }): ReactNode {
+export function AdjustStockButton({
+  product,
+}: {
+  product: Schemas['Product'];
+}): ReactNode {
   const { t } = useTranslation();
   const params = { path: { id: product.id } };
   return (
@@ -20,7 +24,12 @@ export function AdjustStockButton({ product }: { product: Schemas['Product'] }):
       description={t('shop.stock.description', { stock: product.stock })}
       buttonProps={{ size: 'small' }}
       initialValues={{ version: product.version }}
-      onSubmit={body => client.POST('/operator/products/{id}/stock-adjustments', { params, body })}
+      onSubmit={body =>
+        client.POST('/operator/products/{id}/stock-adjustments', {
+          params,
+          body,
+        })
+      }
     >
       <Form.Item
         name="change"

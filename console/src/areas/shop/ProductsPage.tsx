@@ -11,14 +11,23 @@ import { formatYen, localize } from '../../utils/format';
 import { AddButton, RowActions } from '../catalogue/RecordButtons';
 import { Thumbnail } from '../catalogue/Thumbnail';
 import { AdjustStockButton } from './AdjustStockButton';
-import { createProductRequest, ProductFields, type ProductValues } from './ProductFields';
+import {
+  createProductRequest,
+  ProductFields,
+  type ProductValues,
+} from './ProductFields';
 import { ShippingFeeAlert } from './ShippingFeeAlert';
 
 type Product = Schemas['Product'];
 
 export function ProductsPage(): ReactNode {
   const { t } = useTranslation();
-  const query = api.useInfiniteQuery('get', '/operator/products', {}, CURSOR_PAGING);
+  const query = api.useInfiniteQuery(
+    'get',
+    '/operator/products',
+    {},
+    CURSOR_PAGING,
+  );
   return (
     <Page
       title={t('shop.products.title')}
@@ -27,8 +36,16 @@ export function ProductsPage(): ReactNode {
         <AddButton<ProductValues>
           label={t('shop.products.add')}
           description={t('shop.products.addDescription')}
-          initialValues={{ category: 'car_goods', imageKeys: [], isActive: true }}
-          onSubmit={values => client.POST('/operator/products', { body: createProductRequest(values) })}
+          initialValues={{
+            category: 'car_goods',
+            imageKeys: [],
+            isActive: true,
+          }}
+          onSubmit={values =>
+            client.POST('/operator/products', {
+              body: createProductRequest(values),
+            })
+          }
         >
           <ProductFields />
         </AddButton>
@@ -43,11 +60,17 @@ export function ProductsPage(): ReactNode {
             title: t('common.name'),
             render: (_, { name, category, imageKeys }) => (
               <Thumbnail imageKey={imageKeys[0] ?? null}>
-                <TextPair primary={localize(name)} secondary={t(`shop.categories.${category}`)} />
+                <TextPair
+                  primary={localize(name)}
+                  secondary={t(`shop.categories.${category}`)}
+                />
               </Thumbnail>
             ),
           },
-          { title: t('common.status'), render: (_, product) => <ProductStatusTag product={product} /> },
+          {
+            title: t('common.status'),
+            render: (_, product) => <ProductStatusTag product={product} />,
+          },
           {
             title: t('shop.products.price'),
             align: 'end',
@@ -82,7 +105,12 @@ function ProductActions({ product }: { product: Product }): ReactNode {
       <RowActions<ProductValues>
         name={localize(product.name)}
         initialValues={product}
-        onSubmit={values => client.PUT('/operator/products/{id}', { params, body: createProductRequest(values) })}
+        onSubmit={values =>
+          client.PUT('/operator/products/{id}', {
+            params,
+            body: createProductRequest(values),
+          })
+        }
         onDelete={() => client.DELETE('/operator/products/{id}', { params })}
       >
         <ProductFields />

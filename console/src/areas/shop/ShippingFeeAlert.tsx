@@ -22,7 +22,9 @@ export function ShippingFeeAlert(): ReactNode {
           type={shippingFee ? 'info' : 'warning'}
           title={
             shippingFee
-              ? t('shop.shippingFee.current', { amount: formatYen(shippingFee.value.amountJpy) })
+              ? t('shop.shippingFee.current', {
+                  amount: formatYen(shippingFee.value.amountJpy),
+                })
               : t('shop.shippingFee.unset')
           }
           action={
@@ -33,7 +35,11 @@ export function ShippingFeeAlert(): ReactNode {
               initialValues={shippingFee ?? UNSET_SETTING}
               onSubmit={body => client.PUT('/operator/shipping-fee', { body })}
             >
-              <Form.Item name={['value', 'amountJpy']} label={t('shop.shippingFee.amount')} rules={createYenRules()}>
+              <Form.Item
+                name={['value', 'amountJpy']}
+                label={t('shop.shippingFee.amount')}
+                rules={createYenRules()}
+              >
                 <YenInput autoFocus />
               </Form.Item>
             </FormButton>

@@ -20,9 +20,17 @@ export function ShopOrderActions({ order }: ShopOrderProps): ReactNode {
         <ReasonButton
           isDestructive
           label={t('orders.cancel.label')}
-          description={t(paidJpy > 0 ? 'shop.cancel.paid' : 'shop.cancel.unpaid', { amount: formatYen(paidJpy) })}
+          description={t(
+            paidJpy > 0 ? 'shop.cancel.paid' : 'shop.cancel.unpaid',
+            { amount: formatYen(paidJpy) },
+          )}
           successMessage={t('orders.cancel.success')}
-          onSubmit={body => client.POST('/operator/shop-orders/{id}/cancellation', { params, body })}
+          onSubmit={body =>
+            client.POST('/operator/shop-orders/{id}/cancellation', {
+              params,
+              body,
+            })
+          }
         />
       )}
       {(status === 'paid' || status === 'shipped') && (
@@ -32,10 +40,19 @@ export function ShopOrderActions({ order }: ShopOrderProps): ReactNode {
           description={t('shop.ship.description')}
           successMessage={t(`shop.${shipmentAction}.success`)}
           buttonProps={{ type: status === 'paid' ? 'primary' : 'default' }}
-          initialValues={{ version: order.version, shipment: order.shipment ?? { carrier: '', trackingNumber: '' } }}
-          onSubmit={body => client.PUT('/operator/shop-orders/{id}/shipment', { params, body })}
+          initialValues={{
+            version: order.version,
+            shipment: order.shipment ?? { carrier: '', trackingNumber: '' },
+          }}
+          onSubmit={body =>
+            client.PUT('/operator/shop-orders/{id}/shipment', { params, body })
+          }
         >
-          <Form.Item name={['shipment', 'carrier']} label={t('shop.orders.carrier')} rules={createTextRules()}>
+          <Form.Item
+            name={['shipment', 'carrier']}
+            label={t('shop.orders.carrier')}
+            rules={createTextRules()}
+          >
             <Input autoFocus name="carrier" autoComplete="on" />
           </Form.Item>
           <Form.Item
@@ -54,7 +71,9 @@ export function ShopOrderActions({ order }: ShopOrderProps): ReactNode {
           description={t('shop.deliver.description')}
           successMessage={t('shop.deliver.success')}
           buttonProps={{ type: 'primary' }}
-          onSubmit={() => client.POST('/operator/shop-orders/{id}/delivery', { params })}
+          onSubmit={() =>
+            client.POST('/operator/shop-orders/{id}/delivery', { params })
+          }
         />
       )}
     </>

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { TextPair } from '../../components/TextPair';
-import { formatAddress, formatDateTime, formatYen, localize } from '../../utils/format';
+import {
+  formatAddress,
+  formatDateTime,
+  formatYen,
+  localize,
+} from '../../utils/format';
 import { Thumbnail } from '../catalogue/Thumbnail';
 import { AmountRow } from '../orders/detail/LinesCard';
 import styles from '../orders/detail/LinesCard.module.css';
@@ -23,8 +28,14 @@ export function ShopProgressCard({ order }: ShopOrderProps): ReactNode {
       <Alert
         showIcon
         type="info"
-        title={t(`shop.cancelledBy.${cancelledBy}`, { time: formatDateTime(cancelledAt) })}
-        description={cancelledReason && <span className="multiline">{cancelledReason}</span>}
+        title={t(`shop.cancelledBy.${cancelledBy}`, {
+          time: formatDateTime(cancelledAt),
+        })}
+        description={
+          cancelledReason && (
+            <span className="multiline">{cancelledReason}</span>
+          )
+        }
       />
     );
   }
@@ -40,7 +51,12 @@ export function ShopProgressCard({ order }: ShopOrderProps): ReactNode {
           }))}
         />
         {expiresAt && (
-          <Alert showIcon role="status" type="info" title={t('shop.orders.expiry', { time: formatDateTime(expiresAt) })} />
+          <Alert
+            showIcon
+            role="status"
+            type="info"
+            title={t('shop.orders.expiry', { time: formatDateTime(expiresAt) })}
+          />
         )}
       </Flex>
     </Card>
@@ -53,21 +69,30 @@ export function ItemsCard({ order }: ShopOrderProps): ReactNode {
     <Card title={t('shop.orders.items')}>
       <table className={styles.lines}>
         <tbody>
-          {order.items.map(({ productId, name, imageKey, priceJpy, quantity }) => (
-            <AmountRow
-              key={productId}
-              amountJpy={priceJpy * quantity}
-              label={
-                <Thumbnail imageKey={imageKey}>
-                  <TextPair
-                    primary={<Typography.Text strong>{`${localize(name)} × ${quantity}`}</Typography.Text>}
-                    secondary={formatYen(priceJpy)}
-                  />
-                </Thumbnail>
-              }
-            />
-          ))}
-          <AmountRow label={t('shop.shippingFee.title')} amountJpy={order.shippingJpy} />
+          {order.items.map(
+            ({ productId, name, imageKey, priceJpy, quantity }) => (
+              <AmountRow
+                key={productId}
+                amountJpy={priceJpy * quantity}
+                label={
+                  <Thumbnail imageKey={imageKey}>
+                    <TextPair
+                      primary={
+                        <Typography.Text
+                          strong
+                        >{`${localize(name)} × ${quantity}`}</Typography.Text>
+                      }
+                      secondary={formatYen(priceJpy)}
+                    />
+                  </Thumbnail>
+                }
+              />
+            ),
+          )}
+          <AmountRow
+            label={t('shop.shippingFee.title')}
+            amountJpy={order.shippingJpy}
+          />
         </tbody>
         <tfoot>
           <AmountRow label={t('orders.total')} amountJpy={order.totalJpy} />
@@ -85,18 +110,27 @@ function renderCopyableText(text: string): ReactNode {
 export function ShippingCard({ order }: ShopOrderProps): ReactNode {
   const { t } = useTranslation();
   const { destination, shipment } = order;
-  const destinationItems = [destination.recipientName, formatAddress(destination.address), destination.phone].map(
-    text => ({ children: renderCopyableText(text) }),
-  );
+  const destinationItems = [
+    destination.recipientName,
+    formatAddress(destination.address),
+    destination.phone,
+  ].map(text => ({ children: renderCopyableText(text) }));
   const shipmentItems = shipment
     ? [
         { label: t('shop.orders.carrier'), children: shipment.carrier },
-        { label: t('shop.orders.trackingNumber'), children: renderCopyableText(shipment.trackingNumber) },
+        {
+          label: t('shop.orders.trackingNumber'),
+          children: renderCopyableText(shipment.trackingNumber),
+        },
       ]
     : [];
   return (
     <Card title={t('shop.orders.destination')}>
-      <Descriptions size="small" column={1} items={[...destinationItems, ...shipmentItems]} />
+      <Descriptions
+        size="small"
+        column={1}
+        items={[...destinationItems, ...shipmentItems]}
+      />
     </Card>
   );
 }

@@ -17,7 +17,9 @@ import { ShopOrderStatusTag } from './ShopOrderStatusTag';
 export function ShopOrderPage(): ReactNode {
   const { t } = useTranslation();
   const { id = '' } = useParams();
-  const query = api.useQuery('get', '/operator/shop-orders/{id}', { params: { path: { id } } });
+  const query = api.useQuery('get', '/operator/shop-orders/{id}', {
+    params: { path: { id } },
+  });
   const { data } = query;
   return (
     <Page
@@ -38,10 +40,16 @@ export function ShopOrderPage(): ReactNode {
                 </>
               }
             >
-              <RefundsCard refunds={order.refunds} payoutAccount={order.payoutAccount} />
+              <RefundsCard
+                refunds={order.refunds}
+                payoutAccount={order.payoutAccount}
+              />
               <ItemsCard order={order} />
               <PaymentsCard payments={order.payments} />
-              <LedgerCard entries={order.ledgerEntries} reversibleEntryIds={order.reversibleEntryIds} />
+              <LedgerCard
+                entries={order.ledgerEntries}
+                reversibleEntryIds={order.reversibleEntryIds}
+              />
             </DetailColumns>
           </>
         )}

@@ -18,5 +18,7 @@ export const SHOP_ORDER_STATUSES = Object.keys(TONES) as Status[];
 
 export function ShopOrderStatusTag({ status }: { status: Status }): ReactNode {
   const { t } = useTranslation();
-  return <StatusTag tone={TONES[status]}>{t(`shop.status.${status}`)}</StatusTag>;
+  return (
+    <StatusTag tone={TONES[status]}>{t(`shop.status.${status}`)}</StatusTag>
+  );
 }

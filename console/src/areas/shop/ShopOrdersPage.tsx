@@ -32,15 +32,24 @@ export function ShopOrdersPage(): ReactNode {
     { ...CURSOR_PAGING, placeholderData: keepPreviousData },
   );
   return (
-    <Page title={t('shop.orders.title')} description={t('shop.orders.description')}>
+    <Page
+      title={t('shop.orders.title')}
+      description={t('shop.orders.description')}
+    >
       <Flex gap={12}>
-        <SearchInput placeholder={t('shop.orders.search')} value={search} onSearch={setSearch} />
+        <SearchInput
+          placeholder={t('shop.orders.search')}
+          value={search}
+          onSearch={setSearch}
+        />
         <Select
           allowClear
           aria-label={t('common.status')}
           placeholder={t('orders.allStatuses')}
           style={{ flex: '0 0 220px' }}
-          options={createOptions(SHOP_ORDER_STATUSES, value => t(`shop.status.${value}`))}
+          options={createOptions(SHOP_ORDER_STATUSES, value =>
+            t(`shop.status.${value}`),
+          )}
           value={status}
           onChange={setStatus}
         />
@@ -55,7 +64,9 @@ export function ShopOrdersPage(): ReactNode {
             className: 'nowrap',
             render: (_, order) => (
               <TextPair
-                primary={<Link to={getOrderPath(order)}>{order.orderNumber}</Link>}
+                primary={
+                  <Link to={getOrderPath(order)}>{order.orderNumber}</Link>
+                }
                 secondary={formatDate(order.createdAt)}
               />
             ),
@@ -63,7 +74,10 @@ export function ShopOrdersPage(): ReactNode {
           {
             title: t('orders.customer'),
             render: (_, { buyer, destination: { address } }) => (
-              <TextPair primary={buyer.nameKanji} secondary={address.prefecture + address.city} />
+              <TextPair
+                primary={buyer.nameKanji}
+                secondary={address.prefecture + address.city}
+              />
             ),
           },
           {
@@ -72,13 +86,18 @@ export function ShopOrdersPage(): ReactNode {
               <Thumbnail imageKey={items[0]?.imageKey ?? null} width={64}>
                 <div>
                   {items.map(({ productId, name, quantity }) => (
-                    <div key={productId}>{`${localize(name)} × ${quantity}`}</div>
+                    <div
+                      key={productId}
+                    >{`${localize(name)} × ${quantity}`}</div>
                   ))}
                 </div>
               </Thumbnail>
             ),
           },
-          { title: t('common.status'), render: (_, order) => <ShopOrderStatusTag status={order.status} /> },
+          {
+            title: t('common.status'),
+            render: (_, order) => <ShopOrderStatusTag status={order.status} />,
+          },
           {
             title: t('orders.total'),
             align: 'end',

@@ -12,7 +12,17 @@ export const shopArea: Area = {
     { path: '/products', element: <ProductsPage /> },
   ],
   menuEntries: [
-    { group: 'shop', path: '/shop-orders', labelKey: 'shop.orders.title', icon: <ShoppingOutlined /> },
-    { group: 'shop', path: '/products', labelKey: 'shop.products.title', icon: <TagsOutlined /> },
+    {
+      group: 'shop',
+      path: '/shop-orders',
+      labelKey: 'shop.orders.title',
+      icon: <ShoppingOutlined />,
+    },
+    {
+      group: 'shop',
+      path: '/products',
+      labelKey: 'shop.products.title',
+      icon: <TagsOutlined />,
+    },
   ],
 };
