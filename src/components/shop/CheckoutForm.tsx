@@ -54,11 +54,11 @@ export function CheckoutForm({
   const checkout = useCheckoutMutation();
   const addressSaving = useSaveAddressMutation();
   const [removedLines, setRemovedLines] = useState<CartLine[]>([]);
+  const [shouldSaveAddress, setShouldSaveAddress] = useState(true);
   const form = useForm<DestinationValues>({
     defaultValues: {
       ...toAddressFormValues(),
       addressId: addresses[0]?.id ?? NEW_ADDRESS_ID,
-      shouldSaveAddress: true,
       recipientName: user.nameKanji ?? '',
       phone: user.phone ?? '',
     },
@@ -93,18 +93,16 @@ export function CheckoutForm({
     );
 
     function saveNewAddress(): void {
-      if (!savedAddress && values.shouldSaveAddress) {
+      if (!savedAddress && shouldSaveAddress) {
         // This screen closes first, which would drop `mutate`'s callbacks.
-        addressSaving
-          .mutateAsync(address)
-          .catch(error =>
-            showToast({
-              tone: 'warning',
-              message: t('shop.checkout.addressNotSaved', {
-                cause: getErrorMessage(error),
-              }),
+        addressSaving.mutateAsync(address).catch(error =>
+          showToast({
+            tone: 'warning',
+            message: t('shop.checkout.addressNotSaved', {
+              cause: getErrorMessage(error),
             }),
-          );
+          }),
+        );
       }
     }
 
@@ -154,7 +152,12 @@ export function CheckoutForm({
       }
     >
       <OrderItemsSection items={lines} shippingJpy={terms.shippingJpy} />
-      <DestinationFields form={form} addresses={addresses} />
+      <DestinationFields
+        form={form}
+        addresses={addresses}
+        shouldSaveAddress={shouldSaveAddress}
+        onShouldSaveAddressChange={setShouldSaveAddress}
+      />
       <SaleTermsSection saleTerms={terms.saleTerms} />
       <Text variant="caption" color="textSecondary">
         {t('shop.checkout.agreement')}

@@ -26,7 +26,6 @@ export const NEW_ADDRESS_ID = 'new';
 export interface DestinationValues extends AddressFormValues {
   /** A saved address's id, or `NEW_ADDRESS_ID` for the address fields. */
   addressId: string;
-  shouldSaveAddress: boolean;
   recipientName: string;
   phone: string;
 }
@@ -34,20 +33,20 @@ export interface DestinationValues extends AddressFormValues {
 interface DestinationFieldsProps {
   form: UseFormReturn<DestinationValues>;
   addresses: readonly Address[];
+  shouldSaveAddress: boolean;
+  onShouldSaveAddressChange: (value: boolean) => void;
 }
 
 export function DestinationFields({
   form,
   addresses,
+  shouldSaveAddress,
+  onShouldSaveAddressChange,
 }: DestinationFieldsProps): ReactNode {
   const { t } = useI18n();
   const nameValidators = useTextValidators(MAX_NAME_LENGTH);
   const { control } = form;
   const addressId = useController({ control, name: 'addressId' }).field;
-  const shouldSave = useController({
-    control,
-    name: 'shouldSaveAddress',
-  }).field;
   const savedOptions = addresses.map(address => {
     const [description, ...lines] = formatAddressLines(address);
     return { value: address.id, label: lines.join(' '), description };
@@ -73,8 +72,8 @@ export function DestinationFields({
             <RowGroup>
               <CheckboxRow
                 title={t('shop.checkout.saveAddress')}
-                value={shouldSave.value}
-                onValueChange={shouldSave.onChange}
+                value={shouldSaveAddress}
+                onValueChange={onShouldSaveAddressChange}
               />
             </RowGroup>
           </>

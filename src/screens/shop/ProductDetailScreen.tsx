@@ -26,7 +26,7 @@ import {
 } from '../../components/ui';
 import { useCart } from '../../context/CartContext';
 import { useProductsQuery, useShopTermsQuery } from '../../hooks/useProducts';
-import type { Product } from '../../hooks/useProducts';
+import type { Product, ShopTerms } from '../../hooks/useProducts';
 import { useI18n } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
@@ -48,12 +48,13 @@ export function ProductDetailScreen({
 }: ScreenProps<'ProductDetail'>): ReactNode {
   const { t } = useI18n();
   const productsQuery = useProductsQuery();
+  const terms = useShopTermsQuery().data;
   const product = productsQuery.data?.find(
     ({ id }) => id === route.params.productId,
   );
 
   if (product) {
-    return <ProductDetail key={product.id} product={product} />;
+    return <ProductDetail key={product.id} product={product} terms={terms} />;
   }
   return (
     <Screen title={t('shop.title')}>
@@ -70,7 +71,12 @@ export function ProductDetailScreen({
   );
 }
 
-function ProductDetail({ product }: { product: Product }): ReactNode {
+interface ProductDetailProps {
+  product: Product;
+  terms: ShopTerms | undefined;
+}
+
+function ProductDetail({ product, terms }: ProductDetailProps): ReactNode {
   const { t, localize } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -153,15 +159,16 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
         </Card>
       )}
       <Text color="textSecondary">{localize(product.description)}</Text>
-      <ShippingFacts />
+      <ShippingFacts terms={terms} />
     </HeroScreen>
   );
 }
 
-function ShippingFacts(): ReactNode {
+function ShippingFacts({
+  terms,
+}: Pick<ProductDetailProps, 'terms'>): ReactNode {
   const { t, localize } = useI18n();
   const navigation = useAppNavigation();
-  const terms = useShopTermsQuery().data;
   return (
     <RowGroup>
       {terms && (

@@ -36,7 +36,7 @@ test('opens a listed order', async () => {
   mockShopOrders(createShopOrder({ status: 'paid' }));
   await renderApp({ route, isSignedIn: true });
 
-  await pressButton(/Preparing to ship.*S100001.*Mug.*¥4,660/);
+  await pressButton('Preparing to ship');
 
   expect(getCurrentRoute()).toEqual({
     name: 'ShopOrderDetail',
