@@ -35,6 +35,7 @@ enum WorkKind {
     RefundsToDecide,
     RefundsToPay,
     RewardsToPay,
+    ShopOrdersToShip,
 }
 
 #[derive(Serialize, ToSchema)]

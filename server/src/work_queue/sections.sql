@@ -23,6 +23,9 @@ WITH items (kind, id, name, target_id, target_number, payment_kind, model_name, 
     SELECT 'rewards_to_pay', reward.id, coalesce(name_kanji, email), order_id, order_number, NULL, NULL, reward_jpy, status_changed_at
     FROM reward_details reward JOIN users ON users.id = reward.user_id JOIN orders ON orders.id = reward.order_id
     WHERE reward.status = 'earned' AND paid_date IS NULL AND users.deleted_at IS NULL
+    UNION ALL
+    SELECT 'shop_orders_to_ship', id, buyer ->> 'nameKanji', id, order_number, 'shop', NULL, total_jpy, paid_at
+    FROM shop_orders WHERE status = 'paid'
 )
 SELECT json_build_object(
     'kind', kind,

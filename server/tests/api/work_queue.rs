@@ -3,6 +3,7 @@ use serde_json::{Value, json};
 
 use crate::orders::fixtures::{SalesServer, get_referral_code, select_column};
 use crate::reconciliation::fixtures::import_deposit_row;
+use crate::shop::fixtures::ShopServer;
 
 async fn list_sections(server: &SalesServer) -> Value {
     let queue = server.get_as_operator("/work-queue").await;
@@ -99,5 +100,19 @@ async fn lists_both_rewards_of_delivered_referral() {
     assert_eq!(
         select_column(&section["items"], "amountJpy"),
         json!([30_000, 30_000])
+    );
+}
+
+#[tokio::test]
+async fn lists_only_paid_shop_order() {
+    let server = ShopServer::start().await;
+    for status in ["awaiting_payment", "paid", "shipped"] {
+        server.order_mugs(status).await;
+    }
+    let section = &list_sections(&server).await[0];
+    assert_eq!(section["kind"], "shop_orders_to_ship");
+    assert_eq!(
+        select_column(&section["items"], "targetNumber"),
+        json!(["S100002"])
     );
 }

@@ -7,6 +7,7 @@ import {
   IdcardOutlined,
   RollbackOutlined,
   SendOutlined,
+  ShoppingOutlined,
 } from '@ant-design/icons';
 import type { ReactNode } from 'react';
 
@@ -41,6 +42,10 @@ export const WORK_KINDS: Record<Schemas['WorkKind'], WorkKindView> = {
   overdue_transfers: {
     icon: <ClockCircleOutlined />,
     listPath: '/transfers?status=overdue',
+  },
+  shop_orders_to_ship: {
+    icon: <ShoppingOutlined />,
+    listPath: '/shop-orders?status=paid',
   },
   refunds_to_decide: { icon: <RollbackOutlined />, listPath: '/refunds' },
   refunds_to_pay: {
