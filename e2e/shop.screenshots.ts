@@ -70,8 +70,9 @@ defineScreenshots('shop browsing', async ({ page, language, capture }) => {
   );
   await page.reload();
   await page.getByText(text.cart.unavailable).waitFor();
+  await capture('shop-cart-changed');
   await setOffline(page, true);
-  await capture('shop-cart-changed-offline');
+  await capture('shop-cart-offline');
 });
 
 defineScreenshots('shop checkout', async ({ page, language, capture }) => {
@@ -92,11 +93,10 @@ defineScreenshots('shop checkout', async ({ page, language, capture }) => {
   await capture('shop-checkout');
 
   await page.getByRole('textbox').first().fill('1000001');
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll('input')].some(
-      input => input.value === '千代田区',
-    ),
-  );
+  await page.getByText(/千代田区/).waitFor();
+  await page
+    .getByLabel(TEXTS[language].account.addresses.street)
+    .fill('千代田0-1');
   await page.route(
     '**/shop-orders',
     route =>

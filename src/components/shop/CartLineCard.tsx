@@ -51,7 +51,7 @@ export function CartLineCard({
           <ProductThumbnail imageKey={line.imageKey} size={72} />
         </PressableScale>
         <Column fill gap="xxs">
-          <Text variant="bodyStrong">{productName}</Text>
+          <Text variant="label">{productName}</Text>
           <Price
             amountJpy={priceJpy}
             variant="bodySmall"

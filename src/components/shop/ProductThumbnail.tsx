@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { radii } from '../../theme';
-import { StudioImage } from '../ui';
+import { radii, useTheme } from '../../theme';
+import { RemoteImage } from '../ui';
 
 interface ProductThumbnailProps {
   imageKey: string;
@@ -12,10 +12,17 @@ export function ProductThumbnail({
   imageKey,
   size = 64,
 }: ProductThumbnailProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <StudioImage
+    <RemoteImage
       imageKey={imageKey}
-      style={{ width: size, height: size, borderRadius: radii.input }}
+      contentFit="contain"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radii.input,
+        backgroundColor: colors.thumbnail,
+      }}
     />
   );
 }

@@ -27,7 +27,7 @@ export const en = {
     increase: 'Increase the quantity of {{productName}}',
     decrease: 'Decrease the quantity of {{productName}}',
     stockCap:
-      'Only {{maxQuantity}} in stock, so the quantity is limited to {{maxQuantity}}.',
+      'Only {{maxQuantity}} in stock, so that is the most you can order.',
     orderCap: 'You can order up to {{maxQuantity}} of each item.',
   },
   product: {

@@ -139,7 +139,7 @@ export const ja: typeof en = {
     },
     cancelled: {
       label: 'キャンセル済み',
-      title: 'ご注文はキャンセルされました',
+      title: 'キャンセル済みのご注文',
       message: '商品の発送は行われません。',
     },
     expired: {

@@ -32,7 +32,7 @@ export function ProductFields(): ReactNode {
       <LocalizedTextField
         name="description"
         label={t('shop.products.descriptionField')}
-        rowCount={4}
+        rowCount={6}
       />
       <div className="field-row">
         <Form.Item
