@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { clickDialogSubmit } from './support/console';
 import { consoleUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { waitForMail, waitForSignInLink } from './support/inbox';
@@ -10,6 +11,11 @@ async function requestMail(page: Page, email: string, path = '/') {
   await page.goto(consoleUrl + path);
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('button', { name: 'Send sign-in link' }).click();
+}
+
+async function waitForCode(email: string) {
+  const { text } = await waitForMail(email);
+  return String(/(?<=\s)\d{6}(?=\s)/.exec(text));
 }
 
 async function enterCode(page: Page, code: string) {
@@ -34,8 +40,7 @@ test('signing in with the code returns to the requested page', async ({
   operator,
 }) => {
   await requestMail(page, operator.email, '/refunds');
-  const { text } = await waitForMail(operator.email);
-  await enterCode(page, String(/(?<=\s)\d{6}(?=\s)/.exec(text)));
+  await enterCode(page, await waitForCode(operator.email));
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Refunds');
 });
 
@@ -68,6 +73,28 @@ test('an ended session returns to sign-in', async ({
   await operator.api.post('/auth/sign-out');
   const page = await openConsole('/orders');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sign in');
+});
+
+test('a form keeps its input while the operator signs in again', async ({
+  openConsole,
+  operator,
+}) => {
+  const page = await openConsole('/operators');
+  await page.getByRole('button', { name: 'Add operator' }).click();
+  await page.getByLabel('Name').fill('見本 次郎');
+  await page.getByLabel('Email address').fill('unsaved@example.com');
+  await operator.api.post('/auth/sign-out');
+  await clickDialogSubmit(page);
+
+  const signIn = page
+    .getByRole('dialog')
+    .filter({ hasText: 'Send sign-in link' });
+  await signIn.getByLabel('Email address').fill(operator.email);
+  await signIn.getByRole('button', { name: 'Send sign-in link' }).click();
+  await enterCode(page, await waitForCode(operator.email));
+
+  await expect(page.getByLabel('Six-digit code')).toBeHidden();
+  await expect(page.getByLabel('Name')).toHaveValue('見本 次郎');
 });
 
 test('the chosen language survives a reload', async ({ openConsole }) => {

@@ -10,10 +10,11 @@ import { portOffset } from './environment';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const PRODUCTION_PORT_OFFSET = 40;
-const STARTUP_TIMEOUT_MS = 600_000;
+// Covers a first release build.
+const STARTUP_TIMEOUT_MS = 30 * 60_000;
 // prettier-ignore
 const CARGO_ARGUMENTS = [
-  'run', '--quiet', '--manifest-path', 'server/Cargo.toml', '--bin', 'ruri-server', '--',
+  'run', '--release', '--quiet', '--manifest-path', 'server/Cargo.toml', '--bin', 'ruri-server', '--',
 ];
 
 const executeFile = promisify(execFile);

@@ -2,7 +2,7 @@ import createFetchClient from 'openapi-fetch';
 import createQueryHooks from 'openapi-react-query';
 
 import type { components, paths } from '../../../src/services/generated/api';
-import { clearToken, getAuthorizationHeaders } from '../session/token';
+import { getAuthorizationHeaders, markTokenExpired } from '../session/token';
 import { createApiError, NetworkError } from './errors';
 
 export type Schemas = components['schemas'];
@@ -42,7 +42,7 @@ export const CURSOR_PAGING = {
 
 export function handleErrorResponse(status: number, body: string): Error {
   if (status === 401) {
-    clearToken();
+    markTokenExpired();
   }
   return createApiError(status, body);
 }

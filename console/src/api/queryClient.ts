@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-import { subscribeToToken } from '../session/token';
+import { getSessionStatus, subscribeToToken } from '../session/token';
 import { ApiError, hasErrorCode } from './errors';
 
 export const queryClient: QueryClient = new QueryClient({
@@ -22,4 +22,11 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 });
 
-subscribeToToken(() => queryClient.clear());
+subscribeToToken(() => {
+  const status = getSessionStatus();
+  if (status === 'signedOut') {
+    queryClient.clear();
+  } else if (status === 'active') {
+    void queryClient.invalidateQueries();
+  }
+});

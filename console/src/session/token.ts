@@ -2,7 +2,10 @@ import { useSyncExternalStore } from 'react';
 
 const TOKEN_KEY = 'ruri.operatorToken';
 
+export type SessionStatus = 'active' | 'expired' | 'signedOut';
+
 const listeners = new Set<() => void>();
+let expiredToken: string | null = null;
 
 function notifyListeners(): void {
   listeners.forEach(listener => listener());
@@ -31,6 +34,11 @@ export function clearToken(): void {
   }
 }
 
+export function markTokenExpired(): void {
+  expiredToken = getToken();
+  notifyListeners();
+}
+
 export function getAuthorizationHeaders(): Record<string, string> {
   const token = getToken();
   return token === null ? {} : { Authorization: `Bearer ${token}` };
@@ -41,6 +49,14 @@ export function subscribeToToken(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-export function useIsSignedIn(): boolean {
-  return useSyncExternalStore(subscribeToToken, getToken) !== null;
+export function getSessionStatus(): SessionStatus {
+  const token = getToken();
+  if (token === null) {
+    return 'signedOut';
+  }
+  return token === expiredToken ? 'expired' : 'active';
+}
+
+export function useSessionStatus(): SessionStatus {
+  return useSyncExternalStore(subscribeToToken, getSessionStatus);
 }
