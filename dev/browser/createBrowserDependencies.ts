@@ -41,6 +41,8 @@ export function createBrowserDependencies(apiBaseUrl: string): Dependencies {
     appendPngFile: appendPngBlob,
     shareContent: shareInBrowser,
     printHtml: printInBrowser,
+    // A browser makes a PDF only in its print dialog.
+    sharePdf: ({ html }) => printInBrowser(html),
     getCurrentLocation: getBrowserLocation,
     deviceInfo: browserDeviceInfo,
     crashReporter: browserCrashReporter,

@@ -6,6 +6,7 @@ pub mod catalogue;
 pub mod clock;
 pub mod config;
 pub mod database;
+pub mod documents;
 pub mod error;
 pub mod http;
 pub mod id;

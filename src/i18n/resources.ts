@@ -6,6 +6,8 @@ import { en as commonEn } from './common/en';
 import { ja as commonJa } from './common/ja';
 import { en as configuratorEn } from './configurator/en';
 import { ja as configuratorJa } from './configurator/ja';
+import { en as documentsEn } from './documents/en';
+import { ja as documentsJa } from './documents/ja';
 import { en as orderEn } from './order/en';
 import { ja as orderJa } from './order/ja';
 import { en as paymentEn } from './payment/en';
@@ -29,6 +31,7 @@ export const en = {
   quote: quoteEn,
   order: orderEn,
   payment: paymentEn,
+  documents: documentsEn,
   testDrive: testDriveEn,
   shop: shopEn,
   account: accountEn,
@@ -43,6 +46,7 @@ export const ja: typeof en = {
   quote: quoteJa,
   order: orderJa,
   payment: paymentJa,
+  documents: documentsJa,
   testDrive: testDriveJa,
   shop: shopJa,
   account: accountJa,

@@ -1,6 +1,7 @@
 import { accountArea } from './accountScreens';
 import { authArea } from './authScreens';
 import { configuratorArea } from './configuratorScreens';
+import { documentsArea } from './documentsScreens';
 import { orderArea } from './orderScreens';
 import { paymentArea } from './paymentScreens';
 import { quoteArea } from './quoteScreens';
@@ -16,6 +17,7 @@ export const areas = [
   quoteArea,
   orderArea,
   paymentArea,
+  documentsArea,
   testDriveArea,
   shopArea,
   accountArea,

@@ -1,5 +1,4 @@
 import { useActionableOrderCount } from '../hooks/useOrders';
-import { ContractScreen } from '../screens/order/ContractScreen';
 import { DeliverySetupScreen } from '../screens/order/DeliverySetupScreen';
 import { OrderDetailScreen } from '../screens/order/OrderDetailScreen';
 import { OrderReviewScreen } from '../screens/order/OrderReviewScreen';
@@ -12,7 +11,6 @@ export type OrderRoutes = {
   Signature: { orderId: string };
   /** The payment sheet is open while `paymentKind` is set. */
   OrderDetail: { orderId: string; paymentKind?: 'deposit' | 'balance' };
-  Contract: { orderId: string };
   DeliverySetup: { orderId: string };
 };
 
@@ -21,7 +19,6 @@ export const orderArea: AreaDefinition<OrderRoutes> = {
     OrderReview: OrderReviewScreen,
     Signature: SignatureScreen,
     OrderDetail: OrderDetailScreen,
-    Contract: ContractScreen,
     DeliverySetup: DeliverySetupScreen,
   },
   // The back gesture would capture a stroke drawn from left to right.

@@ -7,6 +7,7 @@ import type {
 import type { AccountRoutes } from './accountScreens';
 import type { AuthRoutes } from './authScreens';
 import type { ConfiguratorRoutes } from './configuratorScreens';
+import type { DocumentsRoutes } from './documentsScreens';
 import type { OrderRoutes } from './orderScreens';
 import type { PaymentRoutes } from './paymentScreens';
 import type { QuoteRoutes } from './quoteScreens';
@@ -31,6 +32,7 @@ export type RootRoutes = {
   QuoteRoutes &
   OrderRoutes &
   PaymentRoutes &
+  DocumentsRoutes &
   TestDriveRoutes &
   ShopRoutes &
   AccountRoutes &

@@ -10,6 +10,7 @@ import {
   printHtml,
   readDeviceInfo,
   shareContent,
+  sharePdf,
 } from './deviceServices';
 import {
   createGoogleIdentityProvider,
@@ -52,6 +53,7 @@ export function createNativeDependencies({
     appendPngFile,
     shareContent,
     printHtml,
+    sharePdf,
     getCurrentLocation,
   };
 }

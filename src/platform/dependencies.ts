@@ -8,6 +8,7 @@ import type {
   IdentityProvider,
   LocationResult,
   MapViewProps,
+  PdfSource,
   SecureStorage,
   ShareContent,
   SignaturePadProps,
@@ -32,6 +33,8 @@ export interface Dependencies {
   shareContent(content: ShareContent): Promise<void>;
   /** Opens the print dialog, which can also save a PDF. Resolves when the user cancels too. */
   printHtml(html: string): Promise<void>;
+  /** Makes an A4 PDF and opens the share sheet. Resolves when the user cancels too. */
+  sharePdf(source: PdfSource): Promise<void>;
   /** Requests the location permission if it is undetermined. Never rejects. */
   getCurrentLocation(): Promise<LocationResult>;
   deviceInfo: DeviceInfo;

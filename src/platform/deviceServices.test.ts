@@ -2,8 +2,9 @@ import Geolocation, {
   type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import { printAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import NativeDeviceInfo from 'react-native-device-info';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import {
@@ -11,13 +12,17 @@ import {
   printHtml,
   readDeviceInfo,
   shareContent,
+  sharePdf,
 } from './deviceServices';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
 }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(),
+}));
 jest.mock('react-native-device-info', () =>
   jest.requireActual(
     'react-native-device-info/jest/react-native-device-info-mock',
@@ -51,6 +56,39 @@ describe('getCurrentLocation', () => {
       );
 
     expect(await getCurrentLocation()).toEqual({ status });
+  });
+});
+
+describe('sharePdf', () => {
+  test.each([
+    ['ios', '領収書_R100001-3.pdf'],
+    ['android', '領収書_R100001-3'],
+  ] as const)('shares a named A4 PDF on %s', async (system, filename) => {
+    const replacedSystem = jest.replaceProperty(Platform, 'OS', system);
+    jest
+      .mocked(printToFileAsync)
+      .mockResolvedValue({
+        uri: 'file:///a.pdf',
+        numberOfPages: 1,
+        base64: 'JVBERg==',
+      });
+
+    await sharePdf({ html: '<p>Receipt</p>', fileName: '領収書_R100001-3' });
+    replacedSystem.restore();
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        html: '<p>Receipt</p>',
+        width: 595,
+        height: 842,
+      }),
+    );
+    expect(Share.open).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        url: 'data:application/pdf;base64,JVBERg==',
+        filename,
+      }),
+    );
   });
 });
 

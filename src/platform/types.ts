@@ -113,6 +113,12 @@ export interface ShareContent {
   url: string;
 }
 
+export interface PdfSource {
+  html: string;
+  /** Without the extension. */
+  fileName: string;
+}
+
 export type LocationResult =
   | { status: 'granted'; coordinate: Coordinate }
   | { status: 'denied' | 'unavailable' };

@@ -33,6 +33,7 @@ export function createFakeDependencies(
     appendPngFile: (form, fieldName, dataUri) =>
       form.append(fieldName, dataUri),
     shareContent: jest.fn(async () => {}),
+    sharePdf: jest.fn(async () => {}),
     printHtml: jest.fn(async () => {}),
     getCurrentLocation: jest.fn(async () => ({ status: 'denied' as const })),
     deviceInfo: {

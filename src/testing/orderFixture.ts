@@ -99,6 +99,7 @@ export function createOrder(
 
 /** Answers the list and each order's own route. A later call replaces the answers. */
 export function mockOrders(...orders: Order[]): void {
+  mockApi.onGet('/documents').reply(200, { documents: [] });
   mockApi.onGet('/orders').reply(200, { items: orders, nextCursor: null });
   for (const order of orders) {
     mockApi.onGet(`/orders/${order.id}`).reply(200, order);

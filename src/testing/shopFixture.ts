@@ -90,6 +90,7 @@ export function createShopOrder(overrides: Partial<ShopOrder> = {}): ShopOrder {
 }
 
 export function mockShopOrders(...orders: ShopOrder[]): void {
+  mockApi.onGet('/documents').reply(200, { documents: [] });
   mockApi.onGet('/shop-orders').reply(200, { items: orders, nextCursor: null });
   for (const order of orders) {
     mockApi.onGet(`/shop-orders/${order.id}`).reply(200, order);

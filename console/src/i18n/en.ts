@@ -1,4 +1,5 @@
 import { en as catalogue } from '../areas/catalogue/en';
+import { en as documents } from '../areas/documents/en';
 import { en as orders } from '../areas/orders/en';
 import { en as pricing } from '../areas/pricing/en';
 import { en as reconciliation } from '../areas/reconciliation/en';
@@ -12,6 +13,7 @@ export const en = {
   common,
   workQueue,
   orders,
+  documents,
   reconciliation,
   catalogue,
   pricing,

@@ -1,4 +1,5 @@
 import { ja as catalogue } from '../areas/catalogue/ja';
+import { ja as documents } from '../areas/documents/ja';
 import { ja as orders } from '../areas/orders/ja';
 import { ja as pricing } from '../areas/pricing/ja';
 import { ja as reconciliation } from '../areas/reconciliation/ja';
@@ -12,6 +13,7 @@ export const ja = {
   common,
   workQueue,
   orders,
+  documents,
   reconciliation,
   catalogue,
   pricing,

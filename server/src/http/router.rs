@@ -15,8 +15,9 @@ use crate::config::Config;
 use crate::error::{ApiError, RequestErrorCode};
 use crate::state::AppState;
 use crate::{
-    audit, auth, catalogue, live, media, operators, orders, payments, postcodes, pricing, quotes,
-    reconciliation, referrals, settings, shop, test_drives, users, videos, work_queue,
+    audit, auth, catalogue, documents, live, media, operators, orders, payments, postcodes,
+    pricing, quotes, reconciliation, referrals, settings, shop, test_drives, users, videos,
+    work_queue,
 };
 
 pub type ApiRouter = OpenApiRouter<AppState>;
@@ -26,6 +27,7 @@ fn build_api_routes() -> ApiRouter {
         .merge(audit::build_routes())
         .merge(auth::build_routes())
         .merge(catalogue::build_routes())
+        .merge(documents::build_routes())
         .merge(health::build_routes())
         .merge(live::build_routes())
         .merge(media::build_routes())

@@ -101,6 +101,18 @@ impl MediaStore {
         Ok(())
     }
 
+    /// Reads the whole object into memory, so it suits small files only.
+    pub async fn get_object(&self, key: &MediaKey) -> ApiResult<Vec<u8>> {
+        let request = self.client.get_object().bucket(&self.bucket);
+        let object =
+            request.key(key.as_str()).send().await.map_err(|error| {
+                ApiError::unavailable("media storage", DisplayErrorContext(error))
+            })?;
+        let body = object.body.collect().await;
+        let body = body.map_err(|error| ApiError::unavailable("media storage", error))?;
+        Ok(body.to_vec())
+    }
+
     pub async fn create_signed_url(&self, key: &MediaKey) -> ApiResult<String> {
         let presigning =
             PresigningConfig::expires_in(SIGNED_URL_LIFETIME).map_err(ApiError::internal)?;

@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use super::OrderStatus;
 use super::mail::send_status_notice;
 use super::model::Order;
+use crate::documents::issue_order_document;
 use crate::error::ApiResult;
 use crate::live::{LiveTopic, publish_update};
 use crate::payments::cancel_target_payments;
@@ -112,7 +113,7 @@ pub async fn apply_transition(
     }
 }
 
-/// Appends the event for the order's current status, and publishes the update.
+/// Appends the event for the order's current status, issues its document, and publishes the update.
 pub async fn append_status_event(
     connection: &mut PgConnection,
     order: &Order,
@@ -128,5 +129,6 @@ pub async fn append_status_event(
     )
     .execute(&mut *connection)
     .await?;
+    issue_order_document(connection, order.id, order.status, order.status_changed_at).await?;
     publish_update(connection, order.user_id, LiveTopic::Orders).await
 }

@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use super::creation::create_key_reuse_error;
 use super::{PaymentErrorCode, PaymentId, PaymentTarget};
+use crate::documents::issue_receipt;
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::id::define_id;
 use crate::money::Yen;
@@ -75,13 +76,16 @@ pub(super) async fn append_ledger_entry(
         entry.reversed_entry_id as Option<LedgerEntryId>,
         entry.created_at,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await
     .on_constraint("ledger_entries_pkey", || create_key_reuse_error(entry.id))
     .on_constraint("ledger_entries_reversed_entry_key", || {
         let detail = "the receipt already has a reversal";
         ApiError::conflict(PaymentErrorCode::ReceiptAlreadyReversed, detail)
     })?;
+    if entry.kind == LedgerEntryKind::Receipt {
+        issue_receipt(connection, entry).await?;
+    }
     Ok(())
 }
 

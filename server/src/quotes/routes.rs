@@ -24,7 +24,7 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(recalculate_quote))
 }
 
-pub(super) async fn load_quote(
+pub async fn load_quote(
     state: &AppState,
     connection: &mut PgConnection,
     user_id: UserId,

@@ -28,7 +28,7 @@ pub struct Quote {
     delivery_prefecture: Prefecture,
     pub car: CarDescription,
     /// At the current prices while the quote is valid, and otherwise as last saved.
-    lines: Vec<QuoteLine>,
+    pub lines: Vec<QuoteLine>,
     pub total_jpy: Yen,
     price_table_version: i32,
     /// Present if a valid quote was last saved at an older price table version.

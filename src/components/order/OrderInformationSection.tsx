@@ -42,11 +42,6 @@ export function OrderInformationSection({
           onPress={() => setIsPriceSheetOpen(true)}
         />
         <ListRow
-          icon="document-text-outline"
-          title={t('order.contract.title')}
-          onPress={() => navigation.navigate('Contract', { orderId: order.id })}
-        />
-        <ListRow
           icon="chatbubble-ellipses-outline"
           title={t('order.information.support')}
           onPress={() => navigation.navigate('Support')}

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
 import type { CarConfiguration } from '../../utils/carConfiguration';
 import type { Build } from '../../utils/catalogue';
+import { QuoteDocumentRow } from '../documents/QuoteDocumentRow';
 import { PurchaseFacts } from '../showroom/PurchaseFacts';
 import { Button, ConfirmSheet, ErrorNotice, Screen, useToast } from '../ui';
 import { AccessoryList } from './AccessoryList';
@@ -179,6 +180,12 @@ export function QuoteEditor({
         draft={draft}
         expiresAt={status === 'valid' ? savedQuote?.expiresAt : undefined}
       />
+      {savedQuote && (
+        <QuoteDocumentRow
+          quoteId={savedQuote.id}
+          hasUnsavedChanges={hasUnsavedChanges}
+        />
+      )}
       <PurchaseFacts leadTime={car.leadTime} subsidyJpy={car.subsidyJpy} />
       {savedQuote && (
         <ConfirmSheet

@@ -24,9 +24,6 @@ export const en = {
   },
   contract: {
     title: 'Contract',
-    signer: 'Signed by',
-    signedAt: 'Signed on',
-    unsigned: 'This contract has not been signed.',
   },
   cancel: {
     open: 'Cancel this order',

@@ -25,9 +25,6 @@ export const ja: typeof en = {
   },
   contract: {
     title: '契約書',
-    signer: 'ご署名者',
-    signedAt: 'ご署名日時',
-    unsigned: 'この契約書には署名されていません。',
   },
   cancel: {
     open: 'この注文をキャンセル',

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 
+import { DocumentsSection } from '../../components/documents/DocumentsSection';
 import {
   CancellationNotice,
   CancelOrderButton,
@@ -102,6 +103,11 @@ function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactNode {
       <TimelineSection order={order} />
       <PaymentSection order={order} />
       <DeliverySection order={order} />
+      <DocumentsSection
+        orderId={order.id}
+        orderKey={orderKeys.details}
+        isInvoicePending={!['delivered', 'cancelled'].includes(order.status)}
+      />
       <OrderInformationSection order={order} />
       {order.canCancel && <CancelOrderButton order={order} />}
     </Screen>

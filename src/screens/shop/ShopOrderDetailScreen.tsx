@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 
+import { DocumentsSection } from '../../components/documents/DocumentsSection';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
 import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { RefundSection } from '../../components/payment/RefundSection';
@@ -83,6 +84,10 @@ export function ShopOrderDetailScreen({
               shippingJpy={order.shippingJpy}
             />
             <DestinationSection order={order} />
+            <DocumentsSection
+              orderId={order.id}
+              orderKey={shopOrderKeys.details}
+            />
             <InformationSection order={order} />
             <ShopOrderCancellation order={order} />
           </Screen>

@@ -6,6 +6,7 @@ import { api } from '../../api/client';
 import { DetailColumns } from '../../components/DetailColumns';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { DocumentsCard } from '../documents/DocumentsCard';
 import { CustomerCard } from '../orders/detail/CustomerCard';
 import { LedgerCard } from '../orders/payments/LedgerCard';
 import { PaymentsCard } from '../orders/payments/PaymentsCard';
@@ -50,6 +51,7 @@ export function ShopOrderPage(): ReactNode {
                 entries={order.ledgerEntries}
                 reversibleEntryIds={order.reversibleEntryIds}
               />
+              <DocumentsCard orderId={order.id} />
             </DetailColumns>
           </>
         )}

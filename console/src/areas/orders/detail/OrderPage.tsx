@@ -7,6 +7,7 @@ import { DetailColumns } from '../../../components/DetailColumns';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { formatDateTime } from '../../../utils/format';
+import { DocumentsCard } from '../../documents/DocumentsCard';
 import { OrderStatusTag } from '../OrderStatusTag';
 import { LedgerCard } from '../payments/LedgerCard';
 import { PaymentsCard } from '../payments/PaymentsCard';
@@ -59,6 +60,7 @@ export function OrderPage(): ReactNode {
                 entries={order.ledgerEntries}
                 reversibleEntryIds={order.reversibleEntryIds}
               />
+              <DocumentsCard orderId={order.id} />
               <LinesCard order={order} />
             </DetailColumns>
           </>

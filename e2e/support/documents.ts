@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FrameLocator, Page } from '@playwright/test';
+
+import type { components } from '../../src/services/generated/api';
+import type { Account } from './accounts';
+
+export const RARE_KANJI_NAME = '𠮷田 髙志';
+
+export async function saveName(
+  customer: Account,
+  nameKanji: string,
+): Promise<void> {
+  await customer.api.put('/me/profile', {
+    data: { nameKanji, nameKana: 'ヨシダ タカシ', phone: '090-1234-5678' },
+  });
+}
+
+export async function listDocuments(
+  customer: Account,
+  orderId: string,
+): Promise<components['schemas']['DocumentSummary'][]> {
+  const response = await customer.api.get(`/documents?orderId=${orderId}`);
+  return (await response.json()).documents;
+}
+
+export async function getDocumentHtml(
+  customer: Account,
+  path: string,
+): Promise<string> {
+  return (await (await customer.api.get(path)).json()).html;
+}
+
+/** Presses the button named `name`, and returns the document once it has loaded. */
+export async function openDocument(
+  page: Page,
+  name: string | RegExp,
+): Promise<FrameLocator> {
+  await page.getByRole('button', { name }).click();
+  const frame = page.frameLocator('iframe[title]');
+  await frame.getByRole('heading', { level: 1 }).waitFor();
+  return frame;
+}
+
+export async function printToPdf(
+  page: Page,
+  html: string,
+  path?: string,
+): Promise<Buffer> {
+  await page.setContent(html);
+  return page.pdf({ path, preferCSSPageSize: true });
+}
+
+/** Records a transfer that arrived today, and returns the id of its ledger entry. */
+export async function recordTransfer(
+  operator: Account,
+  paymentId: string,
+  amountJpy: number,
+): Promise<string> {
+  const receivedDate = new Date().toLocaleDateString('en-CA', {
+    timeZone: 'Asia/Tokyo',
+  });
+  const response = await operator.api.post(
+    `/operator/payments/${paymentId}/receipts`,
+    {
+      data: { idempotencyKey: randomUUID(), amountJpy, receivedDate },
+    },
+  );
+  return (await response.json()).id;
+}

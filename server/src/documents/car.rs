@@ -1,0 +1,240 @@
+//! The quote and the invoice for a car.
+
+use chrono::{DateTime, Utc};
+
+use super::model::Heading;
+use super::statement::{Row, Statement, Table};
+use super::store::{CarOrder, IssuedDocument};
+use crate::clock::to_business_date;
+use crate::language::Language;
+use crate::money::Yen;
+use crate::pricing::{
+    CONSUMPTION_TAX_KEY, CONSUMPTION_TAX_PERCENT, QuoteLine, QuoteLineKind, sum_lines,
+};
+use crate::quotes::{CarDescription, Quote, QuoteStatus};
+use crate::settings::Seller;
+
+/// A saved quote is not issued: it follows the customer's edits and the current prices.
+pub fn build_saved_quote<'a>(
+    quote: &Quote,
+    recipient_name: &'a str,
+    seller: &'a Seller,
+    language: Language,
+    now: DateTime<Utc>,
+) -> Statement<'a> {
+    let warning = match quote.status {
+        QuoteStatus::Valid | QuoteStatus::Ordered => None,
+        QuoteStatus::Expired => Some(language.select(
+            "この見積書は有効期限を過ぎています。",
+            "This quote has expired.",
+        )),
+        QuoteStatus::Unavailable => Some(language.select(
+            "この見積書の内容では、現在ご注文いただけません。",
+            "This quote can no longer be ordered.",
+        )),
+    };
+    // The last 32 bits of a version 7 UUID are random.
+    let heading = Heading {
+        language,
+        title: get_quote_title(language).to_owned(),
+        number: format!("Q{:08X}", quote.id.0.as_u128() as u32),
+        issued_date: language.format_date(to_business_date(now)),
+        warning,
+    };
+    let (car, lines, tax_percent) = (&quote.car, &quote.lines, CONSUMPTION_TAX_PERCENT);
+    let mut statement = build_quote(heading, recipient_name, seller, car, lines, tax_percent);
+    let expiry_date = language.format_date(to_business_date(quote.expires_at));
+    let expiry = Row::new(language.select("有効期限", "Valid until"), expiry_date);
+    statement.fields.insert(0, expiry);
+    let note = language.select(
+        "価格を改定した場合は、ご注文時の価格が適用されます。",
+        "If prices change, those at the time of ordering apply.",
+    );
+    statement.notes.push(note.to_owned());
+    statement
+}
+
+pub fn build_order_quote<'a>(
+    document: &'a IssuedDocument,
+    order: &CarOrder,
+    language: Language,
+) -> Statement<'a> {
+    let mut statement = build_quote(
+        document.create_heading(language, get_quote_title(language)),
+        &document.target.buyer_name,
+        &document.seller,
+        &order.car,
+        &order.lines,
+        document.tax_percent,
+    );
+    let order_number = Row::from_order_number(language, &document.target.order_number);
+    statement.fields.insert(0, order_number);
+    statement
+}
+
+/// A qualified invoice (適格請求書). A delivered order has been paid in full.
+pub fn build_invoice<'a>(
+    document: &'a IssuedDocument,
+    order: &CarOrder,
+    language: Language,
+) -> Statement<'a> {
+    let total_jpy = document.target.total_jpy;
+    // An operator can record the handover after the scheduled date, or hand over before it.
+    let issued_date = document.get_issued_date();
+    let delivery_date = issued_date.min(order.delivery_date.unwrap_or(issued_date));
+    let mut fields = vec![
+        Row::from_order_number(language, &document.target.order_number),
+        Row::new(
+            language.select("取引日（納車日）", "Delivery date"),
+            language.format_date(delivery_date),
+        ),
+    ];
+    fields.extend(list_car_fields(&order.car, language));
+    let chassis_label = language.select("車台番号", "Chassis number");
+    let chassis_number = order.chassis_number.as_ref();
+    fields.extend(chassis_number.map(|number| Row::new(chassis_label, number)));
+    let note = language.select(
+        "代金は全額お支払い済みです。あらためてお支払いいただく必要はありません。",
+        "This invoice has been paid in full. No further payment is needed.",
+    );
+    Statement {
+        heading: document
+            .create_heading(language, language.select("適格請求書", "Qualified invoice")),
+        recipient_name: &document.target.buyer_name,
+        seller: &document.seller,
+        introduction: language.select(
+            "お買い上げいただき、誠にありがとうございます。",
+            "Thank you for your purchase.",
+        ),
+        amount: Row::new(
+            language.select("ご請求金額（税込）", "Total, including tax"),
+            total_jpy,
+        ),
+        fields,
+        tables: build_tables(&order.lines, document.tax_percent, language),
+        totals: vec![
+            Row::new(language.select("合計", "Total"), total_jpy),
+            Row::new(language.select("ご入金済み", "Paid"), total_jpy),
+            Row::new(language.select("お支払い残高", "Amount due"), Yen::ZERO),
+        ],
+        notes: vec![note.to_owned()],
+    }
+}
+
+fn get_quote_title(language: Language) -> &'static str {
+    language.select("御見積書", "Quote")
+}
+
+fn build_quote<'a>(
+    heading: Heading,
+    recipient_name: &'a str,
+    seller: &'a Seller,
+    car: &CarDescription,
+    lines: &[QuoteLine],
+    tax_percent: i64,
+) -> Statement<'a> {
+    let (language, total_jpy) = (heading.language, sum_lines(lines));
+    Statement {
+        heading,
+        recipient_name,
+        seller,
+        introduction: language.select(
+            "下記のとおりお見積もり申し上げます。",
+            "We are pleased to quote as follows.",
+        ),
+        amount: Row::new(
+            language.select("お見積金額（税込）", "Total, including tax"),
+            total_jpy,
+        ),
+        fields: list_car_fields(car, language).into(),
+        tables: build_tables(lines, tax_percent, language),
+        totals: vec![Row::new(language.select("合計", "Total"), total_jpy)],
+        notes: list_quote_notes(car, language),
+    }
+}
+
+fn list_quote_notes(car: &CarDescription, language: Language) -> Vec<String> {
+    let mut notes = Vec::new();
+    if let Some(lead_time) = car.lead_time {
+        let (min_weeks, max_weeks) = (lead_time.min_weeks, lead_time.max_weeks);
+        notes.push(language.select(
+            format!("納期の目安は{min_weeks}〜{max_weeks}週間です。"),
+            format!("The estimated lead time is {min_weeks}–{max_weeks} weeks."),
+        ));
+    }
+    let subsidy_jpy = car.subsidy_jpy;
+    if subsidy_jpy > Yen::ZERO {
+        notes.push(language.select(
+            format!("CEV補助金（{subsidy_jpy}）は、登録後にお客様が申請するものです。お見積金額からは差し引いていません。"),
+            format!("You can apply for the CEV subsidy of {subsidy_jpy} after registration. It is not subtracted from the total."),
+        ));
+    }
+    notes
+}
+
+fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
+    let body = car.body_colour.name.get_text(language);
+    let interior = car.interior_colour.name.get_text(language);
+    [
+        Row::new(
+            language.select("車両", "Vehicle"),
+            car.format_name(language),
+        ),
+        Row::new(
+            language.select("外装色／内装色", "Body / interior"),
+            language.select(
+                format!("{body}／{interior}"),
+                format!("{body} / {interior}"),
+            ),
+        ),
+    ]
+}
+
+/// Groups the lines by tax rate, with each rate's total and tax, as a qualified invoice requires.
+fn build_tables(lines: &[QuoteLine], tax_percent: i64, language: Language) -> Vec<Table> {
+    let (tax_lines, lines): (Vec<_>, Vec<_>) =
+        (lines.iter().cloned()).partition(|line| line.key == CONSUMPTION_TAX_KEY);
+    let (taxable_lines, exempt_lines): (Vec<_>, Vec<_>) =
+        lines.into_iter().partition(|line| line.is_taxable);
+    let create_rows = |lines: &[QuoteLine]| {
+        let rows = lines.iter().map(|line| create_line_row(line, language));
+        rows.collect::<Vec<_>>()
+    };
+    let taxable_label = language.select(
+        format!("{tax_percent}%対象 小計（税抜）"),
+        format!("Subtotal at {tax_percent}%, before tax"),
+    );
+    let exempt_label = language.select("非課税・不課税 小計", "Subtotal, not taxed");
+    let mut taxable_subtotals = vec![Row::new(taxable_label, sum_lines(&taxable_lines))];
+    taxable_subtotals.extend(create_rows(&tax_lines));
+    vec![
+        Table {
+            title: language.select("車両・付属品・諸費用", "Vehicle, accessories and services"),
+            rows: create_rows(&taxable_lines),
+            subtotals: taxable_subtotals,
+        },
+        Table {
+            title: language.select(
+                "税金・保険料・法定費用",
+                "Taxes, insurance and statutory fees",
+            ),
+            rows: create_rows(&exempt_lines),
+            subtotals: vec![Row::new(exempt_label, sum_lines(&exempt_lines))],
+        },
+    ]
+}
+
+fn create_line_row(line: &QuoteLine, language: Language) -> Row {
+    let name = line.label.get_text(language);
+    let label = match line.kind {
+        QuoteLineKind::Vehicle => {
+            language.select(format!("車両本体（{name}）"), format!("Vehicle ({name})"))
+        }
+        QuoteLineKind::Option => language.select(
+            format!("オプションカラー（{name}）"),
+            format!("Optional colour ({name})"),
+        ),
+        _ => name.to_owned(),
+    };
+    Row::new(label, line.amount_jpy)
+}

@@ -1,0 +1,15 @@
+//! The quote, contract, receipts and invoice of an order, as printable HTML.
+//!
+//! A document is issued in the transaction of the event that it records, and rendered on request.
+
+mod car;
+mod contract;
+mod issuing;
+mod model;
+mod receipt;
+mod routes;
+mod statement;
+mod store;
+
+pub use issuing::{issue_order_document, issue_receipt};
+pub use routes::build_routes;

@@ -1,0 +1,33 @@
+use ruri_dev::api_client::get_id;
+
+use super::fixtures::{assert_contains_text, get_html};
+use crate::orders::fixtures::SalesServer;
+
+async fn save_quote_and_get_path(server: &SalesServer) -> String {
+    format!("/quotes/{}/document", get_id(&server.save_quote().await))
+}
+
+#[tokio::test]
+async fn states_total_and_expiry_date() {
+    let server = SalesServer::start().await;
+    let path = save_quote_and_get_path(&server).await;
+    assert_contains_text(
+        &get_html(&server.buyer, &path).await,
+        &[
+            "御見積書",
+            "お見積金額（税込） ¥4,800,000-",
+            "有効期限 2027年5月1日",
+        ],
+    );
+}
+
+#[tokio::test]
+async fn marks_expired_quote() {
+    let server = SalesServer::start().await;
+    let path = save_quote_and_get_path(&server).await;
+    server
+        .clock
+        .set_time("2027-05-02T03:00:00Z".parse().unwrap());
+    let html = get_html(&server.buyer, &path).await;
+    assert_contains_text(&html, &["この見積書は有効期限を過ぎています。"]);
+}

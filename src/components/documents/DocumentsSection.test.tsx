@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import type { DocumentSummary } from '../../hooks/useDocuments';
+import {
+  createOrder,
+  createProblem,
+  getCurrentRoute,
+  mockApi,
+  mockOrders,
+  pressButton,
+  renderApp,
+} from '../../testing';
+
+const receipt: DocumentSummary = {
+  id: 'document-3',
+  kind: 'receipt',
+  number: 'R100001-3',
+  paymentKind: 'deposit',
+  amountJpy: 50_000,
+  isVoid: false,
+  issuedAt: '2027-04-01T03:00:00Z',
+};
+
+async function renderOrder(status: number, response: unknown) {
+  mockOrders(createOrder('confirmed'));
+  mockApi.onGet('/documents').reply(status, response);
+  await renderApp({
+    route: { name: 'OrderDetail', params: { orderId: 'order-1' } },
+    isSignedIn: true,
+  });
+}
+
+test('lists a receipt with its date and amount', async () => {
+  await renderOrder(200, { documents: [receipt] });
+
+  expect(
+    await screen.findByRole('button', { name: /Deposit receipt/ }),
+  ).toHaveTextContent(/1 Apr 2027 · ¥50,000/);
+});
+
+test('marks a void receipt', async () => {
+  await renderOrder(200, { documents: [{ ...receipt, isVoid: true }] });
+
+  expect(await screen.findByText('Void')).toBeVisible();
+});
+
+test('opens the pressed document', async () => {
+  await renderOrder(200, { documents: [receipt] });
+
+  await pressButton(/Deposit receipt/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Document',
+    params: { kind: 'receipt', source: { documentId: 'document-3' } },
+  });
+});
+
+test('retries a failed list', async () => {
+  await renderOrder(...createProblem(500, 'internal_error'));
+  await screen.findByRole('button', { name: 'Retry' });
+  mockApi.onGet('/documents').reply(200, { documents: [receipt] });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Deposit receipt')).toBeVisible();
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+
+import { useDocumentsQuery } from '../../hooks/useDocuments';
+import type { DocumentSummary } from '../../hooks/useDocuments';
+import { formatYen, useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/rootNavigation';
+import { radii } from '../../theme';
+import {
+  Badge,
+  ErrorNotice,
+  ListRow,
+  RowGroup,
+  Section,
+  Skeleton,
+  Text,
+} from '../ui';
+import type { IconName } from '../ui';
+
+const ICONS: Record<DocumentSummary['kind'], IconName> = {
+  quote: 'calculator-outline',
+  contract: 'create-outline',
+  receipt: 'receipt-outline',
+  invoice: 'document-text-outline',
+};
+
+interface DocumentsSectionProps {
+  /** The id of an order or a shop order. */
+  orderId: string;
+  /** The query key of that order. */
+  orderKey: readonly string[];
+  isInvoicePending?: boolean;
+}
+
+export function DocumentsSection({
+  orderId,
+  orderKey,
+  isInvoicePending = false,
+}: DocumentsSectionProps): ReactNode {
+  const { t } = useI18n();
+  const { data, error, refetch } = useDocumentsQuery(orderId, orderKey);
+
+  if (data?.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('documents.title')}>
+      {data && (
+        <RowGroup>
+          {data.map(summary => (
+            <DocumentRow key={summary.id} summary={summary} />
+          ))}
+        </RowGroup>
+      )}
+      {!data && !error && <Skeleton height={72} radius={radii.card} />}
+      <ErrorNotice error={error} onRetry={() => refetch()} />
+      {isInvoicePending && (
+        <Text variant="caption" color="textSecondary">
+          {t('documents.invoiceHint')}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNode {
+  const { t, formatDate } = useI18n();
+  const navigation = useAppNavigation();
+  const { id, kind, paymentKind, amountJpy, issuedAt, isVoid } = summary;
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={t(
+        paymentKind
+          ? `documents.receipts.${paymentKind}`
+          : `documents.kinds.${kind}`,
+      )}
+      description={`${formatDate(issuedAt, 'date')} · ${formatYen(amountJpy)}`}
+      trailing={
+        isVoid ? <Badge tone="error" label={t('documents.void')} /> : undefined
+      }
+      onPress={() =>
+        navigation.navigate('Document', { kind, source: { documentId: id } })
+      }
+    />
+  );
+}

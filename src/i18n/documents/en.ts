@@ -1,0 +1,28 @@
+export const en = {
+  title: 'Documents',
+  kinds: {
+    quote: 'Quote',
+    contract: 'Signed contract',
+    receipt: 'Receipt',
+    invoice: 'Qualified invoice',
+  },
+  receipts: {
+    deposit: 'Deposit receipt',
+    balance: 'Balance receipt',
+    shop: 'Receipt',
+  },
+  void: 'Void',
+  invoiceHint: 'We issue the qualified invoice when your car is delivered.',
+  savedQuote: {
+    title: 'Quote document',
+    description: 'View, print or share as a PDF',
+    unsaved: 'Save your changes first',
+  },
+  language: 'Language of the document',
+  languages: { ja: '日本語', en: 'English' },
+  share: 'Share PDF',
+  print: 'Print',
+  shareFailed: 'The PDF could not be created. Please try again.',
+  printFailed: 'Printing could not be started. Please try again.',
+  errors: {},
+};
