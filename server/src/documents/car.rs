@@ -236,5 +236,8 @@ fn create_line_row(line: &QuoteLine, language: Language) -> Row {
         ),
         _ => name.to_owned(),
     };
+    if line.kind == QuoteLineKind::Tax && line.amount_jpy == Yen::ZERO {
+        return Row::new(label, language.select("非課税", "Exempt"));
+    }
     Row::new(label, line.amount_jpy)
 }

@@ -2,6 +2,11 @@
 @page {
   size: A4;
   margin: 16mm 18mm;
+  @bottom-center {
+    content: counter(page) ' / ' counter(pages);
+    color: #475569;
+    font: 8pt sans-serif;
+  }
 }
 * {
   box-sizing: border-box;
@@ -92,6 +97,7 @@ footer,
 address {
   padding-top: 0.5rem;
   font-style: normal;
+  text-wrap: balance;
 }
 address strong {
   display: block;
@@ -111,7 +117,7 @@ footer {
 }
 th,
 td {
-  padding: 0.18em 0;
+  padding: 0.13em 0;
   font-weight: 400;
   text-align: left;
   vertical-align: baseline;
@@ -128,7 +134,7 @@ td {
 }
 .amounts td,
 thead th + th {
-  width: 9em;
+  width: 9rem;
   padding-left: 1em;
   text-align: right;
   white-space: nowrap;
@@ -162,11 +168,12 @@ footer {
 }
 
 article h2 {
-  margin: 1.3rem 0 0.3rem;
+  margin: 1rem 0 0.1rem;
   color: var(--accent);
 }
 article p {
-  line-height: 1.8;
+  line-height: 1.7;
+  text-wrap: pretty;
 }
 article table + p {
   margin-top: 0.8rem;
@@ -174,15 +181,20 @@ article table + p {
 article .amounts {
   margin-top: 0;
 }
+/* The total, which the deposit and the balance follow. */
+article .amounts tr:nth-last-child(3) > * {
+  border-top: 0.75pt solid;
+  font-weight: 700;
+}
 .signature {
-  margin-top: 2rem;
+  margin-top: 1.4rem;
   padding: 1rem 1.2rem;
   border: 1pt solid var(--accent);
 }
 .signature img {
   display: block;
   max-width: 100%;
-  max-height: 9rem;
+  max-height: 7rem;
   margin: 0.6rem 0;
 }
 code {
@@ -235,7 +247,7 @@ code {
   }
   .amounts td,
   thead th + th {
-    width: 7em;
+    width: 7.5rem;
   }
   .signature .fields :is(th, td) {
     display: block;
