@@ -1,11 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { InitialState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary, ToastProvider } from './components/ui';
+import { ErrorBoundary, SheetProvider, ToastProvider } from './components/ui';
 import { DependenciesContext } from './context/DependenciesContext';
 import { PreferencesProvider } from './context/PreferencesContext';
 import { QueryProvider } from './context/QueryProvider';
@@ -28,7 +27,7 @@ export function AppProviders({
   // Sheets render at their provider, so it is innermost and they see every other context.
   const content = areas.reduceRight<ReactNode>(
     (inner, { Provider }) => (Provider ? <Provider>{inner}</Provider> : inner),
-    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+    <SheetProvider>{children}</SheetProvider>,
   );
 
   return (

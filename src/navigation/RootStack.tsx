@@ -7,6 +7,12 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+const DEFAULT_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 starts the back swipe anywhere on a screen, which would take drags from the 3D view, maps and videos.
+  fullScreenGestureEnabled: false,
+};
+
 const screens: Record<string, ComponentType> = Object.assign(
   { Tabs },
   ...areas.map(area => area.screens),
@@ -18,7 +24,7 @@ const screenOptions: Record<string, NativeStackNavigationOptions> =
 /** Screens draw their own header. None uses a native modal, which would cover sheets and toasts on iOS. */
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen
           key={name}

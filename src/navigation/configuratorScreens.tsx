@@ -14,8 +14,6 @@ export type ConfiguratorRoutes = {
 
 export const configuratorArea: AreaDefinition<ConfiguratorRoutes> = {
   screens: { Configurator: ConfiguratorScreen },
-  // iOS 26 starts the back swipe anywhere on a screen, which would take the orbit drag.
-  screenOptions: { Configurator: { fullScreenGestureEnabled: false } },
   links: {
     Configurator: {
       path: 'build',

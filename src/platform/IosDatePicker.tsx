@@ -31,10 +31,7 @@ export function IosDatePicker({
         style={[styles.backdrop, { backgroundColor: palette.scrim }]}
         onAccessibilityEscape={onCancel}
       >
-        <View
-          aria-modal
-          style={[styles.dialog, { backgroundColor: palette.surface }]}
-        >
+        <View style={[styles.dialog, { backgroundColor: palette.surface }]}>
           <DateTimePicker
             mode="date"
             display="inline"

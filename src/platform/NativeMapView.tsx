@@ -66,7 +66,7 @@ export function NativeMapView({
       // Android applies userInterfaceStyle only when it creates the map.
       key={colorScheme}
       ref={mapRef}
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       provider={PROVIDER_GOOGLE}
       initialRegion={JAPAN_REGION}
       userInterfaceStyle={colorScheme}

@@ -33,7 +33,7 @@ export function NativeWebView({
   return (
     <WebView
       ref={webViewRef}
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       source={source}
       originWhitelist={ORIGIN_WHITELIST}
       onShouldStartLoadWithRequest={({ url }) => url === pageUrl}

@@ -25,8 +25,8 @@ function AppleButton({
   return (
     <View style={disabled && styles.disabled}>
       <AppleAuthenticationButton
-        aria-label={accessibilityLabel}
-        aria-disabled={disabled}
+        accessibilityLabel={accessibilityLabel}
+        accessibilityState={{ disabled }}
         buttonType={AppleAuthenticationButtonType.CONTINUE}
         buttonStyle={
           colorScheme === 'dark'

@@ -21,7 +21,7 @@ function GoogleButton({
 }: IdentityButtonProps): ReactElement {
   return (
     <GoogleSigninButton
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       size={GoogleSigninButton.Size.Wide}
       color={colorScheme}
       disabled={disabled}

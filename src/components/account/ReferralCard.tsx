@@ -33,7 +33,12 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
       <Column gap="xxs">
         <Row gap="xs">
           <Icon name="gift-outline" color="onPrimary" />
-          <Text role="heading" variant="heading" color="onPrimary">
+          <Text
+            role="heading"
+            variant="heading"
+            color="onPrimary"
+            style={styles.title}
+          >
             {t('account.referrals.cardTitle')}
           </Text>
         </Row>
@@ -79,6 +84,7 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.banner },
+  title: { flexShrink: 1 },
   code: { letterSpacing: 3 },
   button: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function IdentityButtons(): ReactNode {
         </Column>
         {isPending ? (
           <ActivityIndicator
-            aria-label={t('auth.link.verifying')}
+            accessibilityLabel={t('auth.link.verifying')}
             color={colors.primaryText}
           />
         ) : (

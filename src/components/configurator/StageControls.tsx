@@ -60,7 +60,7 @@ export function StageControls({
       <View style={styles.indicator}>
         {viewerPhase === 'loading' && (
           <ActivityIndicator
-            aria-label={t('configurator.viewer.loading')}
+            accessibilityLabel={t('configurator.viewer.loading')}
             color={colors.textSecondary}
           />
         )}

@@ -118,7 +118,7 @@ function CancelOrderSheet({
       <TextField
         isOptional
         label={t('order.cancel.reason')}
-        value={reason}
+        // No `value`: it would reach the sheet one render late and cancel IME composition.
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
         onChangeText={setReason}

@@ -7,7 +7,7 @@ import { useI18n } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { useCarName } from '../quote/CarSummary';
 import { CarImage } from '../showroom/CarImage';
-import { Card, Column, FadeUp, Row, Text } from '../ui';
+import { Card, Column, FadeUp, Row, Text, useChangeAnnouncement } from '../ui';
 import { Confetti } from './Confetti';
 import { OrderStatusBadge } from './OrderStatusBadge';
 import { useCelebration } from './useCelebration';
@@ -19,6 +19,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
   const { colors } = useTheme();
   const carName = useCarName(car);
   const celebratedStatus = useCelebration(order);
+  useChangeAnnouncement(t(`order.statuses.${status}`));
 
   return (
     <Card isFlush>

@@ -38,6 +38,8 @@ export function ReferralCodeField({
       label={t('order.referral.label')}
       icon="gift-outline"
       placeholder={t('order.referral.placeholder')}
+      keyboardType="ascii-capable"
+      autoComplete="off"
       autoCapitalize="characters"
       autoCorrect={false}
       formatOnBlur={value => parseReferralCode(value) ?? value}

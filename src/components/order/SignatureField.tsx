@@ -5,7 +5,10 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useI18n } from '../../i18n';
 import type { SignaturePadHandle } from '../../platform/types';
 import { createThemedStyles, lightColors, radii, spacing } from '../../theme';
-import { Column, Text } from '../ui';
+import { Column, Text, useAnnouncement } from '../ui';
+
+/** The screen cannot scroll, so larger text would leave no height for the pad. */
+export const MAX_FONT_SCALE = 1.3;
 
 interface SignatureFieldProps {
   padRef: Ref<SignaturePadHandle>;
@@ -24,9 +27,12 @@ export function SignatureField({
   const { t } = useI18n();
   const styles = useStyles();
   const { SignaturePad } = useDependencies();
+  useAnnouncement(error);
   return (
     <Column fill gap="xs" style={styles.field}>
-      <Text variant="label">{t('order.signature.pad')}</Text>
+      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {t('order.signature.pad')}
+      </Text>
       <View style={[styles.frame, Boolean(error) && styles.invalid]}>
         <SignaturePad
           ref={padRef}
@@ -47,6 +53,7 @@ export function SignatureField({
       <Text
         role={error ? 'alert' : undefined}
         variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={error ? 'error' : 'textSecondary'}
       >
         {error ?? t('order.signature.padHint')}

@@ -29,7 +29,7 @@ import {
   useFormErrorHandler,
 } from '../ui';
 import { CheckoutSteps } from './CheckoutSteps';
-import { SignatureField } from './SignatureField';
+import { MAX_FONT_SCALE, SignatureField } from './SignatureField';
 
 interface SignatureFormProps {
   order: Order;
@@ -127,7 +127,7 @@ export function SignatureForm({
           label={t('order.signature.name')}
           hint={t('order.signature.nameHint', { name: order.buyer.nameKanji })}
           autoComplete="off"
-          autoCorrect={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           rules={{ validate: validators }}
         />
         <SignatureField

@@ -5,7 +5,14 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useI18n } from '../../i18n';
 import type { PaymentDetail } from '../../services/paymentGateway';
 import { spacing } from '../../theme';
-import { Button, Column, IconTile, OfflineHint, Text } from '../ui';
+import {
+  Button,
+  Column,
+  IconTile,
+  OfflineHint,
+  Text,
+  useAnnouncement,
+} from '../ui';
 
 const APPEARANCES = {
   pending: { name: 'time-outline', tone: 'primary' },
@@ -32,6 +39,8 @@ export function PaymentStatusMessage({
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const result = status === 'failed' ? (failureReason ?? 'declined') : status;
+  const title = t(`payment.results.${result}.title`);
+  useAnnouncement(title);
 
   return (
     <>
@@ -44,7 +53,7 @@ export function PaymentStatusMessage({
       >
         <IconTile {...APPEARANCES[result]} size={72} />
         <Text variant="heading" align="center">
-          {t(`payment.results.${result}.title`)}
+          {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
           {t(`payment.results.${result}.message`)}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useMonthlyEstimateQuery } from '../../hooks/useQuotes';
-import { formatNumber, useI18n } from '../../i18n';
+import { formatNumber, formatYen, useI18n } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { extractDigits } from '../../utils/postcode';
 import {
@@ -16,6 +16,7 @@ import {
   Sheet,
   Text,
   TextField,
+  useChangeAnnouncement,
 } from '../ui';
 
 const TERM_MONTH_OPTIONS = [24, 36, 48, 60, 84];
@@ -42,6 +43,10 @@ export function MonthlyEstimateSheet({
   );
   const estimate =
     isValid && !estimateQuery.isPaused ? estimateQuery.data : undefined;
+  useChangeAnnouncement(
+    estimate &&
+      `${t('quote.monthly.payment')} ${formatYen(estimate.monthlyPaymentJpy)}`,
+  );
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('quote.monthly.title')}>
@@ -49,7 +54,7 @@ export function MonthlyEstimateSheet({
         gap="xs"
         style={[styles.result, estimateQuery.isPlaceholderData && styles.stale]}
       >
-        <Column accessible align="center" aria-live="polite">
+        <Column accessible align="center">
           <Text variant="label" color="textSecondary">
             {t('quote.monthly.payment')}
           </Text>
@@ -98,15 +103,9 @@ export function MonthlyEstimateSheet({
           onChange={setTermMonths}
         />
       </Field>
-      <TextField
-        label={t('quote.monthly.downPayment')}
-        icon="logo-yen"
-        inputMode="numeric"
-        returnKeyType="done"
-        placeholder="0"
-        maxLength={14}
-        value={downPaymentJpy === 0 ? '' : formatNumber(downPaymentJpy)}
-        onChangeText={text => setDownPaymentJpy(Number(extractDigits(text)))}
+      <DownPaymentField
+        initialAmountJpy={downPaymentJpy}
+        onChange={setDownPaymentJpy}
         error={
           isValid
             ? undefined
@@ -117,6 +116,42 @@ export function MonthlyEstimateSheet({
         {t('quote.monthly.disclaimer')}
       </Text>
     </Sheet>
+  );
+}
+
+interface DownPaymentFieldProps {
+  initialAmountJpy: number;
+  onChange: (amountJpy: number) => void;
+  error: string | undefined;
+}
+
+/** Holds its own value, as an input in a `Sheet` must. */
+function DownPaymentField({
+  initialAmountJpy,
+  onChange,
+  error,
+}: DownPaymentFieldProps): ReactNode {
+  const { t } = useI18n();
+  const [amountJpy, setAmountJpy] = useState(initialAmountJpy);
+
+  function handleChangeText(text: string): void {
+    const enteredJpy = Number(extractDigits(text));
+    setAmountJpy(enteredJpy);
+    onChange(enteredJpy);
+  }
+
+  return (
+    <TextField
+      label={t('quote.monthly.downPayment')}
+      icon="logo-yen"
+      inputMode="numeric"
+      returnKeyType="done"
+      placeholder="0"
+      maxLength={14}
+      value={amountJpy === 0 ? '' : formatNumber(amountJpy)}
+      onChangeText={handleChangeText}
+      error={error}
+    />
   );
 }
 

@@ -2,9 +2,17 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useI18n } from '../../i18n';
+import { formatYen, useI18n } from '../../i18n';
 import { sizes, spacing } from '../../theme';
-import { Column, Icon, PressableScale, Price, Row, Text } from '../ui';
+import {
+  Column,
+  Icon,
+  PressableScale,
+  Price,
+  Row,
+  Text,
+  useChangeAnnouncement,
+} from '../ui';
 import { MonthlyEstimateSheet } from './MonthlyEstimateSheet';
 
 interface QuoteTotalProps {
@@ -23,6 +31,11 @@ export function QuoteTotal({
 }: QuoteTotalProps): ReactNode {
   const { t } = useI18n();
   const [isEstimateOpen, setIsEstimateOpen] = useState(false);
+  useChangeAnnouncement(
+    totalJpy !== undefined &&
+      !isStale &&
+      `${t('quote.total')} ${formatYen(totalJpy)}`,
+  );
 
   return (
     <Row gap="xs" justify="space-between" wrap>
@@ -53,7 +66,6 @@ export function QuoteTotal({
         testID="quote-total"
         amountJpy={totalJpy ?? subtotalJpy}
         variant="title"
-        aria-live="polite"
         aria-busy={isStale}
         style={isStale && styles.stale}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatYen, useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
@@ -18,7 +19,7 @@ export function PurchaseFacts({
             icon="calendar-outline"
             title={t('showroom.leadTime.title')}
             trailing={
-              <Text variant="label">
+              <Text variant="label" align="right" style={styles.leadTime}>
                 {t('showroom.leadTime.weeks', leadTime)}
               </Text>
             }
@@ -37,3 +38,5 @@ export function PurchaseFacts({
     )
   );
 }
+
+const styles = StyleSheet.create({ leadTime: { maxWidth: '40%' } });

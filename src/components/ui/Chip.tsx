@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+// React Native's own ScrollView does not scroll horizontally inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -17,7 +18,7 @@ interface ChipProps {
   disabled?: boolean;
 }
 
-export function Chip({
+function Chip({
   label,
   isSelected,
   onPress,

@@ -4,6 +4,7 @@ import { useI18n } from '../../i18n';
 import { createThemedStyles, radii, spacing, typography } from '../../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -11,6 +12,8 @@ export interface FieldProps {
   hint?: string;
   error?: string;
   isOptional?: boolean;
+  /** Limits text scaling on a screen that cannot scroll. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** The label above any form control, and its hint or error below. */
@@ -19,13 +22,17 @@ export function Field({
   hint,
   error,
   isOptional,
+  maxFontSizeMultiplier,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
   const { t } = useI18n();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Row gap="xs" wrap>
-        <Text variant="label">{label}</Text>
+        <Text variant="label" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {label}
+        </Text>
         {isOptional && (
           <Text variant="caption" color="textSecondary">
             {t('common.optional')}
@@ -34,11 +41,20 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text
+          role="alert"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          variant="caption"
+          color="error"
+        >
           {error}
         </Text>
       ) : hint ? (
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {hint}
         </Text>
       ) : null}

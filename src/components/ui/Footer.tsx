@@ -4,12 +4,14 @@ import type { ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatYen } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 import { Price } from './Price';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 /** The fixed bar under a screen's content. It rises with the keyboard. */
 export function Footer({
@@ -46,11 +48,13 @@ export function PriceFooter({
   note,
   action,
 }: PriceFooterProps): ReactNode {
+  useChangeAnnouncement(
+    amountJpy !== null && !isStale && `${label} ${formatYen(amountJpy)}`,
+  );
   return (
     <Row gap="sm" justify="space-between" wrap>
       <Column
         accessible
-        aria-live="polite"
         aria-busy={isStale}
         testID="price-footer"
         style={styles.price}

@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Action {
   label: string;
@@ -43,6 +44,7 @@ export function Notice({
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const isAlert = tone === 'warning' || tone === 'error';
+  useAnnouncement(isAlert && (title ? `${title}\n${message}` : message));
   return (
     <Row
       gap="xs"
@@ -51,11 +53,7 @@ export function Notice({
     >
       <Icon name={icon} color={foreground} />
       <Column fill gap="xxs">
-        <Column
-          accessible
-          role={isAlert ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Column accessible role={isAlert ? 'alert' : undefined}>
           {title ? (
             <Text variant="label" color={foreground}>
               {title}

@@ -6,16 +6,18 @@ import { createThemedStyles, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
+  const isOnline = useIsOnline();
+  useChangeAnnouncement(!isOnline && t('common.offline.title'));
   return (
-    !useIsOnline() && (
+    !isOnline && (
       <Row
         accessible
         role="alert"
-        aria-live="polite"
         gap="xs"
         justify="center"
         style={styles.banner}

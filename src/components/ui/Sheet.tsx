@@ -1,20 +1,25 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../../i18n';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContainer,
+  SheetHandle,
+} from './SheetChrome';
+import { useSheetRegistration } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -27,21 +32,14 @@ export interface SheetProps extends PropsWithChildren {
 
 /**
  * A modal bottom sheet as tall as its content, which scrolls beyond the screen's height.
- * `children` mount when it opens, outside the screen's own React contexts.
+ * `children` mount when it opens, outside the screen's own React contexts, and get new
+ * props one render late. A text input's `value` must therefore be state inside `children`:
+ * a late `value` moves the cursor and cancels IME composition.
  */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   // Sheets are drawn above every screen, so one must hide while another screen, such as Sign-in, covers its own.
   const isFocused = useIsFocused();
   return isOpen && isFocused && <OpenSheet {...props} />;
-}
-
-/** Keeps VoiceOver inside the sheet. */
-function ModalContainer({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View accessibilityViewIsModal style={useStyles().container}>
-      {children}
-    </View>
-  );
 }
 
 // BottomSheetModal plays its closing animation when it unmounts.
@@ -52,41 +50,35 @@ function OpenSheet({
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { t } = useI18n();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
 
+  const handleBackPress = useEffectEvent(() => {
+    if (isDismissible) {
+      onClose();
+    }
+    return true;
+  });
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;
     }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        if (isDismissible) {
-          onClose();
-        }
-        return true;
-      },
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
     );
     return () => subscription.remove();
-  }, [isDismissible, onClose]);
+  }, []);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        accessibilityRole="none"
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-      />
+      <SheetBackdrop {...props} isDismissible={isDismissible} />
     ),
     [isDismissible],
   );
@@ -103,50 +95,43 @@ function OpenSheet({
       ref={modalRef}
       // By default the sheet is one accessibility element, which hides its content.
       accessible={false}
-      accessibilityRole="none"
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={isDismissible ? onClose : undefined}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
-        >
-          <Row gap="xs">
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              variant="filled"
-              disabled={!isDismissible}
-              onPress={onClose}
-            />
-          </Row>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetScrollView
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={isDismissible ? onClose : undefined}
+        style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <Row gap="xs">
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            variant="filled"
+            disabled={!isDismissible}
+            onPress={onClose}
+          />
+        </Row>
+        {children}
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  background: { borderRadius: radii.sheet, backgroundColor: colors.sheet },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
+const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   title: { flex: 1 },
-}));
+});

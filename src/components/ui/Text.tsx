@@ -15,14 +15,16 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = variant === 'display' || variant === 'title'
+    ? 1.4
+    : 2,
   style,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'style'> {
+  extends FieldProps, Omit<TextInputProps, 'style' | 'maxFontSizeMultiplier'> {
   ref?: Ref<TextInput>;
   icon?: IconName;
   /** Content at the end of the box, such as a spinner or a unit. */
@@ -23,6 +23,7 @@ export function TextField({
   hint,
   error,
   isOptional,
+  maxFontSizeMultiplier = 2,
   icon,
   trailing,
   onFocus,
@@ -37,7 +38,13 @@ export function TextField({
     useBottomSheetInternal(true)?.animatedKeyboardState;
 
   return (
-    <Field label={label} hint={hint} error={error} isOptional={isOptional}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      isOptional={isOptional}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    >
       <View
         style={[
           styles.box,
@@ -57,7 +64,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textPlaceholder}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[
             styles.value,
             styles.input,

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '../../context/useRequiredContext';
@@ -12,6 +12,7 @@ import { TONE_ICONS } from './Notice';
 import type { Action } from './Notice';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -62,11 +63,11 @@ function Toast({
   const durationMs =
     action || tone === 'error' ? LONG_DURATION_MS : DURATION_MS;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onClose, durationMs);
     return () => clearTimeout(timer);
-  }, [message, durationMs, onClose]);
+  }, [durationMs, onClose]);
 
   // Placed under the header, where it covers neither Back nor the footer's action.
   return (

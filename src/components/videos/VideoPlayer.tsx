@@ -10,7 +10,7 @@ import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { getMediaUrl } from '../../services/media';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
-import { Button, Column, RemoteImage, Text } from '../ui';
+import { Button, Column, RemoteImage, Text, useAnnouncement } from '../ui';
 import { VIDEO_ASPECT_RATIO } from './VideoCard';
 
 /** An attempt that played less than this is not restarted automatically. */
@@ -29,6 +29,8 @@ export function VideoPlayer({ video }: { video: Schemas['Video'] }): ReactNode {
   const [phase, setPhase] = useState<'loading' | 'playing' | 'failed'>(
     'loading',
   );
+
+  useAnnouncement(phase === 'failed' && isOnline && t('videos.playbackFailed'));
 
   function restartPlayback(): void {
     setAttempt({ index: attempt.index + 1, startSec: positionSecRef.current });
@@ -83,7 +85,7 @@ export function VideoPlayer({ video }: { video: Schemas['Video'] }): ReactNode {
           >
             {phase === 'loading' ? (
               <ActivityIndicator
-                aria-label={t('common.loading')}
+                accessibilityLabel={t('common.loading')}
                 size="large"
                 color={colors.onMedia}
               />

@@ -89,9 +89,7 @@ function LinkVerification({ token }: { token: string }): ReactNode {
     return (
       <Column fill align="center" justify="center" gap="lg">
         <LogoTile />
-        <Text aria-live="polite" color="textSecondary">
-          {t('auth.link.verifying')}
-        </Text>
+        <Text color="textSecondary">{t('auth.link.verifying')}</Text>
         <ActivityIndicator color={colors.primaryText} />
       </Column>
     );
