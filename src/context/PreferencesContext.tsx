@@ -1,4 +1,11 @@
-import { createContext, useEffect, useMemo, useState } from 'react';
+import { useLocales } from 'expo-localization';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { applyLanguagePreference } from '../i18n/instance';
@@ -41,6 +48,15 @@ export function PreferencesProvider({
         setPreferences(loaded);
       });
   }, []);
+
+  // Android changes the language without restarting the app.
+  const [{ languageCode: systemLanguageCode }] = useLocales();
+  const handleSystemLanguageChange = useEffectEvent(() => {
+    if (preferences) {
+      applyLanguagePreference(preferences.languagePreference);
+    }
+  });
+  useEffect(() => handleSystemLanguageChange(), [systemLanguageCode]);
 
   const value = useMemo<PreferencesValue | null>(
     () =>

@@ -11,6 +11,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { requestSignIn } from '../navigation/signInFlow';
 import { onSessionRejected, setSessionToken } from '../services/httpClient';
 import { clearUserData, refetchUserData } from '../services/queryClient';
+import { clearUserStorage } from '../utils/userStorage';
 import { useDependencies } from './DependenciesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -65,6 +66,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   // Runs after the screens' effects, when queries that need a session are already disabled.
   useEffect(() => refetchUserData(queryClient), [queryClient, token]);
+
+  useEffect(() => {
+    if (token === null) {
+      void clearUserStorage();
+    }
+  }, [token]);
 
   const session = useMemo<Session>(
     () => ({

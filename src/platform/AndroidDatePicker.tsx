@@ -1,11 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import {
-  fromPickerValue,
-  PICKER_TIME_ZONE,
-  toPickerValue,
-} from './pickerDates';
+import { getTokyoDate } from '../i18n/format';
+import { PICKER_TIME_ZONE, toPickerValue } from './pickerDates';
 import type { DatePickerProps } from './types';
 
 /** Uses the imperative API, because the component resets the dialog's selection on each render. */
@@ -30,7 +27,7 @@ export function AndroidDatePicker({
       maximumDate: toPickerValue(maximumDate),
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
-      onValueChange: (_event, value) => handleConfirm(fromPickerValue(value)),
+      onValueChange: (_event, value) => handleConfirm(getTokyoDate(value)),
       onDismiss: () => handleCancel(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');

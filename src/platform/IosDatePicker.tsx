@@ -2,12 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Button, Modal, StyleSheet, View } from 'react-native';
 
+import { getTokyoDate } from '../i18n/format';
 import { darkColors, lightColors } from '../theme/colors';
-import {
-  fromPickerValue,
-  PICKER_TIME_ZONE,
-  toPickerValue,
-} from './pickerDates';
+import { PICKER_TIME_ZONE, toPickerValue } from './pickerDates';
 import type { DatePickerProps } from './types';
 
 /** iOS has only an inline calendar, so this adds the dialog around it. */
@@ -53,7 +50,7 @@ export function IosDatePicker({
             <Button
               title={confirmLabel}
               color={palette.primaryText}
-              onPress={() => onConfirm(fromPickerValue(value))}
+              onPress={() => onConfirm(getTokyoDate(value))}
             />
           </View>
         </View>

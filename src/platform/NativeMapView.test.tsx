@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
 
 import { NativeMapView } from './NativeMapView';
+import type { MapViewProps } from './types';
 
 const mockAnimateCamera = jest.fn();
 
@@ -22,7 +23,7 @@ const handlers = {
 };
 const coordinate = { latitude: 34.7, longitude: 135.5 };
 
-function renderMap(selectedMarkerId?: string) {
+function renderMap(props: Partial<MapViewProps> = {}) {
   render(
     <NativeMapView
       accessibilityLabel="Map"
@@ -35,8 +36,8 @@ function renderMap(selectedMarkerId?: string) {
           coordinate: { lat: 35.68, lng: 139.76 },
         },
       ]}
-      selectedMarkerId={selectedMarkerId}
       {...handlers}
+      {...props}
     />,
   );
   return screen.getByLabelText('Map');
@@ -66,10 +67,22 @@ test('reports the id of a pressed marker', () => {
 });
 
 test('centres on the selected marker', () => {
-  fireEvent(renderMap('tokyo'), 'mapLoaded');
+  fireEvent(renderMap({ selectedMarkerId: 'tokyo' }), 'mapLoaded');
 
   expect(mockAnimateCamera).toHaveBeenCalledWith({
     center: { latitude: 35.68, longitude: 139.76 },
+  });
+});
+
+test('zooms in to zoomCoordinate', () => {
+  fireEvent(
+    renderMap({ zoomCoordinate: { lat: 34.7, lng: 135.5 } }),
+    'mapLoaded',
+  );
+
+  expect(mockAnimateCamera).toHaveBeenCalledWith({
+    center: coordinate,
+    zoom: 14,
   });
 });
 

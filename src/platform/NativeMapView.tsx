@@ -19,6 +19,7 @@ const JAPAN_REGION = {
   latitudeDelta: 16,
   longitudeDelta: 16,
 };
+const STREET_ZOOM = 14;
 const TILE_TIMEOUT_MS = 15_000;
 const UNSELECTED_MARKER_OPACITY = 0.6;
 
@@ -29,6 +30,7 @@ export function NativeMapView({
   markers,
   selectedMarkerId,
   userCoordinate,
+  zoomCoordinate,
   onMarkerPress,
   onMapPress,
   onTileError,
@@ -38,6 +40,7 @@ export function NativeMapView({
   const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
   const { lat, lng } =
     markers.find(marker => marker.id === selectedMarkerId)?.coordinate ?? {};
+  const { lat: zoomLat, lng: zoomLng } = zoomCoordinate ?? {};
 
   // The Maps SDK has no tile failure event; it only reports a complete render.
   const handleTileTimeout = useEffectEvent(() => onTileError?.());
@@ -56,6 +59,15 @@ export function NativeMapView({
       });
     }
   }, [hasLoadedTiles, lat, lng]);
+
+  useEffect(() => {
+    if (hasLoadedTiles && zoomLat !== undefined && zoomLng !== undefined) {
+      mapRef.current?.animateCamera({
+        center: { latitude: zoomLat, longitude: zoomLng },
+        zoom: STREET_ZOOM,
+      });
+    }
+  }, [hasLoadedTiles, zoomLat, zoomLng]);
 
   function reportPress({ latitude, longitude }: LatLng): void {
     onMapPress?.({ lat: latitude, lng: longitude });

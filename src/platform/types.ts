@@ -46,7 +46,10 @@ export interface MapViewProps {
   markerColor: string;
   markers: readonly MapMarker[];
   selectedMarkerId?: string | null;
+  /** Approximate: the app does not request the precise location. */
   userCoordinate?: Coordinate | null;
+  /** The map zooms in to the streets around this point. */
+  zoomCoordinate?: Coordinate | null;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinate: Coordinate) => void;
   onTileError?: () => void;

@@ -2,10 +2,12 @@ import {
   dehydrate,
   MutationObserver,
   onlineManager,
+  QueryObserver,
 } from '@tanstack/react-query';
 
 import {
   CATALOGUE_QUERY_KEY,
+  clearUserData,
   createPersistOptions,
   createQueryClient,
 } from './queryClient';
@@ -56,4 +58,17 @@ test('an offline mutation fails at once and is not replayed', async () => {
   await queryClient.resumePausedMutations();
 
   expect(mutationFn).toHaveBeenCalledTimes(1);
+});
+
+test('clearUserData also removes the initialData of a query', () => {
+  const queryKey = ['quotes', 'detail'];
+  new QueryObserver(queryClient, {
+    queryKey,
+    initialData: { deliveryPostcode: '1000001' },
+    gcTime: Infinity,
+  });
+
+  clearUserData(queryClient);
+
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
 });

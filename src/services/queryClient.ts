@@ -56,6 +56,8 @@ export function clearUserData(queryClient: QueryClient): void {
   queryClient.getMutationCache().clear();
   for (const query of queryClient.getQueryCache().findAll(userDataFilter)) {
     query.reset();
+    // `reset` restores `initialData`, which may be a copy of the user's data.
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
   }
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDependencies } from '../../context/DependenciesContext';
+import { useShare } from '../../hooks/useShare';
 import { useI18n } from '../../i18n';
 import { radii, spacing, useTheme } from '../../theme';
 import { REFERRAL_REWARD_JPY } from '../../utils/referralCode';
@@ -11,12 +12,13 @@ import { Button, Column, Icon, Row, Text, useCopyText } from '../ui';
 export function ReferralCard({ code }: { code: string }): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
-  const { apiBaseUrl, shareContent } = useDependencies();
+  const { apiBaseUrl } = useDependencies();
+  const shareContent = useShare();
   const copyText = useCopyText();
   const values = { code, rewardJpy: REFERRAL_REWARD_JPY };
 
   function shareCode(): void {
-    void shareContent({
+    shareContent({
       title: t('account.referrals.cardTitle'),
       message: t('account.referrals.shareMessage', values),
       url: `${apiBaseUrl}/referral?code=${code}`,

@@ -26,6 +26,7 @@ export function DeliveryMap({ form }: { form: DeliveryForm }): ReactNode {
     name: ['pin', 'postcode'],
   });
   const coordinate = getPinCoordinate(pin, postcode);
+  const [initialCoordinate] = useState(coordinate);
   const userCoordinate =
     location?.status === 'granted' ? location.coordinate : null;
 
@@ -58,6 +59,7 @@ export function DeliveryMap({ form }: { form: DeliveryForm }): ReactNode {
         }
         selectedMarkerId={MARKER_ID}
         userCoordinate={userCoordinate}
+        zoomCoordinate={initialCoordinate ?? userCoordinate}
         onMapPress={setPin}
         onTileError={() => setHasTileError(true)}
         style={styles.map}
@@ -71,14 +73,6 @@ export function DeliveryMap({ form }: { form: DeliveryForm }): ReactNode {
             icon="close"
             label={t('order.delivery.map.removePin')}
             onPress={() => setPin(null)}
-          />
-        )}
-        {!coordinate && userCoordinate && (
-          <IconButton
-            icon="locate"
-            variant="tinted"
-            label={t('order.delivery.map.useLocation')}
-            onPress={() => setPin(userCoordinate)}
           />
         )}
       </Row>

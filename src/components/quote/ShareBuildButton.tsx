@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useDependencies } from '../../context/DependenciesContext';
+import { useShare } from '../../hooks/useShare';
 import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { createBuildUrl } from '../../utils/carConfiguration';
 import type { CarConfiguration } from '../../utils/carConfiguration';
-import { IconButton, useToast } from '../ui';
+import { IconButton } from '../ui';
 import { useCarName } from './CarSummary';
 
 interface ShareBuildButtonProps {
@@ -18,8 +19,8 @@ export function ShareBuildButton({
   configuration,
 }: ShareBuildButtonProps): ReactNode {
   const { t } = useI18n();
-  const { apiBaseUrl, shareContent } = useDependencies();
-  const showToast = useToast();
+  const { apiBaseUrl } = useDependencies();
+  const shareContent = useShare();
   const name = useCarName(car);
 
   function shareBuild(): void {
@@ -30,9 +31,7 @@ export function ShareBuildButton({
         colourName: car.bodyColour.name,
       }),
       url: createBuildUrl(apiBaseUrl, car.modelId, configuration),
-    }).catch(() =>
-      showToast({ tone: 'error', message: t('quote.share.failed') }),
-    );
+    });
   }
 
   return (

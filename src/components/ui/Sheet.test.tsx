@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderComponent } from '../../testing';
+import { pressButton, renderComponent } from '../../testing';
 import { Button, ConfirmSheet, SelectField } from '.';
 
 function DeleteButton({ onConfirm = () => {}, isLoading = false }) {
@@ -38,45 +38,14 @@ function ColourField() {
   );
 }
 
-async function openSheet() {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
-  await screen.findByText('Delete it?');
-}
-
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
-async function pressAndroidBack() {
-  const listener = addBackListener.mock.lastCall![1] as () => boolean;
-  return act(async () => listener());
-}
-
 test('calls onConfirm when the user confirms', async () => {
   const onConfirm = jest.fn();
   await renderComponent(<DeleteButton onConfirm={onConfirm} />);
-  await openSheet();
+  await pressButton('Open');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
-});
-
-test('closes on the Android back button and consumes the press', async () => {
-  await renderComponent(<DeleteButton />);
-  await openSheet();
-
-  expect(await pressAndroidBack()).toBe(true);
-
-  await waitFor(() => expect(screen.queryByText('Delete it?')).toBeNull());
-});
-
-test('ignores the Android back button while its request is running', async () => {
-  await renderComponent(<DeleteButton isLoading />);
-  await openSheet();
-
-  await pressAndroidBack();
-
-  expect(screen.getByText('Delete it?')).toBeOnTheScreen();
 });
 
 test('a select field shows the option chosen in its sheet', async () => {
@@ -89,4 +58,48 @@ test('a select field shows the option chosen in its sheet', async () => {
     screen.getByRole('button', { name: 'Colour' }),
   ).toHaveAccessibilityValue({ text: 'Blue' });
   await waitFor(() => expect(screen.queryByRole('radio')).toBeNull());
+});
+
+describe('on Android', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function openSheet({ isLoading = false } = {}) {
+    await renderComponent(<DeleteButton isLoading={isLoading} />);
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Open');
+  }
+
+  async function pressBack() {
+    const listener = jest.mocked(BackHandler.addEventListener).mock
+      .lastCall![1] as () => boolean;
+    return act(async () => listener());
+  }
+
+  // The library's mock renders a sheet inside the screen that it hides.
+  function querySheetTitle() {
+    return screen.queryByText('Delete it?', { includeHiddenElements: true });
+  }
+
+  test('the back button closes the sheet and not the screen', async () => {
+    await openSheet();
+
+    expect(await pressBack()).toBe(true);
+
+    expect(querySheetTitle()).toBeNull();
+  });
+
+  test('the back button is ignored while a request is running', async () => {
+    await openSheet({ isLoading: true });
+
+    await pressBack();
+
+    expect(querySheetTitle()).toBeOnTheScreen();
+  });
+
+  test('an open sheet hides the screen from TalkBack', async () => {
+    await openSheet();
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
 });

@@ -18,6 +18,7 @@ export const en = {
   retry: 'Retry',
   save: 'Save',
   share: 'Share',
+  shareFailed: 'Could not open sharing. Please try again.',
   signIn: 'Sign in',
   undo: 'Undo',
   loading: 'Loading',

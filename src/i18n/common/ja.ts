@@ -20,6 +20,7 @@ export const ja: typeof en = {
   retry: '再試行',
   save: '保存',
   share: '共有',
+  shareFailed: '共有できませんでした。もう一度お試しください。',
   signIn: 'ログイン',
   undo: '元に戻す',
   loading: '読み込み中',

@@ -82,7 +82,6 @@ export const en = {
       hint: 'Tap the map to mark the handover point (optional).',
       pinned: 'Handover point marked. Tap the map to move it.',
       removePin: 'Remove the pin',
-      useLocation: 'Use my current location',
       locationDenied: 'Location is off. Enter the address below.',
       tileError: 'The map could not load. Enter the address below.',
     },

@@ -84,7 +84,6 @@ export const ja: typeof en = {
       hint: '地図をタップして、お受け取り場所を指定できます（任意）。',
       pinned: '場所を指定しました。地図をタップすると変更できます。',
       removePin: 'ピンを削除',
-      useLocation: '現在地を使う',
       locationDenied: '位置情報がオフです。住所をご入力ください。',
       tileError: '地図を読み込めませんでした。住所をご入力ください。',
     },

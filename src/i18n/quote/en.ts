@@ -76,7 +76,6 @@ export const en = {
   share: {
     label: 'Share this build',
     message: 'My Ruri {{name}} in {{colourName, localized}}',
-    failed: 'Could not open sharing. Please try again.',
   },
   delete: {
     label: 'Delete the {{name}} quote',

@@ -78,7 +78,6 @@ export const ja: typeof en = {
   share: {
     label: 'この仕様を共有',
     message: 'Ruri {{name}}（{{colourName, localized}}）を選びました',
-    failed: '共有できませんでした。もう一度お試しください。',
   },
   delete: {
     label: '{{name}}の見積もりを削除',

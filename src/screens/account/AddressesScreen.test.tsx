@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequestBodies, mockApi, renderApp } from '../../testing';
+import {
+  createProblem,
+  getRequestBodies,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 import { createAddress } from '../../testing/userFixture';
 
 const options = {
@@ -133,4 +139,17 @@ test('deletes an address after confirmation', async () => {
 
   expect(await screen.findByText('Address deleted')).toBeOnTheScreen();
   expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
+});
+
+test('a rejected session hides the address that was being deleted', async () => {
+  mockAddresses(createAddress());
+  mockApi.onDelete().reply(...createProblem(401, 'unauthenticated'));
+  await renderApp(options);
+  await pressButton(/^Delete address/);
+  await pressButton('Delete');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Please sign in again.')).toBeOnTheScreen();
+  expect(screen.queryByText(/千代田区/)).toBeNull();
 });

@@ -9,24 +9,42 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  OfflineHint,
   Row,
+  Screen,
+  SignedOutState,
   Text,
   useToast,
 } from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
 import {
   useAddressesQuery,
   useDeleteAddressMutation,
 } from '../../hooks/useAddresses';
 import type { Address } from '../../hooks/useAddresses';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
-import type { ScreenProps } from '../../navigation/types';
 import { formatAddressLines } from '../../utils/address';
 
-export function AddressesScreen({
-  navigation,
-}: ScreenProps<'Addresses'>): ReactNode {
+export function AddressesScreen(): ReactNode {
   const { t } = useI18n();
+  return useSession().isSignedIn ? (
+    <AddressBook />
+  ) : (
+    <Screen title={t('account.addresses.title')}>
+      <SignedOutState
+        icon="location-outline"
+        title={t('common.errors.unauthenticated')}
+      />
+    </Screen>
+  );
+}
+
+function AddressBook(): ReactNode {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const showToast = useToast();
   const addressesQuery = useAddressesQuery();
   const deletion = useDeleteAddressMutation();
@@ -76,12 +94,15 @@ export function AddressesScreen({
           message={`${formatAddressLines(addressToDelete).join(' ')}\n${t('account.addresses.deleteMessage')}`}
           confirmLabel={t('common.delete')}
           isLoading={deletion.isPending}
+          isConfirmDisabled={!isOnline}
           error={deletion.error}
           onConfirm={() =>
             deletion.mutate(addressToDelete.id, { onSuccess: handleDeleted })
           }
           onClose={closeSheet}
-        />
+        >
+          <OfflineHint />
+        </ConfirmSheet>
       )}
     </>
   );

@@ -2,7 +2,7 @@
   xmlns:tools="http://schemas.android.com/tools">
 
   <uses-permission android:name="android.permission.INTERNET" />
-  <!-- Sorts the test drive stores by distance. -->
+  <!-- Sorts the test drive stores by distance, and centres the delivery map. -->
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
 
   <!-- Libraries declare these for features that the app does not use. -->
