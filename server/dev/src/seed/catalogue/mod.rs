@@ -4,7 +4,7 @@ mod quotes;
 mod records;
 
 pub use assets::upload_asset;
-pub use quotes::{TEST_LOGINS, save_demo_quote};
+pub use quotes::{TEST_LOGINS, find_by_name, save_demo_quote};
 
 use std::path::Path;
 

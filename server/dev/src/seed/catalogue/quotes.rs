@@ -50,7 +50,7 @@ pub async fn save_demo_quote(
     customer.post("/quotes", request).await.expect_success()
 }
 
-fn find_by_name<'a>(items: &'a Value, english_name: &str) -> &'a Value {
+pub fn find_by_name<'a>(items: &'a Value, english_name: &str) -> &'a Value {
     let item = items
         .as_array()
         .into_iter()

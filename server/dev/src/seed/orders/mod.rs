@@ -3,10 +3,10 @@ mod signature;
 
 use chrono::{TimeDelta, Utc};
 pub use purchase::{Purchase, create_delivery_request, create_order_request, get_text};
-use serde_json::{Value, json};
+use serde_json::json;
 pub use signature::{SignatureForm, draw_signature, encode_png};
 
-use super::catalogue::save_demo_quote;
+use super::catalogue::{find_by_name, save_demo_quote};
 use super::{Role, TestLogin};
 use crate::api_client::ApiClient;
 use crate::local_server::LocalServer;
@@ -143,12 +143,6 @@ async fn seed_balance_due(server: &LocalServer) {
     let quote = customer.post("/quotes", request).await.expect_success();
     let purchase = Purchase::place_order(server, &customer, &quote, None).await;
     advance_over_time(server, &purchase, "balance_due").await;
-}
-
-fn find_by_name<'a>(items: &'a Value, english_name: &str) -> &'a Value {
-    let mut items = items.as_array().into_iter().flatten();
-    let item = items.find(|item| item["name"]["en"] == english_name);
-    item.unwrap_or_else(|| panic!("no catalogue item has the name {english_name}"))
 }
 
 async fn create_customer(
