@@ -10,6 +10,17 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 pub const POOL_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_CONNECTIONS: u32 = 16;
+/// SQLx tests a connection on release, so a recently used one needs no second round trip.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
+const SESSION_SETTINGS: [(&str, &str); 3] = [
+    // Compiling a query costs more than running any of this server's queries.
+    ("jit", "off"),
+    // Shorter than the request timeout. A cancelled request's query would otherwise keep waiting,
+    // and keep its connection, so retries on one locked row would exhaust the pool.
+    ("lock_timeout", "12s"),
+    // Releases the locks of an instance that has frozen or lost its network.
+    ("idle_in_transaction_session_timeout", "20s"),
+];
 
 /// Opens one connection, with an error that names the cause and the setting.
 pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
@@ -24,7 +35,16 @@ pub async fn create_pool(options: PgConnectOptions) -> anyhow::Result<PgPool> {
     Ok(PgPoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(POOL_TIMEOUT)
-        .connect_lazy_with(options))
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options.options(SESSION_SETTINGS)))
 }
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {

@@ -7,6 +7,7 @@ use axum::response::{IntoResponse, Response};
 use derive_more::From;
 use serde::Serialize;
 use serde_json::{Map, Value, json};
+use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 
 use crate::auth::AccountErrorCode;
@@ -147,9 +148,20 @@ impl From<sqlx::Error> for ApiError {
             sqlx::Error::PoolTimedOut | sqlx::Error::Io(_) => {
                 Self::unavailable("the database", error)
             }
+            sqlx::Error::Database(cause) if is_transient_error(cause.as_ref()) => {
+                Self::unavailable("the database", cause)
+            }
             _ => Self::internal(error),
         }
     }
+}
+
+fn is_transient_error(error: &dyn DatabaseError) -> bool {
+    // SQLSTATE prefixes: connection exception, deadlock, insufficient resources, shutdown or
+    // cancellation, lock timeout, and idle transaction timeout.
+    const PREFIXES: [&str; 6] = ["08", "40", "53", "57", "55P03", "25P03"];
+    let code = error.code().unwrap_or_default();
+    PREFIXES.iter().any(|prefix| code.starts_with(prefix))
 }
 
 impl From<anyhow::Error> for ApiError {

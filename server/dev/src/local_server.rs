@@ -29,6 +29,8 @@ pub struct LocalServerOptions {
     pub host: IpAddr,
     pub port: u16,
     pub s3_port: u16,
+    /// The port to which the server sends its S3 requests, in place of `s3_port`.
+    pub s3_proxy_port: Option<u16>,
     pub smtp_port: u16,
     /// The host name in URLs that clients receive.
     pub public_host: String,
@@ -153,6 +155,7 @@ fn create_config(
     auth: AuthConfig,
 ) -> anyhow::Result<Config> {
     let public_host = &options.public_host;
+    let s3_request_port = options.s3_proxy_port.unwrap_or(s3_port);
     Ok(Config {
         public_url: format!("http://{public_host}:{port}").parse()?,
         app_link_url: options.app_url.clone(),
@@ -162,7 +165,7 @@ fn create_config(
         console_directory: get_repository_root().join("console/dist"),
         auth,
         s3: s3::create_s3_config(
-            format!("http://127.0.0.1:{s3_port}").parse()?,
+            format!("http://127.0.0.1:{s3_request_port}").parse()?,
             format!("http://{public_host}:{s3_port}").parse()?,
         ),
     })

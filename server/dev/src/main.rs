@@ -19,6 +19,9 @@ struct Arguments {
     port: u16,
     #[arg(long, default_value_t = 9000)]
     s3_port: u16,
+    /// The port of a proxy in front of --s3-port, through which the server sends its S3 requests.
+    #[arg(long)]
+    s3_proxy_port: Option<u16>,
     #[arg(long, default_value_t = 1025)]
     smtp_port: u16,
     /// The host name in URLs that clients receive.
@@ -35,6 +38,9 @@ struct Arguments {
     /// Delete the database and the S3 files, and seed them again.
     #[arg(long)]
     reset: bool,
+    /// Serve the existing database as it is, as a further instance does.
+    #[arg(long, conflicts_with = "reset")]
+    no_seed: bool,
 }
 
 impl Arguments {
@@ -48,6 +54,7 @@ impl Arguments {
             host: Ipv4Addr::LOCALHOST.into(),
             port: 0,
             s3_port: 0,
+            s3_proxy_port: None,
             smtp_port: self.smtp_port,
             public_host: self.public_host.clone(),
             app_url: self.app_url.clone(),
@@ -65,12 +72,15 @@ async fn main() -> anyhow::Result<()> {
     // Fail before seeding, and before resetting the database of a running server.
     bind_port(arguments.host, arguments.port, "API").await?;
     bind_port(arguments.host, arguments.s3_port, "S3").await?;
-    prepare_database(&arguments).await?;
+    if !arguments.no_seed {
+        prepare_database(&arguments).await?;
+    }
 
     let server = LocalServer::start(LocalServerOptions {
         host: arguments.host,
         port: arguments.port,
         s3_port: arguments.s3_port,
+        s3_proxy_port: arguments.s3_proxy_port,
         should_run_jobs: true,
         ..arguments.create_private_options(&arguments.database_name)?
     })

@@ -20,12 +20,18 @@ use crate::seed::{self, Role};
 pub fn build_dev_router(state: AppState) -> Router {
     Router::new()
         .route("/dev/sessions", post(create_dev_session))
+        .route("/dev/scheduled-tasks", post(run_tasks_now))
         .route(
             "/dev/test-logins",
             get(async || Json(seed::list_test_logins())),
         )
         .merge(seed::reconciliation::build_dev_routes())
         .with_state(state)
+}
+
+/// Runs the scheduler's tasks without waiting for the next minute.
+async fn run_tasks_now(State(state): State<AppState>) -> ApiResult<()> {
+    ruri_server::jobs::run_scheduled_tasks(&state).await
 }
 
 #[derive(Deserialize)]

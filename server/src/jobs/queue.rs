@@ -70,8 +70,9 @@ async fn run_worker_once(state: &AppState, shutdown: CancellationToken) -> anyho
     // A unique name lets the heartbeat timeout return a stopped worker's jobs to the queue.
     WorkerBuilder::new(format!("jobs-{}", Uuid::new_v4()))
         .backend(backend)
-        .concurrency(CONCURRENCY)
         .retry(RetryPolicy::retries(MAX_ATTEMPTS).with_backoff(backoff))
+        // Inside the retry layer, so that jobs in backoff do not block the others.
+        .concurrency(CONCURRENCY)
         .data(state.clone())
         .build(run_job)
         .run_until(async move {

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use apalis::prelude::*;
 use apalis_cron::{CronScheduler, Tick};
 use tokio_util::sync::CancellationToken;
@@ -7,6 +9,8 @@ use crate::state::AppState;
 use crate::{auth, orders, payments, quotes, shop, test_drives};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
+/// Ticks run one at a time, so a query on a dead connection would otherwise stop all later ones.
+const TICK_TIMEOUT: Duration = Duration::from_secs(10 * 60);
 
 /// Calls `run_scheduled_tasks` every minute until `shutdown`.
 pub async fn run_scheduler(state: AppState, shutdown: CancellationToken) {
@@ -24,7 +28,7 @@ pub async fn run_scheduler(state: AppState, shutdown: CancellationToken) {
 }
 
 async fn handle_tick(_: Tick, state: Data<AppState>) -> Result<(), BoxDynError> {
-    run_scheduled_tasks(&state).await.map_err(Into::into)
+    Ok(tokio::time::timeout(TICK_TIMEOUT, run_scheduled_tasks(&state)).await??)
 }
 
 /// Does all work that is due. Each task finds its rows by query and claims them atomically, so a

@@ -1,6 +1,6 @@
 use ruri_server::mail::{Mail, MailAttachment, enqueue_mail};
 
-use crate::support::TestServer;
+use crate::support::{DEFERRED_RECIPIENT, TestServer};
 
 const RECIPIENT: &str = "buyer@example.com";
 
@@ -113,4 +113,19 @@ async fn delivers_queued_mail_after_database_outage_longer_than_pool_timeout() {
     server.inbox.set_available(true);
 
     assert_eq!(server.list_delivered_mail().await.len(), 1);
+}
+
+#[tokio::test]
+async fn delivers_mail_queued_behind_more_deferred_mail_than_worker_concurrency() {
+    let server = TestServer::start().await;
+    for _ in 0..40 {
+        let mail = Mail {
+            recipient: DEFERRED_RECIPIENT.to_owned(),
+            ..create_mail("deferred")
+        };
+        queue_mail(&server, mail).await;
+    }
+    queue_mail(&server, create_mail("text")).await;
+    let mail = server.inbox.take_mail(RECIPIENT, "ご注文").await;
+    assert_eq!(mail.text.lines().next(), Some("text"));
 }

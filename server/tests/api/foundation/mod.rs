@@ -1,3 +1,5 @@
+mod limits;
 mod mail;
 mod media;
 mod requests;
+mod timeouts;

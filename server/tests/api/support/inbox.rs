@@ -7,6 +7,8 @@ use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::watch;
 
+/// The inbox answers this recipient with a temporary failure.
+pub const DEFERRED_RECIPIENT: &str = "deferred@example.com";
 const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(Clone, Debug)]
@@ -102,6 +104,10 @@ async fn handle_connection(
     let mut lines = BufReader::new(reader).lines();
     writer.write_all(b"220 ready\r\n").await?;
     while let Some(command) = lines.next_line().await? {
+        if command.contains(DEFERRED_RECIPIENT) {
+            writer.write_all(b"450 try later\r\n").await?;
+            continue;
+        }
         if command == "DATA" {
             writer.write_all(b"354 continue\r\n").await?;
             let mut source = String::new();

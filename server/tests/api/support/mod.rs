@@ -3,5 +3,6 @@ mod inbox;
 mod proxy;
 mod server;
 
+pub use inbox::DEFERRED_RECIPIENT;
 pub use proxy::DatabaseProxy;
 pub use server::TestServer;

@@ -4,11 +4,13 @@ use sqlx::postgres::PgConnectOptions;
 use tokio::io::copy_bidirectional;
 use tokio::net::{TcpListener, TcpSocket, TcpStream, UnixStream};
 use tokio::task::{JoinHandle, JoinSet};
+use tokio_util::sync::CancellationToken;
 
 pub struct DatabaseProxy {
     upstream: PgConnectOptions,
     port: u16,
     task: JoinHandle<()>,
+    hang: CancellationToken,
     /// Bound but not listening, so that no other test takes the port during the outage.
     _port_reservation: TcpSocket,
 }
@@ -17,11 +19,13 @@ impl DatabaseProxy {
     pub fn start(upstream: PgConnectOptions) -> Self {
         let reservation = bind_socket(0);
         let port = reservation.local_addr().unwrap().port();
-        let task = spawn_proxy(port, &upstream);
+        let hang = CancellationToken::new();
+        let task = spawn_proxy(port, &upstream, &hang);
         Self {
             upstream,
             port,
             task,
+            hang,
             _port_reservation: reservation,
         }
     }
@@ -36,8 +40,13 @@ impl DatabaseProxy {
         (&mut self.task).await.unwrap_err();
     }
 
+    /// Keeps the port and every connection open, but forwards nothing more.
+    pub fn begin_hang(&self) {
+        self.hang.cancel();
+    }
+
     pub fn end_outage(&mut self) {
-        self.task = spawn_proxy(self.port, &self.upstream);
+        self.task = spawn_proxy(self.port, &self.upstream, &self.hang);
     }
 }
 
@@ -48,29 +57,41 @@ fn bind_socket(port: u16) -> TcpSocket {
     socket
 }
 
-fn spawn_proxy(port: u16, upstream: &PgConnectOptions) -> JoinHandle<()> {
+fn spawn_proxy(port: u16, upstream: &PgConnectOptions, hang: &CancellationToken) -> JoinHandle<()> {
     tokio::spawn(accept_connections(
         bind_socket(port).listen(64).unwrap(),
         upstream.clone(),
+        hang.clone(),
     ))
 }
 
-async fn accept_connections(listener: TcpListener, upstream: PgConnectOptions) {
+async fn accept_connections(
+    listener: TcpListener,
+    upstream: PgConnectOptions,
+    hang: CancellationToken,
+) {
     let mut connections = JoinSet::new();
-    while let Ok((client, _)) = listener.accept().await {
-        connections.spawn(forward_connection(client, upstream.clone()));
+    while let Ok((mut client, _)) = listener.accept().await {
+        let (upstream, hang) = (upstream.clone(), hang.clone());
+        connections.spawn(async move {
+            tokio::select! {
+                biased;
+                () = hang.cancelled() => std::future::pending().await,
+                result = forward_connection(&mut client, upstream) => result,
+            }
+        });
     }
 }
 
 async fn forward_connection(
-    mut client: TcpStream,
+    client: &mut TcpStream,
     upstream: PgConnectOptions,
 ) -> std::io::Result<(u64, u64)> {
     let (host, port) = (upstream.get_host(), upstream.get_port());
     if host.starts_with('/') {
         let mut server = UnixStream::connect(format!("{host}/.s.PGSQL.{port}")).await?;
-        copy_bidirectional(&mut client, &mut server).await
+        copy_bidirectional(client, &mut server).await
     } else {
-        copy_bidirectional(&mut client, &mut TcpStream::connect((host, port)).await?).await
+        copy_bidirectional(client, &mut TcpStream::connect((host, port)).await?).await
     }
 }

@@ -42,7 +42,7 @@ impl TestServer {
     async fn start_with_options(options: PgConnectOptions, database: TestDatabase) -> Self {
         let inbox = Inbox::start().await;
         let data_directory = TempDir::new().unwrap();
-        let server = start_instance(options, &inbox, &data_directory).await;
+        let server = start_instance(options, &inbox, &data_directory, None).await;
         Self {
             server,
             inbox,
@@ -53,12 +53,12 @@ impl TestServer {
 
     /// Starts another instance on the same database, S3 directory and inbox. It has its own clock.
     pub async fn start_second_instance(&self) -> LocalServer {
-        start_instance(
-            self.database.get_options(),
-            &self.inbox,
-            &self.data_directory,
-        )
-        .await
+        self.start_instance_with_s3_proxy(None).await
+    }
+
+    pub async fn start_instance_with_s3_proxy(&self, port: Option<u16>) -> LocalServer {
+        let options = self.database.get_options();
+        start_instance(options, &self.inbox, &self.data_directory, port).await
     }
 
     pub async fn sign_in_default_operator(&self) -> ApiClient {
@@ -95,11 +95,13 @@ async fn start_instance(
     database: PgConnectOptions,
     inbox: &Inbox,
     data_directory: &TempDir,
+    s3_proxy_port: Option<u16>,
 ) -> LocalServer {
     let options = LocalServerOptions {
         host: Ipv4Addr::LOCALHOST.into(),
         port: 0,
         s3_port: 0,
+        s3_proxy_port,
         smtp_port: inbox.port,
         public_host: "127.0.0.1".to_owned(),
         app_url: "https://app.ruri.example".parse().unwrap(),
