@@ -6,6 +6,8 @@ mod bank_account;
 mod contact;
 mod postcode;
 mod prefecture;
+#[cfg(test)]
+mod property_tests;
 mod text;
 
 pub use address::{PostalAddress, validate_point_in_japan};
