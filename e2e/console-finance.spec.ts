@@ -53,6 +53,17 @@ test('a reversed receipt restores the earlier status', async ({
   await expect(getOrderHeader(page)).toContainText('Awaiting deposit');
 });
 
+test('a transfer is recorded for an order that has no payment', async ({
+  customer,
+  operator,
+  openConsole,
+}) => {
+  const { id } = await createOrder(customer, operator, 'awaiting_deposit');
+  const page = await openConsole(`/orders/${id}`);
+  await recordTransfer(page, '50,000');
+  await expect(getOrderHeader(page)).toContainText('Confirmed');
+});
+
 test('a cancelled transfer leaves the expected transfers', async ({
   customer,
   operator,

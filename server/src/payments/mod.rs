@@ -13,6 +13,7 @@ mod mail;
 mod model;
 mod operator_routes;
 mod provider;
+mod receipt_routes;
 mod receipts;
 mod recheck;
 mod refund_routes;
@@ -47,6 +48,7 @@ use crate::http::ApiRouter;
 pub fn build_routes() -> ApiRouter {
     customer_routes::build_routes()
         .merge(operator_routes::build_routes())
+        .merge(receipt_routes::build_routes())
         .merge(refund_routes::build_routes())
         .merge(export::build_routes())
 }

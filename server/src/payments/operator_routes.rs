@@ -1,5 +1,4 @@
 use axum::extract::State;
-use chrono::NaiveDate;
 use serde::Deserialize;
 use serde_json::json;
 use sqlx::types::Json as SqlJson;
@@ -7,21 +6,20 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 
 use super::cancellation::{mark_payment_failed, validate_cancellable};
-use super::ledger::find_ledger_entry;
 use super::mail::{send_failure_notice, send_transfer_instructions};
 use super::model::load_payment;
 use super::settlement::settle_payment;
 use super::target::lock_payment;
 use super::transfer::TRANSFER_PERIOD;
 use super::{
-    LedgerEntry, LedgerEntryId, LedgerSource, Payment, PaymentErrorCode, PaymentFailureReason,
-    PaymentId, TransferReceipt, record_receipt, reverse_receipt, validate_booked_date,
+    LedgerEntry, LedgerEntryId, Payment, PaymentErrorCode, PaymentFailureReason, PaymentId,
+    reverse_receipt,
 };
 use crate::audit::record_audit_entry;
 use crate::auth::AuthenticatedOperator;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
-use crate::input::{Amount, Note};
+use crate::input::Note;
 use crate::live::publish_update;
 use crate::orders::{Actor, Cause};
 use crate::state::AppState;
@@ -29,7 +27,6 @@ use crate::state::AppState;
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(list_pending_transfers))
-        .routes(routes!(record_transfer))
         .routes(routes!(extend_transfer))
         .routes(routes!(cancel_transfer))
         .routes(routes!(reverse_ledger_entry))
@@ -67,45 +64,6 @@ async fn list_pending_transfers(
     .await?;
     let payments = payments.into_iter().map(|payment| payment.0).collect();
     Ok(Json(page.build_page(payments, |payment| payment.id.0)))
-}
-
-#[derive(Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct RecordTransferRequest {
-    /// A UUID that the client generates for the form. It becomes the ledger entry's id.
-    idempotency_key: LedgerEntryId,
-    amount_jpy: Amount,
-    received_date: NaiveDate,
-    note: Option<Note>,
-}
-
-/// Record a bank transfer that arrived for this payment, or for what its order now has due.
-#[utoipa::path(
-    post, path = "/operator/payments/{id}/receipts", tag = "payments", security(("operator" = [])),
-    params(("id" = PaymentId, Path)),
-    request_body = RecordTransferRequest, responses((status = OK, body = LedgerEntry)),
-)]
-async fn record_transfer(
-    State(state): State<AppState>,
-    AuthenticatedOperator(operator_id): AuthenticatedOperator,
-    Path(payment_id): Path<PaymentId>,
-    Json(request): Json<RecordTransferRequest>,
-) -> ApiResult<Json<LedgerEntry>> {
-    validate_booked_date(request.received_date, "receivedDate", state.now())?;
-    let receipt = TransferReceipt {
-        id: request.idempotency_key,
-        payment_id,
-        amount_jpy: request.amount_jpy.0,
-        received_date: request.received_date,
-        source: LedgerSource::Operator,
-        note: request.note.map(|note| note.to_string()),
-    };
-    let mut transaction = state.pool.begin().await?;
-    let entry_id = record_receipt(&state, &mut transaction, operator_id, receipt).await?;
-    let entry = find_ledger_entry(&mut transaction, entry_id).await?;
-    let entry = entry.ok_or_else(|| ApiError::not_found("ledger entry", entry_id))?;
-    transaction.commit().await?;
-    Ok(Json(entry))
 }
 
 /// Move a pending bank transfer's deadline to 7 days from now.

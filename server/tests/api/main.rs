@@ -2,6 +2,7 @@
 
 mod accounts;
 mod catalogue;
+mod customer_access;
 mod documents;
 mod foundation;
 mod operator_access;

@@ -46,7 +46,10 @@ export function ShopOrderPage(): ReactNode {
                 payoutAccount={order.payoutAccount}
               />
               <ItemsCard order={order} />
-              <PaymentsCard payments={order.payments} />
+              <PaymentsCard
+                order={order}
+                receiptsPath="/operator/shop-orders/{id}/receipts"
+              />
               <LedgerCard
                 entries={order.ledgerEntries}
                 reversibleEntryIds={order.reversibleEntryIds}

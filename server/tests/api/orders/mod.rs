@@ -16,3 +16,4 @@ mod reversals;
 mod search;
 mod signature;
 mod transfers;
+mod unannounced_transfers;

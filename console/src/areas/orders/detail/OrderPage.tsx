@@ -55,7 +55,10 @@ export function OrderPage(): ReactNode {
                 refunds={order.refunds}
                 payoutAccount={order.payoutAccount}
               />
-              <PaymentsCard payments={order.payments} />
+              <PaymentsCard
+                order={order}
+                receiptsPath="/operator/orders/{id}/receipts"
+              />
               <LedgerCard
                 entries={order.ledgerEntries}
                 reversibleEntryIds={order.reversibleEntryIds}

@@ -6,7 +6,10 @@ import { DataTable } from '../../../components/DataTable';
 import { StatusTag, type StatusTone } from '../../../components/StatusTag';
 import { TextPair } from '../../../components/TextPair';
 import { formatDate, formatYen } from '../../../utils/format';
-import { RecordTransferButton } from './RecordTransferButton';
+import {
+  RecordTransferButton,
+  type ReceiptsPath,
+} from './RecordTransferButton';
 import {
   isPendingTransfer,
   TransferActions,
@@ -22,22 +25,31 @@ const TONES: Record<Payment['status'], StatusTone> = {
   refunded: 'default',
 };
 
+interface PaymentsCardProps {
+  order: Schemas['OperatorOrderDetail' | 'OperatorShopOrderDetail'];
+  receiptsPath: ReceiptsPath;
+}
+
 /** The payments of one order or shop order, oldest first. */
-export function PaymentsCard({ payments }: { payments: Payment[] }): ReactNode {
+export function PaymentsCard({
+  order,
+  receiptsPath,
+}: PaymentsCardProps): ReactNode {
   const { t } = useTranslation();
+  const { payments } = order;
   const pendingTransfer = payments.find(isPendingTransfer);
-  // Money can also arrive late or twice. The server credits it to whatever is due.
-  const creditedPayment = pendingTransfer ?? payments.at(-1);
   return (
     <DataTable<Payment>
       title={t('orders.payments.title')}
       extra={
-        creditedPayment && (
-          <RecordTransferButton
-            payment={creditedPayment}
-            isPrimary={Boolean(pendingTransfer)}
-          />
-        )
+        <RecordTransferButton
+          path={receiptsPath}
+          id={order.id}
+          targetNumber={order.orderNumber}
+          payerNameKana={order.buyer.nameKana}
+          pendingTransfer={pendingTransfer}
+          isPrimary={Boolean(pendingTransfer)}
+        />
       }
       dataSource={payments}
       empty={t('orders.payments.empty')}

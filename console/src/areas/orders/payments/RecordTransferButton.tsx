@@ -14,18 +14,30 @@ import {
 } from '../../../utils/rules';
 import { BookedDateField } from './BookedDateField';
 
+export type ReceiptsPath =
+  `/operator/${'payments' | 'orders' | 'shop-orders'}/{id}/receipts`;
+
 interface RecordTransferButtonProps {
-  payment: Schemas['Payment'];
+  path: ReceiptsPath;
+  id: string;
+  targetNumber: string;
+  payerNameKana: string;
+  pendingTransfer?: Schemas['Payment'];
   isPrimary?: boolean;
 }
 
 export function RecordTransferButton({
-  payment,
+  path,
+  id,
+  targetNumber,
+  payerNameKana,
+  pendingTransfer,
   isPrimary,
 }: RecordTransferButtonProps): ReactNode {
   const { t } = useTranslation();
   // One key for each opening of the form, so that a retry after a timeout records nothing twice.
   const [idempotencyKey, setIdempotencyKey] = useState<string>();
+  const remainingJpy = pendingTransfer?.remainingJpy;
   return (
     <>
       <Button
@@ -40,21 +52,21 @@ export function RecordTransferButton({
           title={t('orders.record.label')}
           submitLabel={t('orders.record.label')}
           description={[
-            payment.targetNumber,
-            payment.payerNameKana,
-            payment.referenceNumber,
+            targetNumber,
+            payerNameKana,
+            pendingTransfer?.referenceNumber,
           ]
             .filter(Boolean)
             .join(' · ')}
           successMessage={t('orders.record.success')}
           initialValues={{
             idempotencyKey,
-            amountJpy: payment.remainingJpy || undefined,
+            amountJpy: remainingJpy,
             receivedDate: getTodayInJapan(),
           }}
           onSubmit={values =>
-            client.POST('/operator/payments/{id}/receipts', {
-              params: { path: { id: payment.id } },
+            client.POST(path, {
+              params: { path: { id } },
               body: { ...values, note: convertBlankToNull(values.note) },
             })
           }
@@ -64,9 +76,9 @@ export function RecordTransferButton({
             name="amountJpy"
             label={t('orders.record.amount')}
             extra={
-              payment.remainingJpy > 0
+              remainingJpy
                 ? t('orders.record.remainingHint', {
-                    amount: formatYen(payment.remainingJpy),
+                    amount: formatYen(remainingJpy),
                   })
                 : t('orders.record.excessHint')
             }

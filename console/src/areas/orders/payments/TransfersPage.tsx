@@ -69,7 +69,13 @@ export function TransfersPage(): ReactNode {
             align: 'end',
             render: (_, payment) => (
               <TransferActions payment={payment}>
-                <RecordTransferButton payment={payment} />
+                <RecordTransferButton
+                  path="/operator/payments/{id}/receipts"
+                  id={payment.id}
+                  targetNumber={payment.targetNumber}
+                  payerNameKana={payment.payerNameKana}
+                  pendingTransfer={payment}
+                />
               </TransferActions>
             ),
           },
