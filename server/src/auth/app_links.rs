@@ -24,7 +24,13 @@ const CONTENT_SECURITY_POLICY: &str =
 /// With RECORD_PATH_PREFIXES, the paths in the Android manifest's intent filter.
 const PAGE_PATHS: [&str; 3] = ["/sign-in", "/referral", "/build"];
 /// Mail links to a customer's records, which share their paths with the API.
-const RECORD_PATH_PREFIXES: [&str; 4] = ["/quotes/", "/orders/", "/shop-orders/", "/referrals"];
+const RECORD_PATH_PREFIXES: [&str; 5] = [
+    "/quotes/",
+    "/test-drive-bookings/",
+    "/orders/",
+    "/shop-orders/",
+    "/referrals",
+];
 
 enum AppLink {
     SignIn,

@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 
 use crate::error::{ApiError, ApiResult};
 use crate::language::Language;
-use crate::mail::{Mail, enqueue_mail};
+use crate::mail::{Mail, MailAttachment, enqueue_mail};
 use crate::state::AppState;
 use crate::users::{UserId, find_recipient};
 
@@ -51,6 +51,11 @@ impl Notice {
     pub fn with_detail(mut self, japanese: &str, english: &str, value: impl Display) -> Self {
         let label = self.language.select(japanese, english).to_owned();
         self.mail.details.push((label, value.to_string()));
+        self
+    }
+
+    pub fn with_attachment(mut self, attachment: MailAttachment) -> Self {
+        self.mail.attachment = Some(attachment);
         self
     }
 

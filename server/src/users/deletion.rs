@@ -14,6 +14,7 @@ use crate::live::publish_session_revocation;
 use crate::orders::{self, DeletionBlocker};
 use crate::shop;
 use crate::state::AppState;
+use crate::test_drives;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(delete_account))
@@ -73,6 +74,7 @@ async fn remove_customer_data(
     user_id: UserId,
 ) -> ApiResult<()> {
     unlink_identities(connection, user_id).await?;
+    test_drives::cancel_future_bookings(connection, user_id, state.now()).await?;
     sqlx::query!(
         "WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = $1),
               deleted_addresses AS (DELETE FROM addresses WHERE user_id = $1),

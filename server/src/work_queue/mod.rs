@@ -30,6 +30,7 @@ enum WorkKind {
     DeliveriesToSchedule,
     /// Scheduled for today or earlier.
     DeliveriesDue,
+    TestDrivesToday,
     UnmatchedTransfers,
     OverdueTransfers,
     RefundsToDecide,

@@ -8,6 +8,10 @@ WITH items (kind, id, name, target_id, target_number, payment_kind, model_name, 
         delivery_date::timestamp AT TIME ZONE 'Asia/Tokyo'
     FROM orders WHERE status = 'delivery_scheduled' AND delivery_date <= $2
     UNION ALL
+    SELECT 'test_drives_today', details.id, name_kanji, NULL, NULL, NULL, booking -> 'modelName', NULL, starts_at
+    FROM booking_details details JOIN users ON users.id = user_id
+    WHERE drive_date = $2 AND status = 'booked' AND users.deleted_at IS NULL
+    UNION ALL
     SELECT 'unmatched_transfers', id, description, NULL, NULL, NULL, NULL, amount_jpy,
         booked_date::timestamp AT TIME ZONE 'Asia/Tokyo'
     FROM statement_row_details WHERE status = 'unmatched'

@@ -59,6 +59,7 @@
         <data android:pathPrefix="/referral" />
         <data android:pathPrefix="/build" />
         <data android:pathPrefix="/quotes/" />
+        <data android:pathPrefix="/test-drive-bookings/" />
         <data android:pathPrefix="/orders/" />
         <data android:pathPrefix="/shop-orders/" />
       </intent-filter>

@@ -5,7 +5,12 @@ import { Link } from 'react-router';
 
 import type { Schemas } from '../../api/client';
 import { TextPair } from '../../components/TextPair';
-import { formatDate, formatYen, localize } from '../../utils/format';
+import {
+  formatDate,
+  formatTime,
+  formatYen,
+  localize,
+} from '../../utils/format';
 import { getTargetPath } from '../orders/TargetLink';
 import { WORK_KINDS } from './workKinds';
 import styles from './WorkQueue.module.css';
@@ -16,7 +21,7 @@ export function WorkSectionCard({
   section: Schemas['WorkSection'];
 }): ReactNode {
   const { t } = useTranslation();
-  const { icon, listPath, opensList } = WORK_KINDS[section.kind];
+  const { icon, listPath, opensList, showsTime } = WORK_KINDS[section.kind];
   const title = t(`workQueue.kinds.${section.kind}`);
   const hiddenCount = section.itemCount - section.items.length;
   return (
@@ -46,7 +51,7 @@ export function WorkSectionCard({
                 ? localize(item.modelName)
                 : formatYen(item.amountJpy ?? 0)
             }
-            secondary={formatDate(item.pendingAt)}
+            secondary={(showsTime ? formatTime : formatDate)(item.pendingAt)}
           />
         </Link>
       ))}

@@ -6,6 +6,7 @@ import {
   GiftOutlined,
   IdcardOutlined,
   RollbackOutlined,
+  ScheduleOutlined,
   SendOutlined,
   ShoppingOutlined,
 } from '@ant-design/icons';
@@ -18,6 +19,7 @@ interface WorkKindView {
   listPath: string;
   /** The work is done on the list's page, not on the order's. */
   opensList?: boolean;
+  showsTime?: boolean;
 }
 
 /** In display order. */
@@ -33,6 +35,11 @@ export const WORK_KINDS: Record<Schemas['WorkKind'], WorkKindView> = {
   deliveries_due: {
     icon: <CarOutlined />,
     listPath: '/orders?status=delivery_scheduled',
+  },
+  test_drives_today: {
+    icon: <ScheduleOutlined />,
+    listPath: '/bookings',
+    showsTime: true,
   },
   unmatched_transfers: {
     icon: <BankOutlined />,

@@ -86,6 +86,7 @@ async fn associates_ios_app_with_link_paths() {
         "/referral",
         "/build",
         "/quotes/*",
+        "/test-drive-bookings/*",
         "/orders/*",
         "/shop-orders/*",
         "/referrals*",

@@ -1,1 +1,7 @@
-
+mod bookings;
+mod cancellation;
+mod fixtures;
+mod mail;
+mod operator;
+mod slots;
+mod stores;
