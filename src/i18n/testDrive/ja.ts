@@ -1,5 +1,83 @@
 import type { en } from './en';
 
 export const ja: typeof en = {
-  errors: {},
+  model: 'モデル',
+  period: '{{startsAt, time}}〜{{endsAt, time}}',
+  statuses: {
+    booked: '予約済み',
+    attended: '試乗済み',
+    cancelled: 'キャンセル済み',
+    ended: '終了',
+  },
+  stores: {
+    title: '試乗予約',
+    map: '店舗の地図',
+    mapFailed: '地図を読み込めませんでした。一覧から店舗をお選びください。',
+    filter: 'モデルで絞り込む',
+    allModels: 'すべて',
+    byDistance: '現在地から近い順',
+    byPrefecture: '都道府県順（北から）',
+    openDates: '{{fromDate, monthDay}}〜{{toDate, monthDay}} 開催',
+    noneForModel:
+      '現在このモデルに試乗できる店舗はありません。ほかのモデルをお選びください。',
+    empty: '開催中の店舗はありません',
+    emptyMessage:
+      'ポップアップストアの日程が決まり次第、こちらでご案内します。',
+  },
+  sheet: {
+    date: '日付',
+    openCalendar: 'カレンダーから選ぶ',
+    time: '時間（日本時間）',
+    seatsLeft: '残り{{seatCount}}枠',
+    full: '満席',
+    noSlots:
+      '現在このモデルの試乗枠はありません。ほかのモデルか店舗をお選びください。',
+    noSlotsOnDate: 'この日の試乗枠はありません。ほかの日をお選びください。',
+    summary:
+      '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}〜{{endsAt, time}}',
+    confirm: '予約を確定する',
+    signInAndConfirm: 'ログインして予約する',
+  },
+  bookings: {
+    title: '試乗の予約',
+    upcoming: '今後の予約',
+    past: '過去の予約・キャンセル',
+    book: '試乗を予約する',
+    empty: '試乗の予約はありません',
+    emptyMessage: 'お近くのポップアップストアで、Ruriの走りをお試しください。',
+    signedOut: 'ログインすると予約を確認できます',
+  },
+  booking: {
+    title: 'ご予約内容',
+    confirmed: 'ご予約を承りました',
+    confirmedMessage:
+      'カレンダー用ファイルを添えて、確認メールをお送りしました。',
+    japanTime: '日本時間',
+    store: '店舗',
+    bringLicence: '当日は運転免許証をお持ちください。',
+    cancellableUntil:
+      '{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}までキャンセル可',
+    cancellationDeadline:
+      'キャンセルは開始の2時間前（{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}）まで承ります。',
+    cancellationRule: 'キャンセルは開始の2時間前までです',
+    cancel: '予約をキャンセル',
+    cancelTitle: '予約を取り消しますか？',
+    cancelMessage:
+      '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}、{{storeName}}でのご予約をキャンセルします。',
+    cancelConfirm: 'キャンセルする',
+    keep: '予約を残す',
+    cancelled: '予約をキャンセルしました',
+    cancelledByStore:
+      '申し訳ございません。店舗の都合により中止となりました。別の日時をお選びください。',
+    bookAgain: 'もう一度予約する',
+  },
+  errors: {
+    slot_full: 'この時間は満席になりました。ほかの時間をお選びください。',
+    slot_unavailable:
+      'この時間の受付は終了しました。ほかの時間をお選びください。',
+    booking_exists_on_date:
+      '{{date, monthDay}}はすでにご予約があります。試乗は1日1回までです。別の日を選ぶか、先のご予約をキャンセルしてください。',
+    cancellation_closed:
+      'キャンセルは開始の2時間前までのため、このご予約はキャンセルできません。',
+  },
 };

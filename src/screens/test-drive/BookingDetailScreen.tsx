@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+
+import { BookingTicket } from '../../components/test-drive/BookingTicket';
+import { CancellationSection } from '../../components/test-drive/CancellationSection';
+import {
+  Button,
+  FadeUp,
+  Notice,
+  QueryState,
+  Screen,
+  SignedOutState,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
+import { useBookingQuery } from '../../hooks/useBookings';
+import { useI18n } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { radii } from '../../theme';
+
+export function BookingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'BookingDetail'>): ReactNode {
+  const { t } = useI18n();
+  const { isSignedIn } = useSession();
+  const query = useBookingQuery(route.params.bookingId);
+  const title = t('testDrive.booking.title');
+  const isConfirmation = route.params.isNew && query.data?.isUpcoming;
+
+  function renderFooter(): ReactNode {
+    if (isConfirmation) {
+      return <Button label={t('common.done')} onPress={navigation.goBack} />;
+    }
+    const booking = query.data;
+    return (
+      booking &&
+      !booking.isUpcoming && (
+        <Button
+          label={t('testDrive.booking.bookAgain')}
+          onPress={() =>
+            navigation.replace('TestDrive', { modelId: booking.modelId })
+          }
+        />
+      )
+    );
+  }
+
+  if (!isSignedIn) {
+    return (
+      <Screen title={title}>
+        <SignedOutState
+          icon="ticket-outline"
+          title={t('testDrive.bookings.signedOut')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} footer={renderFooter()} onRefresh={query.refetch}>
+      <QueryState
+        query={query}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={440} radius={radii.card} />
+          </SkeletonGroup>
+        }
+      >
+        {booking => (
+          <>
+            {isConfirmation && (
+              <Notice
+                tone="success"
+                title={t('testDrive.booking.confirmed')}
+                message={t('testDrive.booking.confirmedMessage')}
+              />
+            )}
+            {booking.isCancelledByStore && (
+              <Notice
+                tone="warning"
+                message={t('testDrive.booking.cancelledByStore')}
+              />
+            )}
+            <FadeUp>
+              <BookingTicket booking={booking} />
+            </FadeUp>
+            <CancellationSection booking={booking} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
