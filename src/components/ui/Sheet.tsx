@@ -54,10 +54,18 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   useSheetRegistration();
   useAnnouncement(title);
+  const hasAnimatedRef = useRef(false);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      // BottomSheetModal stays on screen if it unmounts before its opening animation starts.
+      if (!hasAnimatedRef.current) {
+        modal?.dismiss();
+      }
+    };
   }, []);
 
   const handleBackPress = useEffectEvent(() => {
@@ -105,6 +113,9 @@ function OpenSheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onAnimate={() => {
+        hasAnimatedRef.current = true;
+      }}
       onDismiss={handleDismiss}
     >
       <SheetScrollView
