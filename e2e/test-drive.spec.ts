@@ -63,6 +63,7 @@ test('a new customer signs in and the same booking completes', async ({
   await completeProfile(page);
 
   await expect(page.getByText('You’re booked')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText(slot.storeName)).toBeVisible();
 });
 

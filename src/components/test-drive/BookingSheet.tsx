@@ -105,7 +105,7 @@ export function BookingSheet({
                 />
                 <Column gap="xxs">
                   <Row gap="xs">
-                    <Row fill gap="xs" wrap>
+                    <Column fill gap="none">
                       <Text variant="label">
                         {slot
                           ? t('testDrive.sheet.summary', {
@@ -117,7 +117,7 @@ export function BookingSheet({
                       <Text variant="caption" color="textSecondary">
                         {t('testDrive.booking.japanTime')}
                       </Text>
-                    </Row>
+                    </Column>
                     <IconButton
                       icon="calendar-outline"
                       label={t('testDrive.sheet.openCalendar')}

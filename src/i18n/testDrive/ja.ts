@@ -44,7 +44,8 @@ export const ja: typeof en = {
     past: '過去の予約・キャンセル',
     book: '試乗を予約する',
     empty: '試乗の予約はありません',
-    emptyMessage: 'お近くのポップアップストアで、Ruriの走りをお試しください。',
+    emptyMessage:
+      'お近くのポップアップストアで、\nRuriの走りをお試しください。',
     signedOut: 'ログインすると予約を確認できます',
   },
   booking: {

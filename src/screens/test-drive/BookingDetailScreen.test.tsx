@@ -38,6 +38,7 @@ test('shows the cancellation deadline in Japan time', async () => {
 test('cancels after a confirmation', async () => {
   await renderBooking();
   mockApi.onPost(`${BOOKING_URL}/cancel`).reply(200, cancelledBooking);
+  mockApi.onGet(BOOKING_URL).reply(200, cancelledBooking);
 
   await pressButton('Cancel booking');
   await pressButton('Cancel test drive');
