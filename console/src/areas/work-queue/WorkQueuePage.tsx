@@ -1,8 +1,7 @@
 import { CheckOutlined } from '@ant-design/icons';
-import { Alert, Card, Flex, Typography } from 'antd';
+import { Card, Flex, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 
 import { api, type Schemas } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +9,7 @@ import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { StatusTag } from '../../components/StatusTag';
 import { formatDateWithWeekday, getTodayInJapan } from '../../utils/format';
-import { listMissingSections } from '../settings/sections';
+import { SetupAlert } from './SetupAlert';
 import { WORK_KINDS } from './workKinds';
 import styles from './WorkQueue.module.css';
 import { WorkSectionCard } from './WorkSectionCard';
@@ -81,29 +80,5 @@ function Sections({
         </Flex>
       )}
     </>
-  );
-}
-
-function SetupAlert(): ReactNode {
-  const { t } = useTranslation();
-  const { data: settings } = api.useQuery('get', '/operator/settings');
-  const missingSections = settings ? listMissingSections(settings) : [];
-  return (
-    missingSections.length > 0 && (
-      <Alert
-        type="warning"
-        showIcon
-        title={t('workQueue.setup')}
-        description={
-          <Flex gap={16} wrap>
-            {missingSections.map(section => (
-              <Link key={section} to={`/settings?section=${section}`}>
-                {t(`settings.${section}.title`)}
-              </Link>
-            ))}
-          </Flex>
-        }
-      />
-    )
   );
 }

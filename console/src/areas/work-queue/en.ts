@@ -3,6 +3,7 @@ export const en = {
   empty: 'Nothing is waiting for you',
   emptyDescription: 'New work appears here by itself.',
   setup: 'Complete these settings before customers order',
+  shippingFee: 'Shop shipping fee',
   noWork: 'Up to date:',
   more: '{{hiddenCount}} more',
   kinds: {

@@ -5,6 +5,7 @@ export const ja: typeof en = {
   empty: '対応待ちはありません',
   emptyDescription: '新しい対応が発生すると、ここに自動で表示されます。',
   setup: '注文の受付前に、次の設定を完了してください',
+  shippingFee: 'ショップの送料',
   noWork: '対応待ちなし：',
   more: 'ほか{{hiddenCount}}件',
   kinds: {
