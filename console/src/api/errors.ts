@@ -33,6 +33,11 @@ export function createApiError(status: number, body: string): Error {
   }
 }
 
+/** Whether the API rejected the request itself, so that a retry would fail too. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500;
+}
+
 export function hasErrorCode(error: unknown, code: Problem['code']): boolean {
   return error instanceof ApiError && error.code === code;
 }

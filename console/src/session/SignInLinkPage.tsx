@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useNavigate } from 'react-router';
 
-import { ApiError } from '../api/errors';
+import { isRefusal } from '../api/errors';
 import { ErrorAlert } from '../components/ErrorAlert';
 import { useSearchParameter } from '../utils/useSearchParameter';
 import { SignInLayout } from './SignInLayout';
@@ -24,7 +24,7 @@ export function SignInLinkPage(): ReactNode {
     return <Navigate to="/" replace />;
   }
   const { error } = verification;
-  const isLinkRefused = error instanceof ApiError && error.status < 500;
+  const isLinkRefused = isRefusal(error);
   return (
     <SignInLayout
       title={t('common.signIn.title')}

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
+import { isRefusal } from '../../api/errors';
 import { uploadFile } from '../../api/files';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
@@ -37,8 +38,10 @@ export function StatementPreview({
     queryKey: ['statementPreview', file.uid],
     queryFn: () =>
       uploadFile<Report>('/operator/uploads/statements/preview', file),
+    // Each fetch uploads the whole file.
+    refetchOnWindowFocus: false,
   });
-  const importation = useMutation({
+  const importMutation = useMutation({
     mutationFn: async () => {
       const { rows } = await uploadFile<Report>(
         '/operator/uploads/statements',
@@ -59,16 +62,28 @@ export function StatementPreview({
     );
   }
   if (preview.isError) {
+    const isFileRefused = isRefusal(preview.error);
     return (
       <Card title={file.name} role="alert">
         <EmptyState
           icon={<FileExclamationOutlined />}
-          title={t('reconciliation.preview.refused')}
+          title={t(
+            isFileRefused
+              ? 'reconciliation.preview.refused'
+              : 'common.loadFailed',
+          )}
           description={getErrorMessage(preview.error)}
           action={
-            <Button onClick={onClose}>
-              {t('reconciliation.preview.chooseAnother')}
-            </Button>
+            <Flex gap={8}>
+              {!isFileRefused && (
+                <Button type="primary" onClick={() => preview.refetch()}>
+                  {t('common.retry')}
+                </Button>
+              )}
+              <Button onClick={onClose}>
+                {t('reconciliation.preview.chooseAnother')}
+              </Button>
+            </Flex>
           }
         />
       </Card>
@@ -91,7 +106,7 @@ export function StatementPreview({
           </Card>
         ))}
       </div>
-      <ErrorAlert error={importation.error} />
+      <ErrorAlert error={importMutation.error} />
       <DataTable<Row>
         title={file.name}
         extra={
@@ -100,8 +115,8 @@ export function StatementPreview({
             <Button
               type="primary"
               disabled={newRowCount === 0}
-              loading={importation.isPending}
-              onClick={() => importation.mutate()}
+              loading={importMutation.isPending}
+              onClick={() => importMutation.mutate()}
             >
               {t('reconciliation.preview.import', { count: newRowCount })}
             </Button>

@@ -49,7 +49,7 @@ export function ModelPage(): ReactNode {
   const tab = TAB_NAMES.find(name => name === requestedTab) ?? 'general';
   const TabContent = TABS[tab];
   const model = query.data?.models.find(({ id }) => id === modelId);
-  const isWaiting =
+  const isAwaitingPrices =
     model?.details.isActive && offeredModels?.every(({ id }) => id !== modelId);
 
   async function deleteModel(id: string): Promise<void> {
@@ -72,7 +72,7 @@ export function ModelPage(): ReactNode {
         )
       }
     >
-      {isWaiting && (
+      {isAwaitingPrices && (
         <Alert
           type="info"
           showIcon
