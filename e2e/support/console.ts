@@ -11,6 +11,7 @@ import {
 import type { Account } from './accounts';
 import { consoleUrl } from './environment';
 
+export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 export const OPERATOR_TOKEN_KEY = 'ruri.operatorToken';
 
 /** Opens `path` of the console in a desktop-sized context of its own, signed in as `operator`. */
@@ -21,7 +22,7 @@ export async function openConsolePage(
   contextOptions: BrowserContextOptions = {},
 ): Promise<Page> {
   const page = await browser.newPage({
-    viewport: { width: 1440, height: 900 },
+    viewport: DESKTOP_VIEWPORT,
     storageState: {
       cookies: [],
       origins: [

@@ -47,7 +47,7 @@ export async function uploadAsset(
   await expect(control.getByRole('button', { name: 'Remove' })).toBeVisible();
 }
 
-/** Submits the page's form, and waits until its success message has come and gone. */
+/** Submits the page's form, and waits until its success message has appeared and closed. */
 export async function savePage(page: Page): Promise<void> {
   await page.locator('button[type=submit]').click();
   const message = page

@@ -1,6 +1,9 @@
 import { execSync } from 'node:child_process';
+import path from 'node:path';
 
 import { getOrigin, parsePortOffset } from '../../dev/ports';
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
 // Keeps a test run's ports and database apart from those of `npm run dev`.
 const E2E_PORT_OFFSET = 10;

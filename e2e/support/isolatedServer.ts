@@ -1,5 +1,4 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import path from 'node:path';
 
 import {
@@ -13,10 +12,9 @@ import {
 import { createDevSession } from '../../dev/devApi';
 import { getOrigin, getPort } from '../../dev/ports';
 import { createUniqueEmail } from './accounts';
-import { OPERATOR_TOKEN_KEY } from './console';
-import { portOffset } from './environment';
-
-const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+import { DESKTOP_VIEWPORT, OPERATOR_TOKEN_KEY } from './console';
+import { portOffset, REPOSITORY_ROOT } from './environment';
+import { runWithServer } from './serverProcess';
 
 const ISOLATED_PORT_OFFSET = 20;
 const STARTUP_TIMEOUT_MS = 180_000;
@@ -59,20 +57,13 @@ export const test = base.extend<IsolatedFixtures, { serverUrl: string }>({
       const offset = portOffset + ISOLATED_PORT_OFFSET + parallelIndex;
       const url = getOrigin('server', offset);
       const server = spawnServer(offset);
-      const exited = once(server, 'exit');
-      try {
-        await expect(() => fetch(`${url}/health`)).toPass({
-          timeout: STARTUP_TIMEOUT_MS,
-        });
-        await provide(url);
-      } finally {
-        server.kill();
-        await exited;
-      }
+      await runWithServer(server, { url, timeoutMs: STARTUP_TIMEOUT_MS }, () =>
+        provide(url),
+      );
     },
     { scope: 'worker', timeout: STARTUP_TIMEOUT_MS },
   ],
-  viewport: { width: 1440, height: 900 },
+  viewport: DESKTOP_VIEWPORT,
   publicApi: async ({ serverUrl }, provide) => {
     const api = await request.newContext({ baseURL: serverUrl });
     await provide(api);

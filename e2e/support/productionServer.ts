@@ -1,14 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { test as base, expect } from '@playwright/test';
+import { test as base } from '@playwright/test';
 
 import { getOrigin, getPort } from '../../dev/ports';
-import { portOffset } from './environment';
+import { DESKTOP_VIEWPORT } from './console';
+import { portOffset, REPOSITORY_ROOT } from './environment';
+import { runWithServer } from './serverProcess';
 
-const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const PRODUCTION_PORT_OFFSET = 40;
 // Covers a first release build.
 const STARTUP_TIMEOUT_MS = 30 * 60_000;
@@ -73,18 +72,11 @@ export const test = base.extend<{ server: ProductionServer }>({
         ...options,
         stdio: 'inherit',
       });
-      const exited = once(server, 'exit');
-      try {
-        await expect(() => fetch(`${url}/health`)).toPass({
-          timeout: STARTUP_TIMEOUT_MS,
-        });
-        await provide({ url, runCommand });
-      } finally {
-        server.kill();
-        await exited;
-      }
+      await runWithServer(server, { url, timeoutMs: STARTUP_TIMEOUT_MS }, () =>
+        provide({ url, runCommand }),
+      );
     },
     { timeout: STARTUP_TIMEOUT_MS },
   ],
-  viewport: { width: 1440, height: 900 },
+  viewport: DESKTOP_VIEWPORT,
 });

@@ -32,7 +32,7 @@ export function createChassisNumber(): string {
   return `RM1-${randomUUID().slice(0, 8).toUpperCase()}`;
 }
 
-async function confirmPayment(
+export async function confirmPayment(
   customer: Account,
   orderId: string,
   kind: Payment['kind'],
@@ -53,7 +53,10 @@ export function startTransfer(
   return confirmPayment(customer, orderId, kind, { method: 'bank_transfer' });
 }
 
-export async function signContract(customer: Account, order: Order): Promise<void> {
+export async function signContract(
+  customer: Account,
+  order: Order,
+): Promise<void> {
   const contract = await customer.api.get(`/orders/${order.id}/contract`);
   const buffer = await sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
   await customer.api.post(`/orders/${order.id}/signature`, {

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import axios from 'axios';
 
 import type { components } from '../../src/services/generated/api';
 import type { Account } from './accounts';
 import { openApp } from './app';
-import { apiBaseUrl } from './environment';
+import { fetchModel } from './configurator';
 
 type Schemas = components['schemas'];
 
@@ -31,11 +30,7 @@ function findId(
 
 /** The Minamo Core (¥4,000,000) in Ruri Blue (¥55,000). */
 export async function findDemoBuild(): Promise<Build> {
-  const { data } = await axios.get<Schemas['Catalogue']>(
-    `${apiBaseUrl}/catalogue`,
-  );
-  const modelId = findId(data.models, /^Minamo$/);
-  const { grades, colours } = data.models.find(({ id }) => id === modelId)!;
+  const { id: modelId, grades, colours } = await fetchModel('Minamo');
   return {
     modelId,
     gradeId: findId(grades, /^Core$/),

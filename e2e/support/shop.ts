@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/services/generated/api';
 import type { Account } from './accounts';
+import { confirmPayment } from './purchase';
 
 type Schemas = components['schemas'];
 export type Product = Schemas['Product'];
@@ -73,10 +74,8 @@ export async function payShopOrder(
   order: ShopOrder,
   method: Schemas['PaymentMethod'],
 ): Promise<void> {
-  const response = await customer.api.post('/payments', {
-    data: { orderId: order.id, kind: 'shop', idempotencyKey: randomUUID() },
-  });
-  await customer.api.post(`/payments/${(await response.json()).id}/confirm`, {
-    data: { method, paymentToken: method === 'card' ? 'test_succeeded' : null },
+  await confirmPayment(customer, order.id, 'shop', {
+    method,
+    paymentToken: method === 'card' ? 'test_succeeded' : null,
   });
 }
