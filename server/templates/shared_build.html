@@ -50,7 +50,7 @@
         <dd><span class="swatch" style="background: {{ build.car.body_colour.hex }}"></span>{{ build.car.body_colour.name.get_text(*language) }}</dd>
       </div>
       <div>
-        <dt>{{ language.select("インテリア", "Interior") }}</dt>
+        <dt>{{ language.select("インテリアカラー", "Interior colour") }}</dt>
         <dd><span class="swatch" style="background: {{ build.car.interior_colour.hex }}"></span>{{ build.car.interior_colour.name.get_text(*language) }}</dd>
       </div>
       {%- if !build.accessory_names.is_empty() %}

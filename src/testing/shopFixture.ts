@@ -29,7 +29,7 @@ export const cap: Product = {
 
 export function mockShop(products = [mug, cap], shippingJpy = 660): void {
   const deliveryTiming = { ja: '5営業日以内', en: 'Within 5 business days' };
-  const label = { ja: 'お引渡し時期', en: 'Delivery' };
+  const label = { ja: 'お引き渡し時期', en: 'Delivery' };
   mockApi.onGet('/products').reply(200, { items: products, nextCursor: null });
   mockApi.onGet('/shop-terms').reply(200, {
     shippingJpy,

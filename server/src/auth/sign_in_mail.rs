@@ -58,7 +58,7 @@ fn build_mail(
         ),
         AccountRole::Operator => language.select(
             (
-                "Ruri管理コンソールにログイン",
+                "Ruriコンソールにログイン",
                 "下のボタンを押すか、コンソールに確認コードを入力してください。",
             ),
             (

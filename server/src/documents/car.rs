@@ -115,7 +115,7 @@ pub fn build_invoice<'a>(
         totals: vec![
             Row::new(language.select("合計", "Total"), total_jpy),
             Row::new(language.select("ご入金済み", "Paid"), total_jpy),
-            Row::new(language.select("お支払い残高", "Amount due"), Yen::ZERO),
+            Row::new(language.select("お支払い残額", "Amount due"), Yen::ZERO),
         ],
         notes: vec![note.to_owned()],
     }
@@ -181,7 +181,7 @@ fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
             car.format_name(language),
         ),
         Row::new(
-            language.select("外装色／内装色", "Body / interior"),
+            language.select("ボディ／インテリア", "Body / interior"),
             language.select(
                 format!("{body}／{interior}"),
                 format!("{body} / {interior}"),

@@ -72,8 +72,8 @@ pub fn list_sale_terms(car: &CarDescription) -> Vec<SaleTerm> {
     [
         ("数量", "Quantity", LocalizedText::new("1台", "1 car")),
         ("お支払いの時期と方法", "When and how to pay", payment),
-        ("お引渡し時期", "Delivery", describe_delivery_timing(car)),
-        ("お申込みの期限", "Offer deadline", deadline),
+        ("お引き渡し時期", "Delivery", describe_delivery_timing(car)),
+        ("お申し込みの期限", "Offer deadline", deadline),
         ("キャンセル・返品", "Cancellation and returns", cancellation),
     ]
     .map(|(japanese, english, text)| SaleTerm::new(japanese, english, text))

@@ -87,11 +87,11 @@ fn get_status_label(status: OrderStatus) -> &'static str {
     match status {
         OrderStatus::AwaitingSignature => "署名待ち",
         OrderStatus::AwaitingDeposit => "申込金待ち",
-        OrderStatus::Confirmed => "注文確定",
+        OrderStatus::Confirmed => "成約",
         OrderStatus::BalanceDue => "残金待ち",
         OrderStatus::PaidInFull => "支払完了",
         OrderStatus::DeliveryScheduled => "納車日確定",
-        OrderStatus::Delivered => "納車完了",
+        OrderStatus::Delivered => "納車済み",
         OrderStatus::Cancelled => "キャンセル",
     }
 }

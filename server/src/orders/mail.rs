@@ -32,7 +32,7 @@ pub async fn send_status_notice(
         OrderStatus::AwaitingDeposit => notice
             .with_subject("申込金のお支払いのお願い", "Please pay your deposit")
             .with_paragraph(
-                "ご署名ありがとうございます。申込金のお支払いをもって、ご注文が確定します。",
+                "ご署名ありがとうございます。申込金のお支払いをもって、ご成約となります。",
                 "Thank you for signing. Your order is confirmed once the deposit is paid.",
             )
             .with_detail("申込金", "Deposit", order.deposit_jpy)
@@ -78,7 +78,7 @@ fn describe_cancellation(notice: Notice, cause: Cause<'_>) -> Notice {
     let notice = notice.with_subject("ご注文をキャンセルしました", "Your order is cancelled");
     if cause.actor == Actor::System {
         return notice.with_paragraph(
-            "期限までにご署名または申込金のお手続きがなかったため、ご注文をキャンセルしました。お見積りから改めてご注文いただけます。",
+            "期限までにご署名または申込金のお手続きがなかったため、ご注文をキャンセルしました。お見積もりからあらためてご注文いただけます。",
             "We cancelled this order because it was not signed, or its deposit not started, in time. You can order again from your quote.",
         );
     }
@@ -121,9 +121,9 @@ pub async fn send_balance_reminder(
     };
     let due_date = notice.language.format_date(due_date);
     notice
-        .with_subject("残金のお支払期限のお知らせ", "A reminder about your balance")
+        .with_subject("残金のお支払い期限のお知らせ", "A reminder about your balance")
         .with_paragraph(
-            "残金のご入金がまだ確認できておりません。すでにお振込み済みの場合は、行き違いですのでご容赦ください。",
+            "残金のご入金がまだ確認できておりません。すでにお振り込み済みの場合は、行き違いですのでご容赦ください。",
             "We have not yet received your balance. If you have just transferred it, please ignore this message.",
         )
         .with_detail("お支払残額", "Amount due", due_jpy)

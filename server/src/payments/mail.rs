@@ -44,13 +44,13 @@ pub(super) async fn send_transfer_instructions(
     notice
         .with_subject("お振込先のご案内", "Bank transfer details")
         .with_paragraph(
-            "下記の口座へ、期限までにお振込みください。振込依頼人名の前に参照番号をご入力ください。複数回に分けてお振込みいただくこともできます。",
+            "下記の口座へ、期限までにお振り込みください。振込依頼人名には、お名前の前に照会番号をご入力ください。複数回に分けてお振り込みいただくこともできます。",
             "Please transfer the amount to this account by the deadline, with the reference number before your name. You can send it in several transfers.",
         )
         .with_detail("お振込金額", "Amount", payment.remaining_jpy)
-        .with_detail("銀行", "Bank", account.bank_name)
-        .with_detail("支店", "Branch", account.branch_name)
-        .with_detail("口座種別", "Account type", account.account_type.get_label(language))
+        .with_detail("金融機関名", "Bank", account.bank_name)
+        .with_detail("支店名", "Branch", account.branch_name)
+        .with_detail("預金種目", "Account type", account.account_type.get_label(language))
         .with_detail("口座番号", "Account number", account.account_number)
         .with_detail("口座名義", "Account holder", account.holder_name)
         .with_detail("振込依頼人名", "Payer name", payer_name)
@@ -96,13 +96,13 @@ pub(super) async fn send_prepayment_notice(
     notice
         .with_subject("ご入金を確認しました", "We have received your payment")
         .with_paragraph(
-            "ご入金ありがとうございます。お申込みを承諾し、下記のとおり代金を受領しました。",
+            "ご入金ありがとうございます。お申し込みを承諾し、下記のとおり代金を受領しました。",
             "Thank you. We accept your order and have received the payment below.",
         )
         .with_detail("受領金額", "Amount received", receipt.amount_jpy)
         .with_detail("受領金額の累計", "Total received", cumulative_jpy)
         .with_detail("受領日", "Date received", received_date)
-        .with_detail("お引渡し時期", "Delivery", delivery_timing)
+        .with_detail("お引き渡し時期", "Delivery", delivery_timing)
         .with_detail(
             "販売業者",
             "Seller",
@@ -172,13 +172,13 @@ pub(super) async fn send_refund_notice(
         RefundStatus::ToDecide => notice
             .with_subject("ご返金について確認しています", "We are reviewing your refund")
             .with_paragraph(
-                "お預かりしている下記の金額について、規約に基づきご返金を確認しています。ご返金先の口座をアプリのマイページでご登録ください。",
+                "お預かりしている下記の金額について、規約に基づきご返金額を確認しています。ご返金先の口座をアプリのマイページでご登録ください。",
                 "We hold the amount below and are reviewing its refund under the terms. Please add your bank account on My Page in the app.",
             ),
         RefundStatus::Approved => notice
             .with_subject("ご返金が決定しました", "Your refund is approved")
             .with_paragraph(
-                "マイページにご登録の口座へお振込みいたします。未登録の場合は、アプリからご登録ください。",
+                "マイページにご登録の口座へお振り込みいたします。未登録の場合は、アプリからご登録ください。",
                 "We will transfer it to the bank account on My Page. If you have not added one, please do so in the app.",
             ),
         RefundStatus::Declined => notice

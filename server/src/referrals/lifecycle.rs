@@ -80,9 +80,9 @@ pub async fn close_referral(
             && let Some(notice) = Notice::start(state, connection, user_id, APP_PATH).await?
         {
             notice
-                .with_subject("ご紹介特典が確定しました", "You have earned a referral reward")
+                .with_subject("紹介特典が確定しました", "You have earned a referral reward")
                 .with_paragraph(
-                    "ご紹介によるお車の納車が完了しました。特典は、マイページにご登録の口座へお振込みいたします。未登録の場合は、アプリからご登録ください。",
+                    "ご紹介によるお車の納車が完了しました。特典は、マイページにご登録の口座へお振り込みいたします。未登録の場合は、アプリからご登録ください。",
                     "The referred car has been delivered. We will transfer your reward to the bank account on My Page. If you have not added one, please do so in the app.",
                 )
                 .with_detail("特典", "Reward", referral.reward_jpy)

@@ -193,7 +193,7 @@ async fn record_reward_payout(
         let date = notice.language.format_date(paid_date);
         notice
             .with_subject(
-                "ご紹介特典をお振込みしました",
+                "紹介特典をお振り込みしました",
                 "We have paid your referral reward",
             )
             .with_paragraph(

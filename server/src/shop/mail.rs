@@ -78,7 +78,7 @@ pub async fn send_cancellation_notice(
     );
     let mut notice = match cause.actor {
         Actor::System => notice.with_paragraph(
-            "期限までにお支払いのお手続きがなかったため、下記のご注文をキャンセルしました。ショップから改めてご注文いただけます。",
+            "期限までにお支払いのお手続きがなかったため、下記のご注文をキャンセルしました。ショップからあらためてご注文いただけます。",
             "We cancelled the order below because its payment was not started in time. You can order again in the Shop.",
         ),
         _ => notice.with_paragraph(

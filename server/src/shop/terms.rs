@@ -73,8 +73,8 @@ fn list_sale_terms() -> Vec<SaleTerm> {
     );
     vec![
         SaleTerm::new("お支払いの時期と方法", "When and how to pay", payment),
-        SaleTerm::new("お引渡し時期", "Delivery", describe_delivery_timing()),
-        SaleTerm::new("お申込みの期限", "Offer deadline", deadline),
+        SaleTerm::new("お引き渡し時期", "Delivery", describe_delivery_timing()),
+        SaleTerm::new("お申し込みの期限", "Offer deadline", deadline),
         SaleTerm::new("キャンセル・返品", "Cancellation and returns", returns),
     ]
 }

@@ -16,7 +16,7 @@ export const ja: typeof en = {
     signedOut: 'ログインしてご注文を確認',
     introduction: 'ご署名から納車まで、進み具合をここでご確認いただけます。',
   },
-  payments: { title: 'お支払い', paid: 'お支払い済み', due: '残り' },
+  payments: { title: 'お支払い', paid: 'お支払い済み', due: '残額' },
   information: {
     title: 'ご注文情報',
     orderNumber: '注文番号',

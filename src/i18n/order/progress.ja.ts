@@ -56,7 +56,7 @@ export const progressJa: typeof progressEn = {
       message: '日程が確定するまでは、ご希望を変更できます。',
     },
     deliver_vehicle: {
-      title: 'おクルマのお届け',
+      title: 'お車のお届け',
       message: '当日は、お電話と運転免許証をお手元にご用意ください。',
     },
     add_payout_account: {
@@ -97,7 +97,7 @@ export const progressJa: typeof progressEn = {
   celebrations: {
     confirmed: {
       title: '{{modelName, localized}}のご成約\nありがとうございます',
-      message: '申込金を確認しました。おクルマの準備を始めます。',
+      message: '申込金を確認しました。お車の準備を始めます。',
     },
     delivered: {
       title: '{{modelName, localized}}のご納車\nおめでとうございます',

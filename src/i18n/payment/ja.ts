@@ -24,7 +24,7 @@ export const ja: typeof en = {
     account: 'お振込先',
     holderName: '口座名義',
     payerName:
-      '振込依頼人名は、お名前の前に照会番号をご入力ください：{{referenceNumber}} {{payerNameKana}}',
+      '振込依頼人名には、お名前の前に照会番号をご入力ください：{{referenceNumber}} {{payerNameKana}}',
     partlyReceived: 'これまでに{{receivedJpy, yen}}のご入金を確認しました。',
     note: '複数回に分けてお振り込みいただけます。振込手数料はお客様のご負担となります。ご入金を確認しましたら、メールでお知らせします。',
   },

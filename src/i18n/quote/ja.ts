@@ -57,7 +57,7 @@ export const ja: typeof en = {
   postcode: {
     label: '郵便番号',
     deliveryLabel: '納車先の郵便番号',
-    placeholder: '例）100-0001',
+    placeholder: '例：100-0001',
     hint: '輸送費の計算に使用します',
     invalid: '7桁の郵便番号を入力してください',
     whichPrefecture: '都道府県をお選びください',
@@ -68,7 +68,7 @@ export const ja: typeof en = {
     principal: 'お借入額',
     interest: '利息総額',
     interestAtRate: '利息総額（年率{{ratePercent}}%）',
-    term: 'お支払い回数（か月）',
+    term: 'お支払い期間（か月）',
     downPayment: '頭金',
     downPaymentTooLarge:
       '総額{{totalJpy, yen}}より少ない金額を入力してください',

@@ -64,7 +64,7 @@ export const ja: typeof en = {
     addressNotSaved:
       'ご注文は承りましたが、住所を登録できませんでした。{{cause}}',
     recipientName: 'お受取人のお名前',
-    placeOrder: '注文を確定する',
+    placeOrder: '注文を確定',
     agreement:
       '注文を確定すると、上記の条件に同意したものとみなされます。お支払い方法は次の画面でお選びいただけます。',
     shortfall:
@@ -114,10 +114,10 @@ export const ja: typeof en = {
       action: 'お支払い状況を確認する',
     },
     transfer_pending: {
-      label: 'お振込み待ち',
-      title: 'お振込みをお待ちしています',
+      label: 'お振り込み待ち',
+      title: 'お振り込みをお待ちしています',
       message:
-        '{{dueAt, dateTime}}までに{{remainingJpy, yen}}をお振込みください。ご入金の確認後に発送します。',
+        '{{dueAt, dateTime}}までに{{remainingJpy, yen}}をお振り込みください。ご入金の確認後に発送します。',
       action: 'お振込先を見る',
     },
     paid: {
@@ -146,7 +146,7 @@ export const ja: typeof en = {
       label: '期限切れ',
       title: 'お支払いの期限が過ぎました',
       message:
-        'ご注文はキャンセルされました。ショップから改めてご注文いただけます。',
+        'ご注文はキャンセルされました。ショップからあらためてご注文いただけます。',
     },
   },
   cancel: {

@@ -7,7 +7,7 @@ export const ja: typeof en = {
   closePlayer: 'プレーヤーを閉じる',
   empty: '動画はまだありません',
   emptyAction: 'クルマを見る',
-  offline: '再生には通信が必要です',
+  offline: '再生にはインターネット接続が必要です',
   playbackFailed: '動画を再生できませんでした。',
   errors: {},
 };

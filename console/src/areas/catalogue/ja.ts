@@ -8,7 +8,7 @@ export const ja: typeof en = {
   sortOrderHint: '小さい数字から順に表示されます。',
   priceWithTax: '税込価格',
   deleteTitle: '「{{name}}」を削除しますか？',
-  deleteDescription: 'この操作は元に戻せません。',
+  deleteDescription: 'この操作は取り消せません。',
   usedBy: {
     price_tables:
       '公開済みの価格表に含まれています。販売を終了するには、編集で「販売する」をオフにしてください。',
@@ -39,9 +39,9 @@ export const ja: typeof en = {
       'モデル、グレード、カラーの順に登録し、価格表を公開してください。',
     tagline: 'キャッチコピー',
     bodyType: 'ボディタイプ',
-    startingPrice: '最低価格（税込）',
+    startingPrice: 'ベース価格（税込）',
     notOfferedHint:
-      'グレード、ボディカラー、インテリアカラーの価格を1つずつ以上公開すると、アプリに表示されます。',
+      'グレード、ボディカラー、インテリアカラーの価格をそれぞれ1つ以上公開すると、アプリに表示されます。',
   },
   general: {
     title: '基本情報',
@@ -77,7 +77,7 @@ export const ja: typeof en = {
     heightMm: '全高',
     weightKg: '車両重量',
     cargoLitres: '荷室容量',
-    rangeKm: '一充電走行距離',
+    rangeKm: '航続距離',
     batteryCapacityKwh: 'バッテリー容量',
     fuelEconomyKmPerLitre: '燃費',
     engineDisplacementCc: '総排気量',
@@ -104,7 +104,7 @@ export const ja: typeof en = {
     categories: {
       safety: '安全',
       comfort: '快適',
-      technology: '先進機能',
+      technology: 'テクノロジー',
       exterior: 'エクステリア',
     },
   },
@@ -153,7 +153,7 @@ export const ja: typeof en = {
     rear: 'リア',
     driver: '運転席',
     seats: 'シート',
-    rearSeat: '後部座席',
+    rearSeat: '後席',
   },
   viewer: {
     title: '3Dモデル',
@@ -165,7 +165,7 @@ export const ja: typeof en = {
     gradeNodes: '{{name}}でのみ表示するパーツ',
     unknownNames: 'このファイルにありません：{{names}}',
     driverCamera: '運転席のカメラ',
-    rearSeatCamera: '後部座席のカメラ',
+    rearSeatCamera: '後席のカメラ',
     hasCamera: 'この視点を設定する',
     position: '位置',
     target: '注視点',
@@ -203,7 +203,7 @@ export const ja: typeof en = {
     seconds: '秒',
   },
   postcodes: {
-    title: '配送エリア',
+    title: '納車エリア',
     description: '見積もりに使う郵便番号と、納車できない離島を管理します。',
     importTitle: '郵便番号データ',
     import: 'ファイルを取り込む',
@@ -231,7 +231,7 @@ export const ja: typeof en = {
     add: '離島を追加',
     addHint:
       'この地域への見積もりと納車先の登録ができなくなります。保存済みの見積もりも対象です。',
-    deleteHint: 'この地域への納車を注文できるようになります。',
+    deleteHint: 'この地域を納車先に指定できるようになります。',
     empty: '離島は登録されていません',
     place: '地域',
     kind: '指定方法',
@@ -248,7 +248,7 @@ export const ja: typeof en = {
       '取り込みを中止しました。{{rowNumber}}行目：$t(catalogue.postcodes.causes.{{cause}})',
     postcode_not_found: 'この郵便番号は見つかりません。',
     postcodes_not_imported:
-      '先に「配送エリア」で郵便番号を取り込んでください。',
+      '先に「納車エリア」で郵便番号を取り込んでください。',
     municipality_not_found: 'このコードの市区町村は見つかりません。',
     remote_island_exists: 'この地域はすでに登録されています。',
   },

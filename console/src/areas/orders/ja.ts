@@ -27,7 +27,7 @@ export const ja: typeof en = {
   status: {
     awaiting_signature: '署名待ち',
     awaiting_deposit: '申込金待ち',
-    confirmed: '注文確定',
+    confirmed: '成約',
     balance_due: '残金待ち',
     paid_in_full: '支払完了',
     delivery_scheduled: '納車日確定',
@@ -46,7 +46,7 @@ export const ja: typeof en = {
     sign_contract: 'お客様のご署名を待っています',
     pay_deposit: '申込金のお支払いを待っています',
     pay_balance: '残金のお支払いを待っています',
-    complete_transfer: 'お客様のお振込みを待っています',
+    complete_transfer: 'お客様のお振り込みを待っています',
     verify_payment: 'カード決済の結果を待っています',
     register_vehicle: '次の対応：車両を登録してください',
     set_up_delivery: '納車先と希望日のご入力を待っています',
@@ -90,15 +90,14 @@ export const ja: typeof en = {
     city: '市区町村',
     street: '町名・番地',
     building: '建物名・部屋番号',
-    empty: '納車先は未登録です。陸送費は{{prefecture}}で見積もっています。',
+    empty: '納車先は未登録です。輸送費は{{prefecture}}で見積もっています。',
     edit: '納車先を編集',
     editDescription:
       '国内の住所を指定できます。金額は変わりません。お客様にはメールでお知らせします。',
   },
   register: {
     label: '車両を登録',
-    description:
-      '登録すると、お客様に残金 {{amount}} のお支払いをご案内します。',
+    description: '登録すると、お客様に残金{{amount}}のお支払いをご案内します。',
     hint: '車検証のとおり、英数字とハイフンで入力してください。',
     success: '車両を登録しました',
   },
@@ -118,13 +117,14 @@ export const ja: typeof en = {
   cancel: {
     label: '注文をキャンセル',
     description: 'この操作は取り消せません。理由はお客様に表示されます。',
-    refund: '入金済みの {{amount}} は返金の判断待ちになります。',
+    refund: '入金済みの{{amount}}は返金の判断待ちになります。',
     referral: '紹介特典は無効になります。',
     success: '注文をキャンセルしました',
     notice: 'この注文はキャンセルされました',
   },
   errors: {
-    invalid_order_status: '注文の状態が変わったため、この操作は行えません。',
+    invalid_order_status:
+      '注文のステータスが変わったため、この操作はできません。',
     delivery_date_unavailable:
       '{{earliestDate}}以降で、1年以内の日付を指定してください。',
     delivery_address_missing: '先に納車先を登録してください。',
@@ -150,9 +150,9 @@ export const ja: typeof en = {
     deliver_order: '納車を完了',
     cancel_order_as_operator: '注文をキャンセル',
     record_receipt: '入金を記録',
-    reverse_receipt: '入金を取消',
+    reverse_receipt: '入金を取り消し',
     extend_transfer: '振込期限を延長',
-    cancel_transfer: '振込を取消',
+    cancel_transfer: '振込を取り消し',
     decide_refund: '返金を判断',
     record_refund_payout: '返金の振込を記録',
     record_reward_payout: '紹介特典の振込を記録',

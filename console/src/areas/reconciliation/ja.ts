@@ -17,13 +17,13 @@ export const ja: typeof en = {
       '取り込む前に照合結果を確認できます。期間が重複していても二重計上されません。',
   },
   preview: {
-    matched: '参照番号で入金を計上します',
+    matched: '照会番号で入金を計上します',
     linked: '手入力で計上済みです',
     unmatched: '取込後に割り当てます',
     duplicate: 'スキップします',
     row: '行',
     outcome: '結果',
-    amountDiffers: '請求残額 {{amount}} と異なります',
+    amountDiffers: '請求残額{{amount}}と異なります',
     import_one: '{{count}}件を取り込む',
     import_other: '{{count}}件を取り込む',
     imported_one: '{{count}}件を取り込みました',
@@ -39,7 +39,7 @@ export const ja: typeof en = {
     encoding: '文字コード',
     dateColumn: '日付の列',
     amountColumn: '入金額の列',
-    descriptionColumn: '振込人名の列',
+    descriptionColumn: '振込依頼人名の列',
     balanceColumn: '残高の列',
   },
   rows: {
@@ -53,7 +53,7 @@ export const ja: typeof en = {
   assign: {
     label: '割り当てる',
     title: 'この入金を注文に割り当てる',
-    search: '注文番号・参照番号・カナ氏名',
+    search: '注文番号・照会番号・フリガナ',
     required: '注文を選択してください。',
     empty: '該当するお支払いがありません。注文を検索してください。',
     hasSameName: '名義一致',
@@ -83,7 +83,7 @@ export const ja: typeof en = {
   },
   auditActions: {
     update_statement_format: '明細の形式を変更',
-    import_statement: '入出金明細を取込',
+    import_statement: '入出金明細を取り込み',
     assign_statement_row: '入金を割り当て',
     ignore_statement_row: '入金を対象外に設定',
     reopen_statement_row: '入金を未消込に戻す',

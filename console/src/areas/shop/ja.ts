@@ -46,7 +46,7 @@ export const ja: typeof en = {
   orders: {
     title: 'ショップの注文',
     description: '入金済みの注文を発送し、お届けまで管理します。',
-    search: '注文番号、姓名、電話番号、メールアドレス（完全一致）',
+    search: '注文番号・氏名・電話番号・メールアドレス（完全一致）',
     empty: 'ショップの注文はまだありません。',
     items: '商品',
     destination: 'お届け先',
@@ -70,7 +70,7 @@ export const ja: typeof en = {
   },
   cancelledBy: {
     customer: 'お客様がキャンセルしました（{{time}}）。',
-    operator: 'オペレーターがキャンセルしました（{{time}}）。',
+    operator: '担当者がキャンセルしました（{{time}}）。',
     system: '支払いがないまま期限が過ぎました（{{time}}）。',
   },
   ship: {
@@ -84,7 +84,7 @@ export const ja: typeof en = {
   deliver: {
     label: 'お届け済みにする',
     description:
-      '配送業者で配達完了を確認してから操作してください。お客様にメールでお知らせし、元には戻せません。',
+      '配送業者で配達完了を確認してから操作してください。お客様にはメールでお知らせします。この操作は取り消せません。',
     success: 'お届け済みにしました',
   },
   cancel: {

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const ja: typeof en = {
-  productName: 'Ruri コンソール',
+  productName: 'Ruriコンソール',
   language: '言語',
   japanese: '日本語',
   english: '英語',
@@ -11,7 +11,6 @@ export const ja: typeof en = {
   remove: '削除',
   save: '保存',
   cancel: 'キャンセル',
-  close: '閉じる',
   back: '戻る',
   retry: '再試行',
   reload: '再読み込み',
@@ -21,13 +20,11 @@ export const ja: typeof en = {
   loadFailed: '読み込めませんでした',
   saved: '保存しました',
   deleted: '削除しました',
-  all: 'すべて',
   name: '名称',
   status: 'ステータス',
   amount: '金額',
   date: '日付',
   reason: '理由',
-  actions: '操作',
   exportCsv: 'CSV出力',
   networkError:
     'サーバーから応答がありません。通信環境を確認して、もう一度お試しください。',
@@ -45,7 +42,7 @@ export const ja: typeof en = {
     sentTitle: 'メールをご確認ください',
     sentDescription:
       '{{email}} が担当者として登録されている場合、メールが届きます。15分以内にリンクを開くか、コードを入力してください。',
-    code: '6桁のコード',
+    code: '確認コード（6桁）',
     requestAgain: 'リンクを再発行する',
     linkDescription: 'この端末でコンソールにログインします。',
   },
@@ -101,7 +98,7 @@ export const ja: typeof en = {
     sign_in_link_expired: 'このリンクは有効期限が切れています。',
     sign_in_link_used: 'このリンクは使用済みです。',
     sign_in_code_incorrect:
-      'コードが正しくありません。あと{{remainingAttemptCount}}回入力できます。',
+      '確認コードが正しくありません。あと{{remainingAttemptCount}}回入力できます。',
     sign_in_code_expired:
       'このコードは無効になりました。リンクを再発行してください。',
     malformed_request:

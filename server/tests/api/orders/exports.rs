@@ -30,7 +30,7 @@ async fn exports_filtered_orders_and_keeps_formula_as_text() {
         download_lines(&server, "/operator/orders/export?status=confirmed").await,
         [
             "注文番号,注文日,状態,氏名,フリガナ,電話番号,メールアドレス,車両,支払総額,入金額,車台番号,納車日,納車先",
-            "R100002,2027-04-01,注文確定,\"'=SUM(1,2)\",ミホン,090-1234-5678,buyer@example.com,ミナモ コア,4800000,50000,,,",
+            "R100002,2027-04-01,成約,\"'=SUM(1,2)\",ミホン,090-1234-5678,buyer@example.com,ミナモ コア,4800000,50000,,,",
         ]
     );
 }

@@ -52,11 +52,11 @@ async fn sends_prepayment_notice_with_legal_items() {
         .find(|text| text.contains("受領金額: ¥2,000,000"))
         .unwrap();
     for item in [
-        "お申込みを承諾",
+        "お申し込みを承諾",
         "受領金額の累計: ¥2,050,000",
         "受領日: 2027年4月1日",
         "商品: ミナモ コア",
-        "お引渡し時期: 代金全額",
+        "お引き渡し時期: 代金全額",
         "販売業者: Ruri株式会社",
         "所在地: 〒100-0005",
         "電話番号: 0120-000-000",
@@ -96,7 +96,7 @@ async fn reminds_of_balance_once_two_days_before_due_date() {
         server.clock.advance_by(TimeDelta::days(delay_days));
         tokio::join!(server.run_scheduled_tasks(), server.run_scheduled_tasks());
         assert_eq!(
-            server.list_buyer_mail("お支払期限のお知らせ").await.len(),
+            server.list_buyer_mail("お支払い期限のお知らせ").await.len(),
             expected_count
         );
     }
@@ -109,7 +109,7 @@ async fn sends_no_reminder_for_paid_balance() {
     server.clock.advance_by(TimeDelta::days(6));
     server.run_scheduled_tasks().await;
     assert_eq!(
-        server.list_buyer_mail("お支払期限のお知らせ").await.len(),
+        server.list_buyer_mail("お支払い期限のお知らせ").await.len(),
         0
     );
 }

@@ -21,7 +21,7 @@ export const ja: typeof en = {
   failureReason: {
     declined: 'カード不承認',
     abandoned: 'お客様が取りやめ',
-    cancelled_by_operator: '担当者が取消',
+    cancelled_by_operator: '担当者が取り消し',
     order_cancelled: '注文キャンセル',
   },
   refundStatus: {
@@ -41,7 +41,7 @@ export const ja: typeof en = {
     label: '入金を記録',
     amount: '入金額',
     remainingHint:
-      '請求残額は {{amount}} です。不足する場合は一部入金、超過分は返金の対象になります。',
+      '請求残額は{{amount}}です。不足する場合は一部入金、超過分は返金の対象になります。',
     excessHint: '請求中の金額に充当し、超過分は返金の対象になります。',
     date: '入金日',
     dateHint:
@@ -51,7 +51,7 @@ export const ja: typeof en = {
   },
   reverse: {
     label: '取り消す',
-    title: '{{amount}} の入金を取り消す',
+    title: '{{amount}}の入金を取り消す',
     description:
       '注文は入金前のステータスに戻ります。お客様にお知らせしますが、理由は表示されません。',
     success: '入金を取り消しました',
@@ -77,7 +77,7 @@ export const ja: typeof en = {
       '入金が完了していない銀行振込です。期限を過ぎても自動では取り消されません。',
     all: 'すべて',
     overdue: '期限超過',
-    payer: '振込名義・参照番号',
+    payer: '振込依頼人名・照会番号',
     deadline: '振込期限',
     empty: '該当する振込はありません',
     extend: '延長',
@@ -92,7 +92,7 @@ export const ja: typeof en = {
   payout: {
     label: '振込済みにする',
     description:
-      '{{amount}} を振り込んだ後に記録してください。お客様にはメールでお知らせします。',
+      '{{amount}}を振り込んだ後に記録してください。お客様にはメールでお知らせします。',
     account: '振込先口座',
     noAccount: '口座未登録',
     date: '振込日',
@@ -104,7 +104,7 @@ export const ja: typeof en = {
       'キャンセルや過入金による返金です。返金額を判断し、振込後に記録します。',
     empty: '該当する返金はありません',
     decide: '判断する',
-    decideTitle: '{{amount}} の返金を判断',
+    decideTitle: '{{amount}}の返金を判断',
     decideDescription:
       '契約の条件に沿って判断してください。決定後は変更できず、お客様にお知らせします。',
     full: '全額を返金',
