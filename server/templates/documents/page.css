@@ -70,8 +70,8 @@ footer,
 
 .parties {
   display: grid;
-  grid-template-columns: 11fr 8fr;
-  gap: 1.4rem 3.5rem;
+  grid-template-columns: 1fr fit-content(45%);
+  gap: 1.4rem 3rem;
   margin-bottom: 1.6rem;
 }
 .recipient {
@@ -97,7 +97,6 @@ footer,
 address {
   padding-top: 0.5rem;
   font-style: normal;
-  text-wrap: balance;
 }
 address strong {
   display: block;
@@ -201,6 +200,21 @@ code {
   font-size: 0.9rem;
 }
 
+@media print {
+  .signature {
+    display: flow-root;
+    break-before: avoid;
+  }
+  .signature img {
+    float: right;
+    max-width: 38%;
+    margin: 0;
+  }
+  .signature table {
+    width: 60%;
+    margin-top: 0.4rem;
+  }
+}
 @media screen {
   html {
     font-size: 14px;

@@ -45,9 +45,13 @@ test('marks a void receipt', async () => {
 });
 
 test('opens the pressed document', async () => {
+  mockApi
+    .onGet('/documents/document-3')
+    .reply(200, { fileName: 'Receipt', html: '<p>Receipt</p>' });
   await renderOrder(200, { documents: [receipt] });
 
   await pressButton(/Deposit receipt/);
+  await screen.findByTestId('web-view');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'Document',

@@ -18,6 +18,7 @@ export const en = {
     description: 'View, print or share as a PDF',
     unsaved: 'Save your changes first',
   },
+  signedOut: 'Sign in to see this document',
   language: 'Language of the document',
   languages: { ja: '日本語', en: 'English' },
   share: 'Share PDF',

@@ -20,6 +20,7 @@ export const ja: typeof en = {
     description: '表示・印刷・PDFで共有',
     unsaved: '先に変更を保存してください',
   },
+  signedOut: '書類を確認するにはログインしてください',
   language: '書類の言語',
   languages: { ja: '日本語', en: 'English' },
   share: 'PDFで共有',

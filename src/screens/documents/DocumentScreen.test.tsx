@@ -86,6 +86,12 @@ test('reports a PDF that could not be created', async () => {
   ).toBeVisible();
 });
 
+test('invites sign-in when the session has ended', async () => {
+  await renderApp({ route });
+
+  expect(await screen.findByText('Sign in to see this document')).toBeVisible();
+});
+
 test('retries a failed load', async () => {
   mockApi
     .onGet('/documents/document-1')

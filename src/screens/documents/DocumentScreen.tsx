@@ -8,8 +8,10 @@ import {
   QueryState,
   Screen,
   SegmentedControl,
+  SignedOutState,
 } from '../../components/ui';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionContext';
 import { useRenderedDocumentQuery } from '../../hooks/useDocuments';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,12 +22,23 @@ const LANGUAGES = ['ja', 'en'] as const;
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const { kind, source } = route.params;
   const { t, language: appLanguage } = useI18n();
+  const { isSignedIn } = useSession();
   const styles = useStyles();
   const [language, setLanguage] = useState(appLanguage);
   const documentQuery = useRenderedDocumentQuery(source, language);
   const { data } = documentQuery;
   const title = t(`documents.kinds.${kind}`);
 
+  if (!isSignedIn) {
+    return (
+      <Screen title={title}>
+        <SignedOutState
+          icon="document-text-outline"
+          title={t('documents.signedOut')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={title}
