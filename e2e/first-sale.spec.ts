@@ -152,6 +152,16 @@ test('a company goes from an empty database to a delivered car', async ({
   await page.goto(await waitForSignInLink(email));
   await page.getByRole('button', { name: 'Sign in' }).click();
 
+  await expect(page.getByRole('alert').getByRole('link')).toHaveText([
+    'Seller details',
+    'Bank account',
+    'Terms',
+    'Privacy policy',
+    'Legal notice',
+    'Postcodes',
+    'Price tables',
+    'Shop shipping fee',
+  ]);
   await completeSettings(page);
   await openMenuEntry(page, 'Delivery areas');
   await choosePostcodeFile(page, [POSTCODE_ROW]);

@@ -1,11 +1,12 @@
 import { CloudUploadOutlined, CodeSandboxOutlined } from '@ant-design/icons';
-import { Button, Flex, Progress, Typography, Upload } from 'antd';
+import { Button, Flex, Form, Progress, Typography, Upload } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../api/client';
 import { getPublicMediaUrl, uploadFile } from '../api/files';
 import { getErrorMessage } from '../i18n/messages';
+import { trackUpload } from './formUploads';
 import styles from './MediaUpload.module.css';
 
 const MEBIBYTE = 1024 * 1024;
@@ -42,6 +43,7 @@ export function MediaUpload({
   label,
 }: MediaUploadProps): ReactNode {
   const { t } = useTranslation();
+  const form = Form.useFormInstance();
   const [percent, setPercent] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { accept, maxMebibytes, apiKind } = MEDIA_KINDS[kind];
@@ -55,9 +57,11 @@ export function MediaUpload({
     setPercent(0);
     try {
       const url = `/operator/uploads/media?kind=${apiKind}`;
-      onChange?.(
-        (await uploadFile<Schemas['UploadedMedia']>(url, file, setPercent)).key,
+      const { key } = await trackUpload(
+        form,
+        uploadFile<Schemas['UploadedMedia']>(url, file, setPercent),
       );
+      onChange?.(key);
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, hasErrorCode } from '../api/errors';
 import { getErrorMessage } from '../i18n/messages';
 import { ErrorAlert } from './ErrorAlert';
+import { hasPendingUpload } from './formUploads';
 
 export interface FormSubmissionOptions<Values> {
   /** Values without a field, such as `version`, reach `onSubmit` as they were when editing began. */
@@ -78,7 +79,9 @@ export function useFormSubmission<Values>(
   }
 
   function submitForm(): void {
-    if (!mutation.isPending) {
+    if (hasPendingUpload(form)) {
+      message.warning(t('common.upload.pending'));
+    } else if (!mutation.isPending) {
       mutation.mutate(form.getFieldsValue(true) as Values);
     }
   }

@@ -66,6 +66,7 @@ export const en = {
     choose: 'Choose or drop a file',
     preview: 'Uploaded file',
     modelUploaded: '3D model uploaded',
+    pending: 'A file is still uploading. Save when it has finished.',
     tooLarge: 'The file is larger than {{maxMebibytes}} MiB.',
     image: 'PNG, JPEG or WebP',
     video: 'MP4',

@@ -69,6 +69,7 @@ export const ja: typeof en = {
     choose: 'ファイルを選択またはドロップ',
     preview: 'アップロード済みのファイル',
     modelUploaded: '3Dモデル登録済み',
+    pending: 'ファイルをアップロード中です。完了してから保存してください。',
     tooLarge: 'ファイルサイズが{{maxMebibytes}} MiBを超えています。',
     image: 'PNG・JPEG・WebP',
     video: 'MP4',
