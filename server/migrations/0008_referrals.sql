@@ -28,15 +28,3 @@ CREATE INDEX ON rewards (id) WHERE paid_date IS NULL;
 CREATE VIEW reward_details AS
 SELECT rewards.*, referrals.order_id, referrals.status, referrals.reward_jpy, referrals.created_at
 FROM rewards JOIN referrals ON referrals.id = rewards.referral_id;
-
--- Everything that an order's screen shows, as one JSON value, so that it costs one query.
-CREATE VIEW order_aggregates AS
-SELECT orders.id, orders.user_id, json_build_object(
-    'order', orders,
-    'events', ARRAY(SELECT event FROM order_events event WHERE event.order_id = orders.id ORDER BY event.id),
-    'payments', ARRAY(SELECT payment FROM payment_details payment WHERE payment.target_id = orders.id ORDER BY payment.id),
-    'refunds', ARRAY(SELECT refund FROM refund_details refund WHERE refund.target_id = orders.id ORDER BY refund.id),
-    'referral_status', (SELECT status FROM referrals WHERE referrals.order_id = orders.id),
-    'payout_account', (SELECT payout_account FROM users WHERE users.id = orders.user_id)
-) AS aggregate
-FROM orders;

@@ -1,8 +1,10 @@
 import { useActionableOrderCount } from '../hooks/useOrders';
 import { DeliverySetupScreen } from '../screens/order/DeliverySetupScreen';
+import { InspectionScreen } from '../screens/order/InspectionScreen';
 import { OrderDetailScreen } from '../screens/order/OrderDetailScreen';
 import { OrderReviewScreen } from '../screens/order/OrderReviewScreen';
 import { OrdersScreen } from '../screens/order/OrdersScreen';
+import { RegistrationDocumentsScreen } from '../screens/order/RegistrationDocumentsScreen';
 import { SignatureScreen } from '../screens/order/SignatureScreen';
 import type { AreaDefinition, TabDefinition } from './areaDefinition';
 
@@ -12,6 +14,8 @@ export type OrderRoutes = {
   /** The payment sheet is open while `paymentKind` is set. */
   OrderDetail: { orderId: string; paymentKind?: 'deposit' | 'balance' };
   DeliverySetup: { orderId: string };
+  RegistrationDocuments: { orderId: string };
+  Inspection: { orderId: string };
 };
 
 export const orderArea: AreaDefinition<OrderRoutes> = {
@@ -20,6 +24,8 @@ export const orderArea: AreaDefinition<OrderRoutes> = {
     Signature: SignatureScreen,
     OrderDetail: OrderDetailScreen,
     DeliverySetup: DeliverySetupScreen,
+    RegistrationDocuments: RegistrationDocumentsScreen,
+    Inspection: InspectionScreen,
   },
   // The back gesture would capture a stroke drawn from left to right.
   screenOptions: { Signature: { gestureEnabled: false } },

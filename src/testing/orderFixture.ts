@@ -44,6 +44,12 @@ const STAGES: [Status, number, Omit<Schemas['NextStep'], 'dueDate'> | null][] =
     ['delivered', 4_800_000, null],
   ];
 
+const DOCUMENT_KINDS = [
+  'seal_certificate',
+  'power_of_attorney',
+  'parking_certificate',
+] as const;
+
 /** An order for ¥4,800,000 that has moved one status a day since 10 January 2027. */
 export function createOrder(
   status: Exclude<Status, 'cancelled'>,
@@ -69,6 +75,15 @@ export function createOrder(
     })),
     payments: [],
     refunds: [],
+    deliveryWindows: [],
+    registrationDocuments: DOCUMENT_KINDS.map(kind => ({
+      kind,
+      status: 'received',
+      returnReason: null,
+      dueDate: '2099-03-02',
+      statusChangedAt: createdAt,
+    })),
+    inspectionResults: [],
     expiresAt: null,
     referralStatus: null,
     referralCodeUsed: null,
@@ -86,6 +101,8 @@ export function createOrder(
     canPayDeposit: status === 'awaiting_deposit',
     canPayBalance: status === 'balance_due',
     canSetUpDelivery: stageIndex >= 2 && stageIndex <= 4,
+    canSendDocuments: status === 'confirmed',
+    canInspect: false,
     canCancel: stageIndex <= 3,
     needsPayoutAccount: false,
     priceTableVersion: 1,

@@ -5,7 +5,10 @@ use serde::Deserialize;
 use sqlx::PgConnection;
 use sqlx::types::Json;
 
+use super::delivery_window::DeliveryWindow;
+use super::inspection::InspectionResult;
 use super::model::{OFFER_PERIOD, Order};
+use super::registration_documents::RegistrationDocument;
 use super::transition::OrderEvent;
 use super::{OrderId, OrderStatus};
 use crate::clock::to_business_date;
@@ -27,6 +30,9 @@ pub struct OrderAggregate {
     pub events: Vec<OrderEvent>,
     pub payments: Vec<Payment>,
     pub refunds: Vec<Refund>,
+    pub delivery_windows: Vec<DeliveryWindow>,
+    pub registration_documents: Vec<RegistrationDocument>,
+    pub inspection_results: Vec<InspectionResult>,
     pub referral_status: Option<ReferralStatus>,
     pub payout_account: Option<BankAccount>,
 }
@@ -69,6 +75,12 @@ impl OrderAggregate {
             .map(|failed_at| failed_at + PAYMENT_RETRY_PERIOD)
             .chain([self.order.status_changed_at + OFFER_PERIOD])
             .max()
+    }
+
+    /// The current estimate, which every order has once it has been confirmed.
+    pub fn get_delivery_window(&self) -> ApiResult<&DeliveryWindow> {
+        let window = self.delivery_windows.last();
+        window.ok_or_else(|| ApiError::not_found("delivery window of order", self.order.id))
     }
 
     /// `None` unless the order is paid in full and not yet delivered.

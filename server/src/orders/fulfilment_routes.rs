@@ -3,30 +3,26 @@
 use axum::extract::State;
 use chrono::{NaiveDate, TimeDelta};
 use serde::{Deserialize, Serialize};
-use serde_json::{Value, json};
-use sqlx::{Postgres, Transaction};
+use serde_json::json;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
 use super::aggregate::load_aggregate;
 use super::delivery::{Delivery, DeliveryBand, create_date_error, store_delivery};
 use super::mail::send_delivery_change_notice;
-use super::model::{ChassisNumber, Order, lock_order};
-use super::operator_routes::{OperatorOrderDetail, load_operator_detail};
+use super::model::{ChassisNumber, lock_order};
+use super::operator_routes::{OperatorOrderDetail, OrderResponse, commit_operator_change};
 use super::transition::transition_order;
 use super::{Actor, Cause, OrderErrorCode, OrderId, OrderStatus, apply_payments};
-use crate::audit::record_audit_entry;
 use crate::auth::AuthenticatedOperator;
 use crate::clock::to_business_date;
-use crate::error::{ApiError, ApiResult, ConstraintExt};
+use crate::error::{ApiError, ConstraintExt};
 use crate::http::{ApiRouter, Json, Path};
 use crate::input::{Note, Phone, PostalAddress};
 use crate::state::AppState;
 
 /// Catches a mistyped year.
 const MAX_SCHEDULING_HORIZON: TimeDelta = TimeDelta::days(365);
-
-type OrderResponse = ApiResult<Json<OperatorOrderDetail>>;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -72,7 +68,7 @@ async fn register_vehicle(
     let cause = Cause::new(Actor::Operator);
     apply_payments(&state, &mut transaction, order_id, cause).await?;
     let audit = ("register_vehicle", json!(request));
-    commit_change(&state, transaction, operator, &order, audit).await
+    commit_operator_change(&state, transaction, operator, &order, audit).await
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -104,7 +100,7 @@ async fn set_order_delivery(
     store_delivery(&mut transaction, &order, state.now()).await?;
     send_delivery_change_notice(&state, &mut transaction, &order).await?;
     let audit = ("set_order_delivery", json!(order.delivery));
-    commit_change(&state, transaction, operator, &order, audit).await
+    commit_operator_change(&state, transaction, operator, &order, audit).await
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -155,7 +151,7 @@ async fn schedule_delivery(
     let cause = Cause::with_reason(Actor::Operator, request.reason.as_deref());
     transition_order(&state, &mut transaction, &mut order, status, cause).await?;
     let audit = ("schedule_delivery", json!(request));
-    commit_change(&state, transaction, operator, &order, audit).await
+    commit_operator_change(&state, transaction, operator, &order, audit).await
 }
 
 /// Mark a scheduled order as delivered, which earns its referral rewards.
@@ -173,7 +169,7 @@ async fn deliver_order(
     let (status, cause) = (OrderStatus::Delivered, Cause::new(Actor::Operator));
     transition_order(&state, &mut transaction, &mut order, status, cause).await?;
     let audit = ("deliver_order", json!({}));
-    commit_change(&state, transaction, operator, &order, audit).await
+    commit_operator_change(&state, transaction, operator, &order, audit).await
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -200,20 +196,5 @@ async fn cancel_order_as_operator(
     let cause = Cause::with_reason(Actor::Operator, Some(&request.reason));
     transition_order(&state, &mut transaction, &mut order, status, cause).await?;
     let audit = ("cancel_order_as_operator", json!(request));
-    commit_change(&state, transaction, operator, &order, audit).await
-}
-
-/// Commits an operator's change with its audit entry, and responds with the changed order.
-async fn commit_change(
-    state: &AppState,
-    mut transaction: Transaction<'_, Postgres>,
-    AuthenticatedOperator(operator_id): AuthenticatedOperator,
-    order: &Order,
-    (action, details): (&str, Value),
-) -> OrderResponse {
-    let (subject, now) = (&order.order_number, state.now());
-    record_audit_entry(&mut transaction, operator_id, action, subject, details, now).await?;
-    let detail = load_operator_detail(&mut transaction, order.id, now).await?;
-    transaction.commit().await?;
-    Ok(Json(detail))
+    commit_operator_change(&state, transaction, operator, &order, audit).await
 }

@@ -1,7 +1,9 @@
 use chrono::NaiveDate;
 use sqlx::PgConnection;
 
+use super::aggregate::load_aggregate;
 use super::model::{BALANCE_PERIOD, OFFER_PERIOD, Order};
+use super::registration_documents::add_unsent_documents;
 use super::{Actor, Cause, Notice, OrderStatus};
 use crate::clock::to_business_date;
 use crate::error::ApiResult;
@@ -37,12 +39,7 @@ pub async fn send_status_notice(
             )
             .with_detail("申込金", "Deposit", order.deposit_jpy)
             .with_detail("お支払期限", "Pay by", format_deadline(OFFER_PERIOD)),
-        OrderStatus::Confirmed => notice
-            .with_subject("ご注文が確定しました", "Your order is confirmed")
-            .with_paragraph(
-                "お車の準備と登録を進めます。登録が完了しましたら、残金のお支払いをご案内いたします。納車先は今からアプリでご登録いただけます。",
-                "We will now prepare and register your car, and then ask for the balance. You can already save your delivery address in the app.",
-            ),
+        OrderStatus::Confirmed => describe_confirmation(connection, notice, order).await?,
         OrderStatus::BalanceDue => notice
             .with_subject("残金のお支払いのお願い", "Your balance is due")
             .with_paragraph(
@@ -72,6 +69,25 @@ pub async fn send_status_notice(
         OrderStatus::Cancelled => describe_cancellation(notice, cause),
     };
     notice.send_notice(connection).await
+}
+
+async fn describe_confirmation(
+    connection: &mut PgConnection,
+    notice: Notice,
+    order: &Order,
+) -> ApiResult<Notice> {
+    let aggregate = load_aggregate(connection, order.id).await?;
+    let window = aggregate
+        .get_delivery_window()?
+        .format_dates(notice.language);
+    let notice = notice
+        .with_subject("ご注文が確定しました", "Your order is confirmed")
+        .with_paragraph(
+            "お車の準備を始めます。登録に必要な書類をご郵送ください。取得方法はアプリでご案内しています。登録が完了しましたら、残金のお支払いをご案内いたします。",
+            "We will now prepare your car. Please post the documents that we need to register it; the app explains how to get each one. We will then ask for the balance.",
+        )
+        .with_detail("納車予定時期", "Estimated delivery", window);
+    add_unsent_documents(connection, notice, &aggregate.registration_documents).await
 }
 
 fn describe_cancellation(notice: Notice, cause: Cause<'_>) -> Notice {
@@ -143,14 +159,14 @@ pub async fn send_delivery_reminder(
     add_delivery(notice, order)
         .with_subject("明日、お車をお届けします", "Your car arrives tomorrow")
         .with_paragraph(
-            "明日、下記のとおりお伺いいたします。お立ち会いをお願いいたします。",
-            "We will bring your car tomorrow. Please be there to receive it.",
+            "明日、下記のとおりお伺いいたします。お立ち会いのうえ、アプリのチェックリストでお車をご確認ください。",
+            "We will bring your car tomorrow. Please be there to receive it, and check it with the list in the app.",
         )
         .send_notice(connection)
         .await
 }
 
-async fn start_notice(
+pub async fn start_notice(
     state: &AppState,
     connection: &mut PgConnection,
     order: &Order,

@@ -10,14 +10,17 @@ pub mod csv_export;
 mod customer_routes;
 mod deletion;
 mod delivery;
+mod delivery_window;
 mod export;
 mod fulfilment_routes;
+mod inspection;
 mod mail;
 mod model;
 mod next_step;
 mod notice;
 mod operator_routes;
 mod payment_target;
+mod registration_documents;
 mod responses;
 mod scheduled_tasks;
 mod search;
@@ -48,6 +51,9 @@ pub fn build_routes() -> ApiRouter {
         .merge(signature::build_routes())
         .merge(operator_routes::build_routes())
         .merge(fulfilment_routes::build_routes())
+        .merge(delivery_window::build_routes())
+        .merge(registration_documents::build_routes())
+        .merge(inspection::build_routes())
         .merge(export::build_routes())
 }
 
@@ -66,6 +72,11 @@ pub enum OrderErrorCode {
     DeliveryDateUnavailable,
     DeliveryBandMoreExpensive,
     DeliveryAddressMissing,
+    DeliveryWindowOutOfRange,
+    DeliveryWindowUnchanged,
+    InvalidDocumentStatus,
+    InspectionNotOpen,
+    DefectNotOpen,
     ChassisNumberTaken,
     ReferralCodeUnknown,
     ReferralCodeOwn,

@@ -3,7 +3,8 @@
 use axum::extract::State;
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
-use sqlx::PgConnection;
+use serde_json::Value;
+use sqlx::{PgConnection, Postgres, Transaction};
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
@@ -13,6 +14,7 @@ use super::model::{Order, OrderBuyer};
 use super::responses::OrderRecord;
 use super::search::{OrderFilter, OrderMatch, find_orders};
 use super::{OrderId, OrderStatus};
+use crate::audit::record_audit_entry;
 use crate::auth::AuthenticatedOperator;
 use crate::error::ApiResult;
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
@@ -21,6 +23,8 @@ use crate::money::Yen;
 use crate::payments::{LedgerEntry, LedgerEntryId, list_ledger_entries, list_reversible_ids};
 use crate::quotes::CarDescription;
 use crate::state::AppState;
+
+pub type OrderResponse = ApiResult<Json<OperatorOrderDetail>>;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -76,6 +80,8 @@ async fn search_orders(
 #[derive(Clone, Copy, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 enum OperatorOrderAction {
+    ChangeDeliveryWindow,
+    CheckDocuments,
     Register,
     SetDelivery,
     Schedule,
@@ -135,12 +141,29 @@ pub async fn load_operator_detail(
     })
 }
 
+/// Commits an operator's change with its audit entry, and responds with the changed order.
+pub async fn commit_operator_change(
+    state: &AppState,
+    mut transaction: Transaction<'_, Postgres>,
+    AuthenticatedOperator(operator_id): AuthenticatedOperator,
+    order: &Order,
+    (action, details): (&str, Value),
+) -> OrderResponse {
+    let (subject, now) = (&order.order_number, state.now());
+    record_audit_entry(&mut transaction, operator_id, action, subject, details, now).await?;
+    let detail = load_operator_detail(&mut transaction, order.id, now).await?;
+    transaction.commit().await?;
+    Ok(Json(detail))
+}
+
 fn list_actions(order: &Order) -> Vec<OperatorOrderAction> {
     use OperatorOrderAction::*;
 
     let status = order.status;
     let can_schedule = status == OrderStatus::PaidInFull && order.delivery.is_some();
     [
+        (ChangeDeliveryWindow, status.has_estimated_delivery()),
+        (CheckDocuments, status == OrderStatus::Confirmed),
         (Register, status == OrderStatus::Confirmed),
         (SetDelivery, status.allows_operator_delivery_change()),
         (Schedule, can_schedule),

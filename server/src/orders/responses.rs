@@ -7,8 +7,11 @@ use utoipa::ToSchema;
 
 use super::aggregate::{OrderAggregate, load_aggregate};
 use super::delivery::list_offered_dates;
+use super::delivery_window::DeliveryWindow;
+use super::inspection::InspectionResult;
 use super::model::Order;
 use super::next_step::{NextStep, find_next_step};
+use super::registration_documents::RegistrationDocument;
 use super::transition::OrderEvent;
 use super::{OrderId, OrderStatus};
 use crate::error::ApiResult;
@@ -72,6 +75,12 @@ pub struct OrderRecord {
     events: Vec<OrderEvent>,
     payments: Vec<Payment>,
     refunds: Vec<Refund>,
+    /// Every estimate since the deposit. The last is the current one.
+    delivery_windows: Vec<DeliveryWindow>,
+    /// Empty before the deposit.
+    registration_documents: Vec<RegistrationDocument>,
+    /// By delivery date, then by item.
+    inspection_results: Vec<InspectionResult>,
 }
 
 impl OrderRecord {
@@ -87,6 +96,9 @@ impl OrderRecord {
             events: aggregate.events,
             payments: aggregate.payments,
             refunds: aggregate.refunds,
+            delivery_windows: aggregate.delivery_windows,
+            registration_documents: aggregate.registration_documents,
+            inspection_results: aggregate.inspection_results,
         }
     }
 }
@@ -102,6 +114,8 @@ pub struct OrderDetail {
     can_pay_deposit: bool,
     can_pay_balance: bool,
     can_set_up_delivery: bool,
+    can_send_documents: bool,
+    can_inspect: bool,
     can_cancel: bool,
     /// A refund is open, and the customer has no payout account.
     needs_payout_account: bool,
@@ -131,6 +145,8 @@ pub async fn build_order_detail(
         can_pay_deposit: status == OrderStatus::AwaitingDeposit,
         can_pay_balance: status == OrderStatus::BalanceDue,
         can_set_up_delivery: status.allows_customer_delivery_change(),
+        can_send_documents: status == OrderStatus::Confirmed,
+        can_inspect: aggregate.find_inspection_due_date(state.now()).is_some(),
         can_cancel: status.can_transition_to(OrderStatus::Cancelled),
         needs_payout_account: has_open_refund && aggregate.payout_account.is_none(),
         record: OrderRecord::new(aggregate, state.now()),

@@ -1,10 +1,11 @@
-use chrono::{TimeDelta, Timelike};
+use chrono::{DateTime, TimeDelta, Timelike, Utc};
 use sqlx::PgConnection;
 
 use super::aggregate::{OrderAggregate, load_aggregate};
 use super::mail::{send_balance_reminder, send_delivery_reminder};
 use super::model::{BALANCE_PERIOD, OFFER_PERIOD, Order, lock_order};
 use super::next_step::{NextStepActor, find_next_step};
+use super::registration_documents::send_document_reminders;
 use super::transition::transition_order;
 use super::{Actor, Cause, OrderId, OrderStatus};
 use crate::clock::{BUSINESS_TIME_ZONE, to_business_date};
@@ -39,7 +40,14 @@ pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
     for order_id in order_ids {
         results.push(process_order(state, order_id).await);
     }
+    if is_reminder_time(now) {
+        results.push(send_document_reminders(state).await);
+    }
     results.into_iter().collect()
+}
+
+fn is_reminder_time(now: DateTime<Utc>) -> bool {
+    now.with_timezone(&BUSINESS_TIME_ZONE).hour() >= REMINDER_HOUR
 }
 
 async fn process_order(state: &AppState, order_id: OrderId) -> ApiResult<()> {
@@ -50,7 +58,7 @@ async fn process_order(state: &AppState, order_id: OrderId) -> ApiResult<()> {
     if aggregate.get_expiry().is_some_and(|expiry| expiry <= now) {
         let (status, cause) = (OrderStatus::Cancelled, Cause::new(Actor::System));
         transition_order(state, &mut transaction, &mut order, status, cause).await?;
-    } else if now.with_timezone(&BUSINESS_TIME_ZONE).hour() >= REMINDER_HOUR {
+    } else if is_reminder_time(now) {
         send_due_reminder(state, &mut transaction, &aggregate).await?;
     }
     Ok(transaction.commit().await?)

@@ -5,7 +5,7 @@ use std::collections::BTreeSet;
 use serde::Deserialize;
 use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
-use utoipa::IntoParams;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::OrderStatus;
@@ -23,6 +23,16 @@ pub struct OrderFilter {
     /// Any part of an order number, name, kana or phone number, or the start of an email address.
     search: Option<String>,
     status: Option<OrderStatus>,
+    #[param(inline)]
+    task: Option<OrderTask>,
+}
+
+#[derive(Clone, Copy, Deserialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum OrderTask {
+    DocumentsToCheck,
+    DefectsToResolve,
 }
 
 pub struct OrderMatch {
@@ -70,11 +80,13 @@ pub async fn find_orders(
            FROM orders
            WHERE id < $1 AND ($3::order_status IS NULL OR status = $3)
              AND ($4::text IS NULL OR id = ANY(ARRAY(SELECT order_id FROM order_search_terms WHERE term ^@ $4)))
+             AND ($5::text IS NULL OR id = ANY(ARRAY(SELECT order_id FROM order_tasks WHERE task = $5)))
            ORDER BY id DESC LIMIT $2"#,
         cursor,
         limit,
         filter.status as Option<OrderStatus>,
         prefix.filter(|prefix| !prefix.is_empty()),
+        filter.task as Option<OrderTask>,
     )
     .fetch_all(pool)
     .await?)

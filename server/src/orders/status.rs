@@ -40,8 +40,13 @@ impl OrderStatus {
         !matches!(self, DeliveryScheduled | Delivered)
     }
 
-    pub fn allows_customer_delivery_change(self) -> bool {
+    /// The order is confirmed, and its delivery is not yet scheduled.
+    pub fn has_estimated_delivery(self) -> bool {
         matches!(self, Confirmed | BalanceDue | PaidInFull)
+    }
+
+    pub fn allows_customer_delivery_change(self) -> bool {
+        self.has_estimated_delivery()
     }
 
     pub fn allows_operator_delivery_change(self) -> bool {

@@ -4,6 +4,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 
 use super::OrderStatus;
+use super::delivery_window::plan_delivery;
 use super::mail::send_status_notice;
 use super::model::Order;
 use crate::documents::issue_order_document;
@@ -100,6 +101,7 @@ pub async fn apply_transition(
     append_status_event(connection, order, cause).await?;
 
     match status {
+        OrderStatus::Confirmed => plan_delivery(connection, order).await,
         OrderStatus::Delivered => {
             close_referral(state, connection, order.id, ReferralStatus::Earned).await
         }

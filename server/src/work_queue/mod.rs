@@ -26,6 +26,8 @@ pub fn build_routes() -> ApiRouter {
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 enum WorkKind {
+    DocumentsToCheck,
+    DefectsToResolve,
     OrdersToRegister,
     DeliveriesToSchedule,
     /// Scheduled for today or earlier.

@@ -4,6 +4,9 @@ WITH items (kind, id, name, target_id, target_number, payment_kind, model_name, 
         id, buyer ->> 'nameKanji', id, order_number, NULL::payment_kind, car -> 'modelName', NULL::bigint, status_changed_at
     FROM orders WHERE status = 'confirmed' OR (status = 'paid_in_full' AND delivery IS NOT NULL)
     UNION ALL
+    SELECT task, id, buyer ->> 'nameKanji', id, order_number, NULL, car -> 'modelName', NULL, pending_at
+    FROM order_tasks JOIN orders ON orders.id = order_id
+    UNION ALL
     SELECT 'deliveries_due', id, buyer ->> 'nameKanji', id, order_number, NULL, car -> 'modelName', NULL,
         delivery_date::timestamp AT TIME ZONE 'Asia/Tokyo'
     FROM orders WHERE status = 'delivery_scheduled' AND delivery_date <= $2

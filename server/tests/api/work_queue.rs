@@ -10,15 +10,11 @@ async fn list_sections(server: &SalesServer) -> Value {
     queue.expect_success()["sections"].take()
 }
 
-async fn list_kinds(server: &SalesServer) -> Value {
-    select_column(&list_sections(server).await, "kind")
-}
-
 #[tokio::test]
 async fn omits_orders_that_wait_for_customer() {
     let server = SalesServer::start().await;
     server.create_purchase("balance_due").await;
-    assert_eq!(list_kinds(&server).await, json!([]));
+    assert_eq!(server.list_work_kinds().await, json!([]));
 }
 
 #[tokio::test]
@@ -40,12 +36,15 @@ async fn counts_every_order_to_register_and_lists_five_oldest() {
 async fn lists_delivery_to_schedule_once_it_has_address() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("paid_in_full").await;
-    assert_eq!(list_kinds(&server).await, json!([]));
+    assert_eq!(server.list_work_kinds().await, json!([]));
     purchase
         .set_up_delivery(&json!("2027-04-15"))
         .await
         .expect_success();
-    assert_eq!(list_kinds(&server).await, json!(["deliveries_to_schedule"]));
+    assert_eq!(
+        server.list_work_kinds().await,
+        json!(["deliveries_to_schedule"])
+    );
 }
 
 #[tokio::test]
@@ -55,9 +54,9 @@ async fn lists_delivery_from_its_date_in_japan() {
     server
         .clock
         .set_time("2027-04-14T14:59:59Z".parse().unwrap());
-    assert_eq!(list_kinds(&server).await, json!([]));
+    assert_eq!(server.list_work_kinds().await, json!([]));
     server.clock.advance_by(TimeDelta::seconds(1));
-    assert_eq!(list_kinds(&server).await, json!(["deliveries_due"]));
+    assert_eq!(server.list_work_kinds().await, json!(["deliveries_due"]));
 }
 
 #[tokio::test]
@@ -65,16 +64,19 @@ async fn lists_transfer_after_its_deadline() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
     purchase.start_transfer("deposit").await;
-    assert_eq!(list_kinds(&server).await, json!([]));
+    assert_eq!(server.list_work_kinds().await, json!([]));
     server.clock.advance_by(TimeDelta::days(8));
-    assert_eq!(list_kinds(&server).await, json!(["overdue_transfers"]));
+    assert_eq!(server.list_work_kinds().await, json!(["overdue_transfers"]));
 }
 
 #[tokio::test]
 async fn lists_unmatched_transfer() {
     let server = SalesServer::start().await;
     import_deposit_row(&server, "ﾔﾏﾀﾞ").await;
-    assert_eq!(list_kinds(&server).await, json!(["unmatched_transfers"]));
+    assert_eq!(
+        server.list_work_kinds().await,
+        json!(["unmatched_transfers"])
+    );
 }
 
 #[tokio::test]
@@ -82,11 +84,11 @@ async fn lists_refund_until_it_is_paid() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("confirmed").await;
     let refund = &purchase.cancel_order().await.expect_success()["refunds"][0];
-    assert_eq!(list_kinds(&server).await, json!(["refunds_to_decide"]));
+    assert_eq!(server.list_work_kinds().await, json!(["refunds_to_decide"]));
     server.decide_refund(refund, 50_000).await.expect_success();
-    assert_eq!(list_kinds(&server).await, json!(["refunds_to_pay"]));
+    assert_eq!(server.list_work_kinds().await, json!(["refunds_to_pay"]));
     server.pay_refund(refund).await.expect_success();
-    assert_eq!(list_kinds(&server).await, json!([]));
+    assert_eq!(server.list_work_kinds().await, json!([]));
 }
 
 #[tokio::test]

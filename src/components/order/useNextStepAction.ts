@@ -19,12 +19,19 @@ export function useNextStepAction({
     });
   }
 
+  function openDocuments(): void {
+    navigation.navigate('RegistrationDocuments', { orderId });
+  }
+
   const handlers = {
     sign_contract: () => navigation.navigate('Signature', { orderId }),
     pay_deposit: () => navigation.navigate('DepositPayment', { orderId }),
     pay_balance: openPaymentSheet,
     complete_transfer: openPaymentSheet,
+    send_documents: openDocuments,
+    resend_documents: openDocuments,
     set_up_delivery: () => navigation.navigate('DeliverySetup', { orderId }),
+    inspect_vehicle: () => navigation.navigate('Inspection', { orderId }),
     add_payout_account: () => navigation.navigate('PayoutAccount'),
   };
   if (!nextStep || !(nextStep.action in handlers)) {

@@ -1,7 +1,9 @@
+import { checklistsEn } from './checklists.en';
 import { checkoutEn } from './checkout.en';
 import { progressEn } from './progress.en';
 
 export const en = {
+  ...checklistsEn,
   ...checkoutEn,
   ...progressEn,
   detailTitle: 'Your order',
@@ -103,6 +105,9 @@ export const en = {
       'That date is no longer available. Please choose another.',
     delivery_band_more_expensive:
       'Transport to this area costs {{differenceJpy, yen}} more than in your order. To change it, contact support: {{supportPhone}}, {{supportEmail}}',
+    invalid_document_status: 'We have already received this document.',
+    inspection_not_open:
+      'This inspection has already been submitted or is closed. Please contact support.',
     point_outside_japan:
       'The pin on the map is outside Japan. Please move or remove it.',
     referral_code_unknown: 'We could not find this referral code',

@@ -1,8 +1,10 @@
+import { checklistsJa } from './checklists.ja';
 import { checkoutJa } from './checkout.ja';
 import type { en } from './en';
 import { progressJa } from './progress.ja';
 
 export const ja: typeof en = {
+  ...checklistsJa,
   ...checkoutJa,
   ...progressJa,
   detailTitle: 'ご注文の詳細',
@@ -105,6 +107,9 @@ export const ja: typeof en = {
       'この日は納車できなくなりました。別の日をお選びください。',
     delivery_band_more_expensive:
       'この地域への輸送費は、ご注文時より{{differenceJpy, yen}}高くなります。変更はサポート（{{supportPhone}}、{{supportEmail}}）までご連絡ください。',
+    invalid_document_status: 'この書類はすでに受領しています。',
+    inspection_not_open:
+      '点検は送信済みか、受付を終了しています。サポートへお問い合わせください。',
     point_outside_japan:
       '地図のピンが日本国外にあります。ピンを移動するか削除してください。',
     referral_code_unknown: 'この紹介コードは見つかりません',

@@ -42,6 +42,20 @@ export const progressEn = {
       title: 'Confirming your payment',
       message: 'There is no need to pay again. This order updates by itself.',
     },
+    send_documents: {
+      title: 'Post your documents',
+      message:
+        'We need three documents to register your car. The checklist shows how to get each one.',
+    },
+    resend_documents: {
+      title: 'Send a document again',
+      message:
+        'We could not use one of your documents. The checklist says why.',
+    },
+    check_documents: {
+      title: 'Checking your documents',
+      message: 'We will email you once we have them all.',
+    },
     register_vehicle: {
       title: 'Preparing and registering your car',
       message:
@@ -59,6 +73,15 @@ export const progressEn = {
       title: 'Delivering your car',
       message:
         'Please keep your phone and driving licence with you on the day.',
+    },
+    inspect_vehicle: {
+      title: 'Inspect your car',
+      message:
+        'Once it has arrived, check it with our list and tell us about any problem.',
+    },
+    resolve_defects: {
+      title: 'Fixing what you reported',
+      message: 'We will contact you to arrange it.',
     },
     add_payout_account: {
       title: 'Add an account for your refund',
@@ -78,7 +101,10 @@ export const progressEn = {
     pay_deposit: 'Pay deposit',
     pay_balance: 'Pay Balance',
     complete_transfer: 'Transfer details',
+    send_documents: 'Open checklist',
+    resend_documents: 'Open checklist',
     set_up_delivery: 'Set up delivery',
+    inspect_vehicle: 'Start inspection',
     add_payout_account: 'Add bank account',
   },
   timeline: {

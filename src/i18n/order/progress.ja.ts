@@ -43,6 +43,20 @@ export const progressJa: typeof progressEn = {
       title: 'お支払いの確認',
       message: '再度のお支払いは不要です。結果は自動で反映されます。',
     },
+    send_documents: {
+      title: '登録書類のご郵送',
+      message:
+        'お車の登録に3点の書類が必要です。取得方法はリストでご案内しています。',
+    },
+    resend_documents: {
+      title: '登録書類の再提出',
+      message:
+        'お送りいただいた書類に不備がありました。理由をリストでご確認ください。',
+    },
+    check_documents: {
+      title: '登録書類の確認',
+      message: 'すべてそろいましたら、メールでお知らせします。',
+    },
     register_vehicle: {
       title: '車両の手配と登録',
       message: '登録が完了しましたら、残金についてメールでご案内します。',
@@ -58,6 +72,15 @@ export const progressJa: typeof progressEn = {
     deliver_vehicle: {
       title: 'お車のお届け',
       message: '当日は、お電話と運転免許証をお手元にご用意ください。',
+    },
+    inspect_vehicle: {
+      title: 'お車の点検',
+      message:
+        'お車が届きましたら、リストに沿ってご確認のうえ、お気づきの点をお知らせください。',
+    },
+    resolve_defects: {
+      title: '不具合への対応',
+      message: '対応の日程について、担当者よりご連絡します。',
     },
     add_payout_account: {
       title: 'ご返金先の登録',
@@ -77,7 +100,10 @@ export const progressJa: typeof progressEn = {
     pay_deposit: '申込金を支払う',
     pay_balance: '残金を支払う',
     complete_transfer: '振込先を確認',
+    send_documents: '必要書類を確認する',
+    resend_documents: '必要書類を確認する',
     set_up_delivery: '納車を設定する',
+    inspect_vehicle: '点検を始める',
     add_payout_account: '受取口座を登録',
   },
   timeline: {

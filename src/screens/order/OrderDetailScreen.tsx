@@ -6,7 +6,12 @@ import {
   CancellationNotice,
   CancelOrderButton,
 } from '../../components/order/Cancellation';
+import {
+  InspectionLink,
+  RegistrationDocumentsLink,
+} from '../../components/order/ChecklistLinks';
 import { DeliverySection } from '../../components/order/DeliverySection';
+import { DeliveryWindowCard } from '../../components/order/DeliveryWindowCard';
 import { NextStepCard } from '../../components/order/NextStep';
 import { NextStepFooter } from '../../components/order/NextStepFooter';
 import { OrderHero } from '../../components/order/OrderHero';
@@ -92,6 +97,9 @@ function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactNode {
         <OrderHero order={order} />
         <CancellationNotice order={order} />
         <NextStepCard order={order} />
+        <RegistrationDocumentsLink order={order} />
+        <InspectionLink order={order} />
+        <DeliveryWindowCard order={order} />
       </Column>
       <RefundSection
         refunds={order.refunds}

@@ -17,11 +17,14 @@ import { ORDER_STATUSES, OrderStatusTag } from './OrderStatusTag';
 
 type Order = Schemas['Page_OperatorOrderSummary']['items'][number];
 
+const TASKS = ['documents_to_check', 'defects_to_resolve'] as const;
+
 export function OrdersPage(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useSearchParameter('search');
   const [status, setStatus] = useSearchParameter<Order['status']>('status');
-  const params = { query: { search, status } };
+  const [task, setTask] = useSearchParameter<(typeof TASKS)[number]>('task');
+  const params = { query: { search, status, task } };
   const query = api.useInfiniteQuery(
     'get',
     '/operator/orders',
@@ -61,10 +64,24 @@ export function OrdersPage(): ReactNode {
           value={status}
           onChange={setStatus}
         />
+        <Select
+          allowClear
+          aria-label={t('orders.task')}
+          placeholder={t('orders.allTasks')}
+          style={{ flex: '0 0 220px' }}
+          options={TASKS.map(value => ({
+            value,
+            label: t(`workQueue.kinds.${value}`),
+          }))}
+          value={task}
+          onChange={setTask}
+        />
       </Flex>
       <PagedTable<Order>
         query={query}
-        empty={t(search || status ? 'orders.noMatches' : 'orders.empty')}
+        empty={t(
+          search || status || task ? 'orders.noMatches' : 'orders.empty',
+        )}
         getRowPath={order => `/orders/${order.id}`}
         columns={[
           {

@@ -1,7 +1,9 @@
 import { en as payments } from './payments/en';
+import { en as progress } from './progress/en';
 
 export const en = {
   ...payments,
+  ...progress,
   title: 'Orders',
   description: 'Car orders, from signature to delivery.',
   search: 'Order number, name, kana, phone or email',
@@ -47,11 +49,17 @@ export const en = {
     pay_balance: 'Waiting for the customer to pay the balance',
     complete_transfer: 'Waiting for the customer’s bank transfer',
     verify_payment: 'Waiting for the card processor’s result',
+    send_documents:
+      'Waiting for the customer to post the registration documents',
+    resend_documents: 'Waiting for the customer to replace a returned document',
+    check_documents: 'Next: check the registration documents when they arrive',
     register_vehicle: 'Next: register the vehicle',
     set_up_delivery:
       'Waiting for the customer to choose a delivery place and date',
     schedule_delivery: 'Next: schedule the delivery',
     deliver_vehicle: 'Next: deliver the car',
+    inspect_vehicle: 'Waiting for the customer to inspect the car',
+    resolve_defects: 'Next: resolve the reported defects',
     add_payout_account:
       'Waiting for the customer’s bank account for the refund',
     decide_refund: 'Next: decide the refund',
@@ -129,6 +137,11 @@ export const en = {
     delivery_date_unavailable:
       'Choose a date from {{earliestDate}}, within a year.',
     delivery_address_missing: 'Enter the delivery address first.',
+    delivery_window_out_of_range:
+      'Choose a date from {{earliestDate}} to {{latestDate}}.',
+    delivery_window_unchanged: 'Change at least one of the dates.',
+    invalid_document_status: 'Another operator has already done this.',
+    defect_not_open: 'This defect has already been resolved.',
     chassis_number_taken: 'Another order has this chassis number.',
     reward_not_payable: 'This reward has already been paid.',
     idempotency_key_reused:
@@ -147,6 +160,10 @@ export const en = {
     refund_not_approved: 'This refund is no longer waiting for its payout.',
   },
   auditActions: {
+    change_delivery_window: 'Changed a delivery estimate',
+    receive_registration_document: 'Received a registration document',
+    return_registration_document: 'Returned a registration document',
+    resolve_defect: 'Resolved a defect',
     register_vehicle: 'Registered a vehicle',
     set_order_delivery: 'Edited a delivery',
     schedule_delivery: 'Scheduled a delivery',

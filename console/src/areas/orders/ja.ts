@@ -1,8 +1,10 @@
 import type { en } from './en';
 import { ja as payments } from './payments/ja';
+import { ja as progress } from './progress/ja';
 
 export const ja: typeof en = {
   ...payments,
+  ...progress,
   title: '注文',
   description: 'ご署名から納車までの車両注文を管理します。',
   search: '注文番号・氏名・フリガナ・電話番号・メールアドレス',
@@ -48,10 +50,15 @@ export const ja: typeof en = {
     pay_balance: '残金のお支払いを待っています',
     complete_transfer: 'お客様のお振り込みを待っています',
     verify_payment: 'カード決済の結果を待っています',
+    send_documents: '登録書類のご郵送を待っています',
+    resend_documents: '差し戻した書類の再提出を待っています',
+    check_documents: '次の対応：届いた登録書類を確認してください',
     register_vehicle: '次の対応：車両を登録してください',
     set_up_delivery: '納車先と希望日のご入力を待っています',
     schedule_delivery: '次の対応：納車日を確定してください',
     deliver_vehicle: '次の対応：納車してください',
+    inspect_vehicle: 'お客様の点検を待っています',
+    resolve_defects: '次の対応：報告された不具合に対応してください',
     add_payout_account: '返金先口座のご登録を待っています',
     decide_refund: '次の対応：返金を判断してください',
     pay_refund: '次の対応：返金を振り込んでください',
@@ -128,6 +135,11 @@ export const ja: typeof en = {
     delivery_date_unavailable:
       '{{earliestDate}}以降で、1年以内の日付を指定してください。',
     delivery_address_missing: '先に納車先を登録してください。',
+    delivery_window_out_of_range:
+      '{{earliestDate}}から{{latestDate}}までの日付を指定してください。',
+    delivery_window_unchanged: 'どちらかの日付を変更してください。',
+    invalid_document_status: 'この操作は他の担当者が実施済みです。',
+    defect_not_open: 'この不具合はすでに対応済みです。',
     chassis_number_taken: 'この車台番号は他の注文で登録されています。',
     reward_not_payable: 'この特典はすでに振込済みです。',
     idempotency_key_reused:
@@ -144,6 +156,10 @@ export const ja: typeof en = {
     refund_not_approved: 'この返金は、すでに振込待ちではありません。',
   },
   auditActions: {
+    change_delivery_window: '納車予定時期を変更',
+    receive_registration_document: '登録書類を受領',
+    return_registration_document: '登録書類を差し戻し',
+    resolve_defect: '不具合への対応を記録',
     register_vehicle: '車両を登録',
     set_order_delivery: '納車先を編集',
     schedule_delivery: '納車日を確定',

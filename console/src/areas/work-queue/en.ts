@@ -7,6 +7,8 @@ export const en = {
   noWork: 'Up to date:',
   more: '{{hiddenCount}} more',
   kinds: {
+    documents_to_check: 'Documents to check',
+    defects_to_resolve: 'Defects to resolve',
     orders_to_register: 'Orders to register',
     deliveries_to_schedule: 'Deliveries to schedule',
     deliveries_due: 'Deliveries due',

@@ -9,6 +9,8 @@ export const ja: typeof en = {
   noWork: '対応待ちなし：',
   more: 'ほか{{hiddenCount}}件',
   kinds: {
+    documents_to_check: '登録書類の確認',
+    defects_to_resolve: '不具合への対応',
     orders_to_register: '車両登録',
     deliveries_to_schedule: '納車日の確定',
     deliveries_due: '本日までの納車',

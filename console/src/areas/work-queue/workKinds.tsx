@@ -3,12 +3,14 @@ import {
   CalendarOutlined,
   CarOutlined,
   ClockCircleOutlined,
+  FileSearchOutlined,
   GiftOutlined,
   IdcardOutlined,
   RollbackOutlined,
   ScheduleOutlined,
   SendOutlined,
   ShoppingOutlined,
+  ToolOutlined,
 } from '@ant-design/icons';
 import type { ReactNode } from 'react';
 
@@ -24,6 +26,10 @@ interface WorkKindView {
 
 /** In display order. */
 export const WORK_KINDS: Record<Schemas['WorkKind'], WorkKindView> = {
+  documents_to_check: {
+    icon: <FileSearchOutlined />,
+    listPath: '/orders?task=documents_to_check',
+  },
   orders_to_register: {
     icon: <IdcardOutlined />,
     listPath: '/orders?status=confirmed',
@@ -40,6 +46,10 @@ export const WORK_KINDS: Record<Schemas['WorkKind'], WorkKindView> = {
     icon: <ScheduleOutlined />,
     listPath: '/bookings',
     showsTime: true,
+  },
+  defects_to_resolve: {
+    icon: <ToolOutlined />,
+    listPath: '/orders?task=defects_to_resolve',
   },
   unmatched_transfers: {
     icon: <BankOutlined />,

@@ -27,6 +27,8 @@ async fn hides_order_and_payment_from_another_customer() {
         other_customer.get(&purchase.get_path("/contract")).await,
         other_purchase.sign_contract(signature).await,
         other_purchase.set_up_delivery(&json!(null)).await,
+        other_purchase.mark_document("seal_certificate", true).await,
+        other_purchase.submit_inspection(&[]).await,
         other_purchase.cancel_order().await,
         other_purchase.create_payment("deposit", "key-1").await,
         other_customer.get(&get_payment_path(&payment, "")).await,

@@ -79,6 +79,11 @@ impl SalesServer {
         self.post_as_operator(&path, request).await
     }
 
+    pub async fn list_work_kinds(&self) -> Value {
+        let queue = self.get_as_operator("/work-queue").await.expect_success();
+        select_column(&queue["sections"], "kind")
+    }
+
     pub async fn list_charges(&self) -> Vec<i64> {
         self.card_provider.list_charged_amounts().await.unwrap()
     }
@@ -181,4 +186,12 @@ pub async fn list_refunds(purchase: &Purchase<'_>) -> Value {
     refunds
         .map(|refund| select_fields(refund, &["status", "amountJpy"]))
         .collect()
+}
+
+/// Returns `[action, actor, dueDate]`.
+pub async fn get_next_step(purchase: &Purchase<'_>) -> Value {
+    select_fields(
+        &purchase.get_order().await["nextStep"],
+        &["action", "actor", "dueDate"],
+    )
 }

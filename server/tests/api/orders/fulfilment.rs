@@ -34,9 +34,24 @@ async fn offers_operator_only_valid_actions() {
     let purchase = server.create_purchase("awaiting_signature").await;
     for (status, expected_actions) in [
         ("awaiting_deposit", json!(["cancel"])),
-        ("confirmed", json!(["register", "set_delivery", "cancel"])),
-        ("balance_due", json!(["set_delivery", "cancel"])),
-        ("paid_in_full", json!(["set_delivery"])),
+        (
+            "confirmed",
+            json!([
+                "change_delivery_window",
+                "check_documents",
+                "register",
+                "set_delivery",
+                "cancel"
+            ]),
+        ),
+        (
+            "balance_due",
+            json!(["change_delivery_window", "set_delivery", "cancel"]),
+        ),
+        (
+            "paid_in_full",
+            json!(["change_delivery_window", "set_delivery"]),
+        ),
         (
             "delivery_scheduled",
             json!(["set_delivery", "reschedule", "deliver"]),

@@ -1,14 +1,7 @@
 use chrono::TimeDelta;
-use serde_json::{Value, json};
+use serde_json::json;
 
-use super::fixtures::{Purchase, SalesServer, save_payout_account, select_fields};
-
-async fn get_next_step(purchase: &Purchase<'_>) -> Value {
-    select_fields(
-        &purchase.get_order().await["nextStep"],
-        &["action", "actor", "dueDate"],
-    )
-}
+use super::fixtures::{SalesServer, get_next_step, save_payout_account};
 
 #[tokio::test]
 async fn names_action_actor_and_date_in_each_status() {
@@ -25,7 +18,7 @@ async fn names_action_actor_and_date_in_each_status() {
         ),
         (
             "confirmed",
-            json!(["register_vehicle", "ruri", "2027-05-27"]),
+            json!(["send_documents", "customer", "2027-04-15"]),
         ),
         (
             "balance_due",
@@ -39,7 +32,10 @@ async fn names_action_actor_and_date_in_each_status() {
             "delivery_scheduled",
             json!(["deliver_vehicle", "ruri", "2027-04-15"]),
         ),
-        ("delivered", json!([null, null, null])),
+        (
+            "delivered",
+            json!(["inspect_vehicle", "customer", "2027-04-08"]),
+        ),
     ] {
         purchase.advance_to(status).await;
         assert_eq!(get_next_step(&purchase).await, expected_step);

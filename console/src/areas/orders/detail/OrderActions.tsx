@@ -7,6 +7,10 @@ import { ConfirmButton, ReasonButton } from '../../../components/ConfirmButton';
 import { FormButton } from '../../../components/FormModal';
 import { formatYen } from '../../../utils/format';
 import { createTextRules } from '../../../utils/rules';
+import {
+  DocumentsWarning,
+  InspectionWarning,
+} from '../progress/ChecklistWarnings';
 import { ScheduleButton } from './ScheduleButton';
 import type { OrderProps } from './types';
 
@@ -46,6 +50,7 @@ export function OrderActions({ order }: OrderProps): ReactNode {
             client.POST('/operator/orders/{id}/registration', { params, body })
           }
         >
+          <DocumentsWarning order={order} />
           <Form.Item
             name="chassisNumber"
             label={t('orders.chassisNumber')}
@@ -71,7 +76,9 @@ export function OrderActions({ order }: OrderProps): ReactNode {
           onSubmit={() =>
             client.POST('/operator/orders/{id}/handover', { params })
           }
-        />
+        >
+          <InspectionWarning order={order} />
+        </ConfirmButton>
       )}
     </>
   );

@@ -12,6 +12,9 @@ import { OrderStatusTag } from '../OrderStatusTag';
 import { LedgerCard } from '../payments/LedgerCard';
 import { PaymentsCard } from '../payments/PaymentsCard';
 import { RefundsCard } from '../payouts/RefundsCard';
+import { DeliveryWindowCard } from '../progress/DeliveryWindowCard';
+import { InspectionCards } from '../progress/InspectionCards';
+import { RegistrationDocumentsCard } from '../progress/RegistrationDocumentsCard';
 import { ContractCard } from './ContractCard';
 import { CustomerCard } from './CustomerCard';
 import { DeliveryCard } from './DeliveryCard';
@@ -45,12 +48,15 @@ export function OrderPage(): ReactNode {
               aside={
                 <>
                   <CustomerCard order={order} />
+                  <DeliveryWindowCard order={order} />
                   <DeliveryCard order={order} />
                   <ContractCard contract={order.contract} />
                   <HistoryCard events={order.events} />
                 </>
               }
             >
+              <RegistrationDocumentsCard order={order} />
+              <InspectionCards order={order} />
               <RefundsCard
                 refunds={order.refunds}
                 payoutAccount={order.payoutAccount}

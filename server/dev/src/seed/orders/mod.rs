@@ -1,7 +1,9 @@
+mod progress;
 mod purchase;
 mod signature;
 
 use chrono::{TimeDelta, Utc};
+pub use progress::{DOCUMENT_KINDS, create_inspection_request};
 pub use purchase::{Purchase, create_delivery_request, create_order_request, get_text};
 use serde_json::json;
 pub use signature::{SignatureForm, draw_signature, encode_png};
@@ -38,6 +40,16 @@ pub const TEST_LOGINS: &[TestLogin] = &[
         role: Role::Customer,
         description: "Referrals: pending, earned and void",
     },
+    TestLogin {
+        email: progress::REGISTRATION_EMAIL,
+        role: Role::Customer,
+        description: "Registration documents in each status, and a changed delivery window",
+    },
+    TestLogin {
+        email: progress::HANDOVER_EMAIL,
+        role: Role::Customer,
+        description: "Handover inspections: due today, with defects, and passed",
+    },
 ];
 
 /// The English model name, grade name and body colour slug.
@@ -48,6 +60,8 @@ pub async fn seed_orders(server: &LocalServer) -> anyhow::Result<()> {
     seed_every_status(server).await;
     seed_transfers(server).await;
     seed_balance_due(server).await;
+    progress::seed_registrations(server).await;
+    progress::seed_handovers(server).await;
     server.clock.follow_system_clock();
     Ok(())
 }
