@@ -8,6 +8,13 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// A throttled write would overwrite the next test's stored catalogue.
+jest.mock('@tanstack/query-async-storage-persister', () => ({
+  createAsyncStoragePersister: options =>
+    jest
+      .requireActual('@tanstack/query-async-storage-persister')
+      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -18,3 +25,6 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 require('./src/testing/fakeWebSocket');
+
+// The library's own cleanup first yields to timers, which then update the app outside `act`.
+afterEach(require('@testing-library/react-native/pure').cleanupAsync);

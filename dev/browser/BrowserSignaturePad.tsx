@@ -17,7 +17,6 @@ export function BrowserSignaturePad({
   penColor,
   backgroundColor,
   onStrokeStart,
-  onStrokeEnd,
   style,
 }: SignaturePadProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
@@ -81,7 +80,6 @@ export function BrowserSignaturePad({
         aria-label={accessibilityLabel}
         onPointerDown={startStroke}
         onPointerMove={extendStroke}
-        onLostPointerCapture={onStrokeEnd}
         style={{
           position: 'absolute',
           width: '100%',

@@ -7,7 +7,7 @@ import type { Schemas } from '../services/api';
 
 export type Address = Schemas['Address'];
 
-export const ADDRESSES_QUERY_KEY = ['addresses'] as const;
+const ADDRESSES_QUERY_KEY = ['addresses'] as const;
 
 /** The whole address book, newest first. The server limits it to less than one page. */
 export function useAddressesQuery(): UseQueryResult<Address[]> {

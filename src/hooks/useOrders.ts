@@ -1,6 +1,5 @@
 import {
   skipToken,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -18,6 +17,7 @@ import { api } from '../services/api';
 import type { Schemas } from '../services/api';
 import { ApiError } from '../services/ApiError';
 import { useFailureReporter } from './useFailureReporter';
+import { usePagedQuery } from './usePagedQuery';
 import { quoteKeys } from './useQuotes';
 
 export type Order = Schemas['OrderDetail'];
@@ -35,13 +35,9 @@ export const orderKeys = {
 } as const;
 
 export function useOrdersQuery(): UseInfiniteQueryResult<OrderSummary[]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: orderKeys.list,
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/orders', { query: { cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor ?? undefined,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    fetchPage: request => api.get('/orders', request),
     enabled: useSession().isSignedIn,
   });
 }

@@ -1,7 +1,6 @@
 import {
   keepPreviousData,
   skipToken,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -17,6 +16,7 @@ import { useState } from 'react';
 import { useSession } from '../context/SessionContext';
 import { api } from '../services/api';
 import type { Schemas } from '../services/api';
+import { findListedItem, usePagedQuery } from './usePagedQuery';
 
 type Quote = Schemas['Quote'];
 type QuoteRequest = Schemas['QuoteRequest'];
@@ -32,13 +32,9 @@ const CALCULATIONS_KEY = ['quoteCalculations'] as const;
 const CALCULATION_CACHE_MS = 30 * 60 * 1000;
 
 export function useQuotesQuery(): UseInfiniteQueryResult<Quote[]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: quoteKeys.list,
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/quotes', { query: { cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor ?? undefined,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    fetchPage: request => api.get('/quotes', request),
     enabled: useSession().isSignedIn,
   });
 }
@@ -57,10 +53,7 @@ export function useQuoteQuery(
         : skipToken,
     // The list's copy shows at once, and the quote is recalculated on every open.
     initialData: () =>
-      queryClient
-        .getQueryData<InfiniteData<{ items: Quote[] }>>(quoteKeys.list)
-        ?.pages.flatMap(page => page.items)
-        .find(quote => quote.id === quoteId),
+      findListedItem<Quote>(queryClient, quoteKeys.list, quoteId),
     staleTime: 0,
   });
 }

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type {
   QueryClient,
   UseInfiniteQueryResult,
@@ -23,6 +18,7 @@ import {
   getIdempotencyKey,
 } from '../utils/idempotencyKeys';
 import { useFailureReporter } from './useFailureReporter';
+import { usePagedQuery } from './usePagedQuery';
 import { productsQueryOptions, shopKeys } from './useProducts';
 
 export type ShopOrder = Schemas['ShopOrderDetail'];
@@ -37,13 +33,9 @@ export const shopOrderKeys = {
 } as const;
 
 export function useShopOrdersQuery(): UseInfiniteQueryResult<ShopOrder[]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: shopOrderKeys.list,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get('/shop-orders', { query: { cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    fetchPage: request => api.get('/shop-orders', request),
     enabled: useSession().isSignedIn,
   });
 }

@@ -1,17 +1,11 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { api, type Schemas } from '../services/api';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useVideosQuery(): UseInfiniteQueryResult<Schemas['Video'][]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['videos'],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/videos', { query: { cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    fetchPage: request => api.get('/videos', request),
   });
 }

@@ -5,7 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 /** What one area of the app contributes to the root stack. */
 export interface AreaDefinition<Routes extends object> {
   /** Each component takes `ScreenProps<Name>`; typing that here would make the route types circular. */
-  screens: { [Name in keyof Routes]?: ComponentType<never> };
+  screens: { [Name in keyof Routes]: ComponentType<never> };
   screenOptions?: { [Name in keyof Routes]?: NativeStackNavigationOptions };
   /** Deep link paths. A screen without one cannot be opened by a link. */
   links?: PathConfigMap<Routes>;

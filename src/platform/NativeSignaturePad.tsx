@@ -20,7 +20,6 @@ export function NativeSignaturePad({
   penColor,
   backgroundColor,
   onStrokeStart,
-  onStrokeEnd,
   style,
 }: SignaturePadProps): ReactElement {
   const canvasRef = useRef<SignatureViewRef>(null);
@@ -68,7 +67,6 @@ export function NativeSignaturePad({
         }}
         onLoadEnd={handleLoadEnd}
         onBegin={onStrokeStart}
-        onEnd={onStrokeEnd}
         onOK={resolveReads}
         onEmpty={() => resolveReads(null)}
       />

@@ -90,7 +90,6 @@ export interface SignaturePadProps {
   penColor: string;
   backgroundColor: string;
   onStrokeStart?: () => void;
-  onStrokeEnd?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -3,7 +3,7 @@ import { httpClient } from './httpClient';
 
 export type Schemas = components['schemas'];
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type Method = 'get' | 'post' | 'put' | 'delete';
 
 type PathWith<M extends Method> = {
   [Path in keyof paths]: paths[Path] extends Record<M, object> ? Path : never;
@@ -84,6 +84,5 @@ export const api = {
   get: createRequestFunction('get'),
   post: createRequestFunction('post'),
   put: createRequestFunction('put'),
-  patch: createRequestFunction('patch'),
   delete: createRequestFunction('delete'),
 };

@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { toApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Application code calls `api`, which adds the generated types to this instance. */
 export const httpClient = axios.create({

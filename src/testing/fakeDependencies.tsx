@@ -6,7 +6,7 @@ import { bankTransferGateway } from '../services/paymentGateway';
 
 export const API_BASE_URL = 'https://api.ruri.test';
 
-export function createFakeSecureStorage(): SecureStorage {
+function createFakeSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
   return {
     getItem: async key => values.get(key) ?? null,

@@ -33,7 +33,7 @@ export function createProblem(
 
 /** The JSON bodies sent so far to `url`, oldest first. */
 export function getRequestBodies(
-  method: 'post' | 'put' | 'patch',
+  method: 'post' | 'put',
   url: string,
 ): unknown[] {
   return mockApi.history[method]

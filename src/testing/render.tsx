@@ -15,7 +15,7 @@ import type { Dependencies } from '../platform/dependencies';
 import { writeStoredJson } from '../utils/storage';
 import { createFakeDependencies } from './fakeDependencies';
 
-export const SESSION_TOKEN = 'test-session-token';
+const SESSION_TOKEN = 'test-session-token';
 
 // The query cache's five-minute garbage collection timers would keep Jest running.
 timeoutManager.setTimeoutProvider({

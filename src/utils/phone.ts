@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { formatWithMask } from 'react-native-mask-input';
 
-import { extractDigits } from './postcode';
+import { extractDigits } from './digits';
 
 const MOBILE_MASK = [...'000-0000-0000'].map(character =>
   character === '0' ? /\d/ : character,

@@ -1,11 +1,8 @@
 import { formatWithMask } from 'react-native-mask-input';
 
-const POSTCODE_MASK = [/\d/, /\d/, /\d/, '-', /\d/, /\d/, /\d/, /\d/];
+import { extractDigits } from './digits';
 
-/** Returns the ASCII digits of `text`, converting full-width ones. */
-export function extractDigits(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '');
-}
+const POSTCODE_MASK = [/\d/, /\d/, /\d/, '-', /\d/, /\d/, /\d/, /\d/];
 
 /** Returns the seven digits of a postcode as typed, or `null` if it has any other number of digits. */
 export function parsePostcode(text: string): string | null {

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
-import { extractDigits } from '../../utils/postcode';
+import { extractDigits } from '../../utils/digits';
 import { Field, Row, Text, useFieldStyles } from '../ui';
 
 export const CODE_LENGTH = 6;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMonthlyEstimateQuery } from '../../hooks/useQuotes';
 import { formatNumber, formatYen, useI18n } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { extractDigits } from '../../utils/postcode';
+import { extractDigits } from '../../utils/digits';
 import {
   AmountRow,
   Column,

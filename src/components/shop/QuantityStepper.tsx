@@ -4,7 +4,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useI18n } from '../../i18n';
 import { createThemedStyles, radii } from '../../theme';
 import { MAX_QUANTITY } from '../../utils/cart';
-import { Column, IconButton, Notice, Row, Text } from '../ui';
+import {
+  Column,
+  IconButton,
+  Notice,
+  Row,
+  Text,
+  useChangeAnnouncement,
+} from '../ui';
 
 interface QuantityStepperProps extends PropsWithChildren {
   productName: string;
@@ -24,6 +31,8 @@ export function QuantityStepper({
   const { t } = useI18n();
   const styles = useStyles();
   const [isCapExceeded, setIsCapExceeded] = useState(false);
+  const quantityLabel = t('shop.quantity.value', { quantity });
+  useChangeAnnouncement(quantityLabel);
 
   function requestQuantity(requestedQuantity: number): void {
     setIsCapExceeded(requestedQuantity > maxQuantity);
@@ -44,8 +53,7 @@ export function QuantityStepper({
           <Text
             variant="bodyStrong"
             align="center"
-            aria-label={t('shop.quantity.value', { quantity })}
-            aria-live="polite"
+            aria-label={quantityLabel}
             style={styles.quantity}
           >
             {quantity}

@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 import type { ShopOrder } from '../../hooks/useShopOrders';
 import { useI18n } from '../../i18n';
 import { spacing } from '../../theme';
-import { Card, Column, IconTile, StepIndicator, Text } from '../ui';
+import {
+  Card,
+  Column,
+  IconTile,
+  StepIndicator,
+  Text,
+  useChangeAnnouncement,
+} from '../ui';
 import {
   findConfirmedPayment,
   getShopOrderState,
@@ -22,22 +29,18 @@ export function ShopOrderStatusCard({
   const { t } = useI18n();
   const state = getShopOrderState(order);
   const { tone, icon } = STATE_APPEARANCES[state];
+  const title = t(`shop.states.${state}.title`);
+  useChangeAnnouncement(title);
   const payment = findConfirmedPayment(order);
   const stepIndex = ACTIVE_STATUSES.findIndex(
     status => status === order.status,
   );
   return (
     <Card isFlush>
-      <Column
-        accessible
-        aria-live="polite"
-        gap="xs"
-        align="center"
-        style={styles.summary}
-      >
+      <Column accessible gap="xs" align="center" style={styles.summary}>
         <IconTile name={icon} tone={tone} size={56} />
         <Text variant="heading" align="center">
-          {t(`shop.states.${state}.title`)}
+          {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
           {t(`shop.states.${state}.message`, {

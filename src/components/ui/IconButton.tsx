@@ -11,7 +11,6 @@ import { PressableScale } from './PressableScale';
 const VARIANTS = {
   plain: { foreground: 'text', background: null },
   filled: { foreground: 'text', background: 'surfaceMuted' },
-  tinted: { foreground: 'primaryText', background: 'primarySurface' },
   overlay: { foreground: 'text', background: 'surface' },
 } as const satisfies Record<string, Record<string, ColorName | null>>;
 

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatSignedYen, formatYen } from '../../i18n';
+import { formatYen } from '../../i18n';
 import { Text } from './Text';
 import type { TextProps } from './Text';
 
 interface PriceProps extends Omit<TextProps, 'children'> {
   amountJpy: number;
-  /** Prefixes a positive amount with `+`. */
-  isSigned?: boolean;
 }
 
 /** A yen amount on one line. It shrinks instead of wrapping or truncating. */
 export function Price({
   amountJpy,
-  isSigned = false,
   variant = 'bodyStrong',
   style,
   ...props
@@ -28,7 +25,7 @@ export function Price({
       style={[styles.price, style]}
       {...props}
     >
-      {isSigned ? formatSignedYen(amountJpy) : formatYen(amountJpy)}
+      {formatYen(amountJpy)}
     </Text>
   );
 }

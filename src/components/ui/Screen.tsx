@@ -33,7 +33,7 @@ export interface ScreenScaffoldProps extends PropsWithChildren {
   isScrolled?: boolean;
 }
 
-export function useIsTabScreen(): boolean {
+function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 

@@ -15,6 +15,7 @@ import { Card } from './Card';
 import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 800;
+const LIST_ROW_COUNT = 3;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -72,14 +73,10 @@ export function SkeletonGroup({
 }
 
 /** The skeleton of a list of cards with thumbnails. */
-export function ListSkeleton({
-  rowCount = 3,
-}: {
-  rowCount?: number;
-}): ReactNode {
+export function ListSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: LIST_ROW_COUNT }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
             <Skeleton width={88} height={72} radius={radii.input} />

@@ -10,7 +10,6 @@ export const en = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  confirm: 'Confirm',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',

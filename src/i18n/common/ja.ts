@@ -12,7 +12,6 @@ export const ja: typeof en = {
   back: '戻る',
   cancel: 'キャンセル',
   close: '閉じる',
-  confirm: '確定',
   delete: '削除',
   done: '完了',
   edit: '編集',

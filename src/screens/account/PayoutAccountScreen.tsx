@@ -22,7 +22,7 @@ import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { isHolderName, normalizeKana } from '../../utils/kana';
-import { extractDigits } from '../../utils/postcode';
+import { extractDigits } from '../../utils/digits';
 
 const ACCOUNT_TYPES = ['ordinary', 'current'] as const;
 

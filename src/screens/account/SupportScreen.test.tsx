@@ -1,19 +1,17 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createText, mockApi, renderApp } from '../../testing';
+import { createText, mockApi, pressButton, renderApp } from '../../testing';
 
 async function pressContact(name: RegExp) {
-  mockApi
-    .onGet('/seller')
-    .reply(200, {
-      phone: '0120-000-000',
-      supportEmail: 'support@ruri.example',
-      supportHours: createText('Daily'),
-    });
+  mockApi.onGet('/seller').reply(200, {
+    phone: '0120-000-000',
+    supportEmail: 'support@ruri.example',
+    supportHours: createText('Daily'),
+  });
   await renderApp({ tab: 'MyPage', route: { name: 'Support' } });
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 }
 
 test('calls the seller', async () => {
