@@ -12,9 +12,11 @@ pub const POOL_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_CONNECTIONS: u32 = 16;
 /// SQLx tests a connection on release, so a recently used one needs no second round trip.
 const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
-const SESSION_SETTINGS: [(&str, &str); 3] = [
+const SESSION_SETTINGS: [(&str, &str); 4] = [
     // Compiling a query costs more than running any of this server's queries.
     ("jit", "off"),
+    // The default assumes a spinning disk, and prefers table scans to indexes.
+    ("random_page_cost", "1.1"),
     // Shorter than the request timeout. A cancelled request's query would otherwise keep waiting,
     // and keep its connection, so retries on one locked row would exhaust the pool.
     ("lock_timeout", "12s"),

@@ -1,7 +1,5 @@
 use std::time::Duration;
 
-use apalis::layers::retry::backoff::{ExponentialBackoffMaker, MakeBackoff};
-use apalis::layers::retry::{HasherRng, RetryPolicy};
 use apalis::prelude::*;
 use apalis_postgres::{Config, PostgresStorage};
 use serde::{Deserialize, Serialize};
@@ -18,9 +16,8 @@ const QUEUE_NAME: &str = "ruri-jobs";
 const CONCURRENCY: usize = 16;
 /// With MAX_RETRY_DELAY, a job outlasts an outage of about a day.
 const MAX_ATTEMPTS: usize = 1500;
-const MIN_RETRY_DELAY: Duration = Duration::from_millis(500);
 const MAX_RETRY_DELAY: Duration = Duration::from_secs(60);
-/// Finds jobs that no notification announces: those returned to the queue by a failed worker.
+/// Finds jobs that no notification announces: retries, and those of a failed worker.
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 const MAX_MISSED_HEARTBEATS: usize = 4;
@@ -64,14 +61,9 @@ async fn run_worker_once(state: &AppState, shutdown: CancellationToken) -> anyho
         .with_config(config)
         .with_pubsub()
         .poll_with_strategy(Strategy::new().interval(POLL_INTERVAL));
-    let backoff =
-        ExponentialBackoffMaker::new(MIN_RETRY_DELAY, MAX_RETRY_DELAY, 0.2, HasherRng::default())?
-            .make_backoff();
     // A unique name lets the heartbeat timeout return a stopped worker's jobs to the queue.
     WorkerBuilder::new(format!("jobs-{}", Uuid::new_v4()))
         .backend(backend)
-        .retry(RetryPolicy::retries(MAX_ATTEMPTS).with_backoff(backoff))
-        // Inside the retry layer, so that jobs in backoff do not block the others.
         .concurrency(CONCURRENCY)
         .data(state.clone())
         .build(run_job)
@@ -83,7 +75,7 @@ async fn run_worker_once(state: &AppState, shutdown: CancellationToken) -> anyho
     Ok(())
 }
 
-async fn run_job(job: Job, state: Data<AppState>) -> Result<(), BoxDynError> {
+async fn run_job(job: Job, task_id: TaskId, state: Data<AppState>) -> Result<(), BoxDynError> {
     let result: anyhow::Result<()> = match job {
         Job::SendMail(mail) => state.mailer.send_mail(&mail).await.map_err(Into::into),
         Job::SendSignInMail { request_id } => send_sign_in_mail(&state, request_id).await,
@@ -94,5 +86,20 @@ async fn run_job(job: Job, state: Data<AppState>) -> Result<(), BoxDynError> {
         return Ok(());
     }
     tracing::warn!("job failed and will be retried: {error:#}");
+    delay_retry(&state, &task_id).await?;
     Err(error.into())
+}
+
+/// apalis fetches a failed job again at its run_at. Its retry layer would wait in memory instead,
+/// where CONCURRENCY failing jobs would block all others.
+async fn delay_retry(state: &AppState, task_id: &TaskId) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE apalis.jobs SET run_at = now() + make_interval(secs => least(2 ^ least(attempts, 16), $2))
+         WHERE id = $1",
+        task_id.to_string(),
+        MAX_RETRY_DELAY.as_secs_f64(),
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
 }
