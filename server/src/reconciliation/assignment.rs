@@ -144,7 +144,7 @@ fn create_status_error(row_id: StatementRowId, status: StatementRowStatus) -> Ap
     ApiError::conflict(ReconciliationErrorCode::StatementRowChanged, detail)
 }
 
-/// Finds the same transfer, recorded by hand on the target of `payment_id`.
+/// Finds the same amount, recorded by hand on the target of `payment_id`, with the nearest date.
 async fn find_receipt(
     connection: &mut PgConnection,
     transfer: &Transfer,
@@ -152,7 +152,8 @@ async fn find_receipt(
 ) -> ApiResult<Option<LedgerEntryId>> {
     let query = sqlx::query_scalar!(
         r#"SELECT id AS "id!: LedgerEntryId" FROM unlinked_receipts
-           WHERE booked_date = $1 AND amount_jpy = $2 AND target_id = (SELECT target_id FROM payments WHERE id = $3)"#,
+           WHERE amount_jpy = $2 AND target_id = (SELECT target_id FROM payments WHERE id = $3)
+           ORDER BY abs(booked_date - $1::date) LIMIT 1"#,
         transfer.booked_date,
         transfer.amount_jpy.0,
         payment_id.0,

@@ -53,8 +53,10 @@ pub async fn match_transfers(
             match_by_reference(transfer, &payments)
         }
     }));
-    let receipts = list_unlinked_receipts(connection, &dates).await?;
-    link_receipts(transfers, &mut matches, receipts);
+    let target_ids = Vec::from_iter(payments.values().map(|payment| payment.target_id));
+    let mut receipts = list_unlinked_receipts(connection, &dates, &target_ids).await?;
+    link_receipts(transfers, &mut matches, &mut receipts);
+    unmatch_possible_duplicates(transfers, &mut matches, &receipts);
     Ok(matches)
 }
 
@@ -75,7 +77,7 @@ fn match_by_reference(transfer: &Transfer, payments: &HashMap<String, Payment>) 
 fn link_receipts(
     transfers: &[&Transfer],
     matches: &mut [Match],
-    mut receipts: Vec<UnlinkedReceipt>,
+    receipts: &mut Vec<UnlinkedReceipt>,
 ) {
     for (transfer, current_match) in transfers.iter().zip(matches.iter_mut()) {
         if let Match::Payment(payment) = current_match
@@ -112,6 +114,23 @@ fn link_receipts(
             if candidate_count == 1 {
                 matches[transfer_index] = Match::Receipt(receipts.remove(receipt_index));
             }
+        }
+    }
+}
+
+/// A receipt of the same order and amount may be this transfer, recorded under a wrong date.
+fn unmatch_possible_duplicates(
+    transfers: &[&Transfer],
+    matches: &mut [Match],
+    receipts: &[UnlinkedReceipt],
+) {
+    for (transfer, current_match) in transfers.iter().zip(matches) {
+        if let Match::Payment(payment) = current_match
+            && receipts.iter().any(|receipt| {
+                (receipt.target_id, receipt.amount_jpy) == (payment.target_id, transfer.amount_jpy)
+            })
+        {
+            *current_match = Match::None;
         }
     }
 }
@@ -153,14 +172,19 @@ async fn list_referenced_payments(
 async fn list_unlinked_receipts(
     connection: &mut PgConnection,
     dates: &[NaiveDate],
+    target_ids: &[Uuid],
 ) -> ApiResult<Vec<UnlinkedReceipt>> {
     let query = sqlx::query_as!(
         UnlinkedReceipt,
         r#"SELECT id AS "id!", booked_date AS "booked_date!", amount_jpy AS "amount_jpy!",
                target_id AS "target_id!", target_number AS "target_number!",
                payment_kind AS "payment_kind!: _", payer_name_kana AS "payer_name_kana!"
-           FROM unlinked_receipts WHERE booked_date = ANY($1) ORDER BY id"#,
+           FROM (
+               SELECT * FROM unlinked_receipts WHERE booked_date = ANY($1)
+               UNION SELECT * FROM unlinked_receipts WHERE target_id = ANY($2)
+           ) receipts ORDER BY id"#,
         dates,
+        target_ids,
     );
     Ok(query.fetch_all(connection).await?)
 }

@@ -125,3 +125,29 @@ async fn reopening_linked_row_keeps_receipt() {
     assert_eq!(list_rows(&server).await[0]["status"], "unmatched");
     assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
 }
+
+/// Records the deposit on 2 April, a day after the date of the test statements.
+async fn record_deposit_a_day_late(server: &SalesServer) -> PendingDeposit<'_> {
+    server.clock.advance_by(chrono::TimeDelta::days(1));
+    record_deposit(server, "ヤマダ タロウ").await
+}
+
+#[tokio::test]
+async fn never_credits_row_whose_amount_was_recorded_under_another_date() {
+    let server = SalesServer::start().await;
+    let deposit = record_deposit_a_day_late(&server).await;
+    let row = import_deposit_row(&server, &deposit.reference).await;
+    assert_eq!(row["status"], "unmatched");
+    assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
+}
+
+#[tokio::test]
+async fn assigning_row_recorded_under_another_date_only_links_it() {
+    let server = SalesServer::start().await;
+    let deposit = record_deposit_a_day_late(&server).await;
+    let row = import_deposit_row(&server, &deposit.reference).await;
+    let response = assign_row(&server, &row, &deposit.payment).await;
+    response.expect_success();
+    assert_eq!(list_rows(&server).await[0]["status"], "linked");
+    assert_eq!(get_totals(&deposit.purchase).await[1], 50_000);
+}
