@@ -99,10 +99,9 @@ async fn record_target_transfer(
 ) -> EntryResponse {
     let mut transaction = state.pool.begin().await?;
     let target = lock_target(&mut transaction, first_kind, target_id).await?;
-    let payment_id = match list_target_payments(&mut transaction, target_id)
-        .await?
-        .last()
-    {
+    let payments = list_target_payments(&mut transaction, target_id).await?;
+    let pending_transfer = payments.iter().find(|item| item.is_pending_transfer());
+    let payment_id = match pending_transfer.or(payments.last()) {
         Some(payment) => payment.id,
         None => {
             let unexpected_amount = AmountDue {

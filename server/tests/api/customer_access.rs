@@ -9,6 +9,7 @@ use ruri_dev::seed::orders::{Purchase, create_delivery_request, get_text};
 use serde_json::{Value, json};
 
 use crate::accounts::fixtures::create_address;
+use crate::documents::fixtures::list_order_documents;
 use crate::shop::fixtures::ShopServer;
 
 /// Inputs that do not identify a customer's record.
@@ -104,10 +105,12 @@ impl<'a> Records<'a> {
         let quote = server.save_quote().await;
         let address = buyer.post("/addresses", create_address("1-1")).await.body;
         let shop_order_id = server.order_mugs("awaiting_payment").await.order_id;
+        let documents = list_order_documents(&purchase).await;
         let values = [
             ("orderId", purchase.order_id.as_str()),
             ("quoteId", get_id(&quote)),
             ("/addresses", get_id(&address)),
+            ("/documents", get_id(&documents[0])),
             ("/media", get_text(&contract["signatureKey"])),
             ("/orders", &purchase.order_id),
             ("/payments", get_id(&payment)),

@@ -1,6 +1,6 @@
 mod access;
 mod content;
-mod fixtures;
+pub mod fixtures;
 mod issuing;
 mod receipts;
 mod saved_quote;
