@@ -11,6 +11,7 @@ use serde_json::{Value, json};
 use crate::accounts::fixtures::create_address;
 use crate::documents::fixtures::list_order_documents;
 use crate::shop::fixtures::ShopServer;
+use crate::test_drives::fixtures::book_sample_slot;
 
 /// Inputs that do not identify a customer's record.
 const PUBLIC_ID_NAMES: [&str; 7] = [
@@ -106,6 +107,7 @@ impl<'a> Records<'a> {
         let address = buyer.post("/addresses", create_address("1-1")).await.body;
         let shop_order_id = server.order_mugs("awaiting_payment").await.order_id;
         let documents = list_order_documents(&purchase).await;
+        let booking = book_sample_slot(&server.operator, buyer, &server.catalogue.model_id).await;
         let values = [
             ("orderId", purchase.order_id.as_str()),
             ("quoteId", get_id(&quote)),
@@ -116,6 +118,7 @@ impl<'a> Records<'a> {
             ("/payments", get_id(&payment)),
             ("/quotes", get_id(&quote)),
             ("/shop-orders", &shop_order_id),
+            ("/test-drive-bookings", get_id(&booking)),
         ];
         Self {
             values: HashMap::from(values.map(|(key, value)| (key, value.to_owned()))),

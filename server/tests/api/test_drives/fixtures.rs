@@ -1,5 +1,6 @@
 use derive_more::Deref;
 use ruri_dev::api_client::{ApiClient, ApiResponse, get_id};
+use ruri_dev::seed::test_drives::create_schedule;
 use serde_json::{Value, json};
 
 use crate::catalogue::fixtures::{create_model_details, create_record};
@@ -142,4 +143,18 @@ pub async fn cancel_booking(customer: &ApiClient, booking: &Value) -> ApiRespons
             json!({}),
         )
         .await
+}
+
+/// Opens a store with one slot, for a server other than `StoreServer`, and returns its booking.
+pub async fn book_sample_slot(operator: &ApiClient, customer: &ApiClient, model_id: &str) -> Value {
+    let store_id = create_record(operator, "stores", create_store_details(model_id)).await;
+    let path = format!("/stores/{store_id}/slots");
+    let date = "2027-04-03".parse().unwrap();
+    let schedule = create_schedule(&json!([model_id]), date, date, &["10:00"]);
+    let response = operator.post(&format!("/operator{path}"), schedule).await;
+    response.expect_success();
+    let slots = list_items(customer, &path).await;
+    book_slot(customer, get_id(&slots[0]))
+        .await
+        .expect_success()
 }

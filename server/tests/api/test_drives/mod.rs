@@ -1,6 +1,6 @@
 mod bookings;
 mod cancellation;
-mod fixtures;
+pub mod fixtures;
 mod mail;
 mod operator;
 mod slots;
