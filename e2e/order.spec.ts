@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Account } from './support/accounts';
+import { signInAccount, type Account } from './support/accounts';
 import { openApp } from './support/app';
 import { registerVehicle } from './support/consoleOrders';
 import { expect, test } from './support/fixtures';
@@ -56,6 +56,19 @@ test('acceptance check 7: a declined card shows the failure, records it and leav
     paidJpy: 0,
     payments: [{ status: 'failed', failureReason: 'declined' }],
   });
+});
+
+test('acceptance check 8: at balance_due, ¥4,750,000 is due and Pay Balance is enabled', async ({
+  page,
+}) => {
+  const account = await signInAccount('customer', 'balance@example.com');
+  const { items } = await (await account.api.get('/orders')).json();
+  expect(items).toMatchObject([{ status: 'balance_due', totalJpy: 4_800_000 }]);
+
+  await openApp(page, { path: `/orders/${items[0].id}`, account });
+
+  await expect(page.getByTestId('due-amount')).toHaveText('Due¥4,750,000');
+  await expect(getButton(page, 'Pay Balance')).toBeEnabled();
 });
 
 test('acceptance check 9: the customer’s own referral code is refused', async ({
