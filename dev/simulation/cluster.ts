@@ -2,6 +2,8 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -19,6 +21,12 @@ const POSTGRES_PORT = 5432;
 
 function createServiceProxy(port: number): TcpProxy {
   return new TcpProxy(port + PROXY_PORT_OFFSET, { host: LOOPBACK, port });
+}
+
+async function readSubject(message: Readable): Promise<string | undefined> {
+  // Parsing the body too would slow the simulation.
+  const [headers = ''] = (await text(message)).split('\r\n\r\n', 1);
+  return (await simpleParser(headers)).subject;
 }
 
 /** Two dev servers on one database, which reach PostgreSQL, S3 and SMTP through proxies. */
@@ -112,7 +120,7 @@ export class Cluster {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       onData: (stream, { envelope }, acknowledge) => {
-        simpleParser(stream, { skipTextToHtml: true }).then(({ subject }) => {
+        readSubject(stream).then(subject => {
           this.deliveredMail.push(`${envelope.rcptTo[0]?.address}\t${subject}`);
           acknowledge();
         }, acknowledge);
