@@ -8,9 +8,12 @@ import {
   createProblem,
   getCurrentRoute,
   mockApi,
+  pressButton,
   renderApp,
   renderComponent,
 } from '../testing';
+import { readStoredJson, writeStoredJson } from '../utils/storage';
+import { createUserStorageKey } from '../utils/userStorage';
 import { SESSION_TOKEN_KEY, useSession } from './SessionContext';
 
 function UserName() {
@@ -56,6 +59,18 @@ test('signing out removes the token and the cached data without another request'
   expect(
     mockApi.history.get.filter(({ url }) => url === '/user-name'),
   ).toHaveLength(1);
+});
+
+test("signing out removes the user's stored values", async () => {
+  const storageKey = createUserStorageKey('idempotencyKey');
+  await renderComponent(<UserName />, { isSignedIn: true });
+  await act(() => writeStoredJson(storageKey, 'key-1'));
+
+  await pressButton('Sign out');
+
+  await waitFor(async () =>
+    expect(await readStoredJson(storageKey)).toBeNull(),
+  );
 });
 
 test('a second user gets their own data', async () => {

@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from './hasErrorCode';
+import { hasNativeErrorCode } from './hasNativeErrorCode';
 import type {
   IdentityButtonProps,
   IdentityCredential,
@@ -55,7 +55,7 @@ async function signInWithApple(): Promise<IdentityCredential | null> {
     }
     return { identityToken, authorizationCode };
   } catch (error) {
-    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) {
+    if (hasNativeErrorCode(error, 'ERR_REQUEST_CANCELED')) {
       return null;
     }
     throw error;

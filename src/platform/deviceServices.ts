@@ -4,7 +4,7 @@ import NativeDeviceInfo from 'react-native-device-info';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import { hasErrorCode } from './hasErrorCode';
+import { hasNativeErrorCode } from './hasNativeErrorCode';
 import type {
   DeviceInfo,
   LocationResult,
@@ -43,7 +43,7 @@ export async function printHtml(html: string): Promise<void> {
     await printAsync({ html, ...A4_PAGE });
   } catch (error) {
     // iOS rejects when the user closes the dialog.
-    if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) {
+    if (!hasNativeErrorCode(error, 'ERR_PRINT_INCOMPLETE')) {
       throw error;
     }
   }

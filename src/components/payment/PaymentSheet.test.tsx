@@ -61,10 +61,15 @@ beforeEach(() => {
   mockApi.onPost('/payments').reply(200, createPayment());
 });
 
-test('the production gateway offers bank transfer only, and shows its details', async () => {
+test('the production gateway offers bank transfer only', async () => {
+  await renderSheet();
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(1);
+});
+
+test('starting a bank transfer shows its details', async () => {
   mockApi.onPost(CONFIRM_URL).reply(200, transfer);
   await renderSheet();
-  expect(await screen.findAllByRole('radio')).toHaveLength(1);
 
   await pressButton('Get transfer details');
 

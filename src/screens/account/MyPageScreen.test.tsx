@@ -87,6 +87,17 @@ test('shares a link with the referral code', async () => {
   });
 });
 
+test('says so when the share sheet fails to open', async () => {
+  const { shareContent } = await renderSignedIn();
+  jest.mocked(shareContent).mockRejectedValue(new Error('no activity'));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+  expect(
+    await screen.findByText('Could not open sharing. Please try again.'),
+  ).toBeOnTheScreen();
+});
+
 test('applies a chosen language to the app and to mail', async () => {
   await renderSignedIn();
 

@@ -180,12 +180,20 @@ test('offers Retry when the calculation fails', async () => {
   await waitForTotal('¥4,539,690');
 });
 
-test('disables Order offline, and calculates with the kept input on reconnection', async () => {
+test('neither calculates nor orders offline', async () => {
+  await renderNewQuote();
+  await setOnline(false);
+
+  enterPostcode('1000001');
+
+  expect(await screen.findByRole('button', { name: 'Order' })).toBeDisabled();
+  expect(getRequestBodies('post', '/quotes/calculate')).toEqual([]);
+});
+
+test('calculates with the input typed offline on reconnection', async () => {
   await renderNewQuote();
   await setOnline(false);
   enterPostcode('1000001');
-  expect(await screen.findByRole('button', { name: 'Order' })).toBeDisabled();
-  expect(getRequestBodies('post', '/quotes/calculate')).toEqual([]);
 
   await setOnline(true);
 

@@ -83,14 +83,10 @@ test('pull to refresh loads the catalogue again', async () => {
 test('shows the cached catalogue after an offline cold start', async () => {
   mockCatalogue();
   await renderApp();
-  await waitFor(
-    async () =>
-      expect(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain(
-        'Minamo',
-      ),
-    {
-      timeout: 10_000,
-    },
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain(
+      'Minamo',
+    ),
   );
   screen.unmount();
   mockApi.reset();

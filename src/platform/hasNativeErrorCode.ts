@@ -1,4 +1,4 @@
 /** Tests the `code` with which a native module rejected a call. */
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
