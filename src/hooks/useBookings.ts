@@ -1,11 +1,5 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type {
-  InfiniteData,
   UseInfiniteQueryResult,
   UseMutationResult,
   UseQueryResult,
@@ -14,6 +8,7 @@ import type {
 import { useSession } from '../context/SessionContext';
 import { api } from '../services/api';
 import type { Schemas } from '../services/api';
+import { findListedItem, usePagedQuery } from './usePagedQuery';
 import { SLOTS_KEY } from './useStores';
 
 type Booking = Schemas['TestDriveBooking'];
@@ -26,13 +21,9 @@ const bookingKeys = {
 
 /** Upcoming bookings come first. */
 export function useBookingsQuery(): UseInfiniteQueryResult<Booking[]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: bookingKeys.list,
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/test-drive-bookings', { query: { cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor ?? undefined,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    fetchPage: request => api.get('/test-drive-bookings', request),
     enabled: useSession().isSignedIn,
   });
 }
@@ -44,10 +35,7 @@ export function useBookingQuery(id: string): UseQueryResult<Booking> {
     queryFn: ({ signal }) =>
       api.get('/test-drive-bookings/{id}', { path: { id }, signal }),
     placeholderData: () =>
-      queryClient
-        .getQueryData<InfiniteData<{ items: Booking[] }>>(bookingKeys.list)
-        ?.pages.flatMap(page => page.items)
-        .find(booking => booking.id === id),
+      findListedItem<Booking>(queryClient, bookingKeys.list, id),
     enabled: useSession().isSignedIn,
   });
 }

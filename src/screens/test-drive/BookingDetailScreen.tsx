@@ -11,6 +11,7 @@ import {
   SignedOutState,
   Skeleton,
   SkeletonGroup,
+  useAnnouncement,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useBookingQuery } from '../../hooks/useBookings';
@@ -27,6 +28,7 @@ export function BookingDetailScreen({
   const query = useBookingQuery(route.params.bookingId);
   const title = t('testDrive.booking.title');
   const isConfirmation = route.params.isNew && query.data?.isUpcoming;
+  useAnnouncement(isConfirmation && t('testDrive.booking.confirmed'));
 
   function renderFooter(): ReactNode {
     if (isConfirmation) {
