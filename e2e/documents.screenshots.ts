@@ -10,7 +10,7 @@ import {
   openDocument,
   printToPdf,
   RARE_KANJI_NAME,
-  recordTransfer,
+  postTransferReceipt,
   saveName,
 } from './support/documents';
 import { test } from './support/fixtures';
@@ -35,7 +35,7 @@ async function createOrderWithVoidReceipt(
 ): Promise<Order> {
   const order = await createOrder(customer, operator, 'balance_due');
   const payment = await startTransfer(customer, order.id, 'balance');
-  const entryId = await recordTransfer(operator, payment.id, 2_000_000);
+  const entryId = await postTransferReceipt(operator, payment.id, 2_000_000);
   await operator.api.post(`/operator/ledger-entries/${entryId}/reversal`, {
     data: { reason: 'Paid by another customer' },
   });

@@ -7,7 +7,7 @@ import {
   openDocument,
   printToPdf,
   RARE_KANJI_NAME,
-  recordTransfer,
+  postTransferReceipt,
   saveName,
 } from './support/documents';
 import { expect, test } from './support/fixtures';
@@ -73,7 +73,7 @@ test('a receipt appears when the operator records a transfer', async ({
   await openApp(page, { path: `/orders/${order.id}`, account: customer });
   await page.getByRole('button', { name: /Signed contract/ }).waitFor();
 
-  await recordTransfer(operator, payment.id, 20_000);
+  await postTransferReceipt(operator, payment.id, 20_000);
 
   const receipt = await openDocument(page, /Deposit receipt/);
   await expect(receipt.getByText('¥20,000')).toBeVisible();

@@ -52,7 +52,7 @@ export async function printToPdf(
 }
 
 /** Records a transfer that arrived today, and returns the id of its ledger entry. */
-export async function recordTransfer(
+export async function postTransferReceipt(
   operator: Account,
   paymentId: string,
   amountJpy: number,

@@ -14,6 +14,11 @@ declare module 'i18next' {
 
 const LANGUAGE_KEY = 'ruri.consoleLanguage';
 
+export const LANGUAGE_OPTIONS: { value: 'ja' | 'en'; label: string }[] = [
+  { value: 'ja', label: '日本語' },
+  { value: 'en', label: 'English' },
+];
+
 i18next.on('languageChanged', language => {
   document.documentElement.lang = language;
   dayjs.locale(language);

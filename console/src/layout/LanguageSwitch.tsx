@@ -2,12 +2,7 @@ import { Segmented } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectLanguage } from '../i18n';
-
-const OPTIONS = [
-  { value: 'ja', label: '日本語' },
-  { value: 'en', label: 'English' },
-];
+import { LANGUAGE_OPTIONS, selectLanguage } from '../i18n';
 
 export function LanguageSwitch(): ReactNode {
   const { t, i18n } = useTranslation();
@@ -15,7 +10,7 @@ export function LanguageSwitch(): ReactNode {
     <Segmented
       size="small"
       aria-label={t('common.language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={i18n.resolvedLanguage}
       onChange={selectLanguage}
     />

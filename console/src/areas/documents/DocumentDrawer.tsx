@@ -5,13 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { api, type Schemas } from '../../api/client';
 import { QueryState } from '../../components/QueryState';
+import { LANGUAGE_OPTIONS } from '../../i18n';
 import { getLanguage } from '../../utils/format';
 
 const DRAWER_WIDTH = 860;
-const LANGUAGE_OPTIONS: { value: Schemas['Language']; label: string }[] = [
-  { value: 'ja', label: '日本語' },
-  { value: 'en', label: 'English' },
-];
 
 interface DocumentDrawerProps {
   summary: Schemas['DocumentSummary'];

@@ -37,12 +37,12 @@ export function DocumentsCard({ orderId }: { orderId: string }): ReactNode {
     },
     {
       title: t('documents.amount'),
-      align: 'right',
+      align: 'end',
       render: (_, { amountJpy }) => formatYen(amountJpy),
     },
     {
       key: 'actions',
-      align: 'right',
+      align: 'end',
       render: (_, summary) => (
         <Button
           size="small"
