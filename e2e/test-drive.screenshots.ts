@@ -30,7 +30,7 @@ defineScreenshots('test drive booking', async ({ page, capture }) => {
   await page.getByRole('radio', { name: /^14:00/ }).click();
   await capture('test-drive-sheet');
 
-  await clickButton(page, /Confirm booking|予約を確定する/);
+  await clickButton(page, /Confirm booking|予約を確定/);
   await page.getByText(/You’re booked|ご予約を承りました/).waitFor();
   await capture('test-drive-confirmation');
 

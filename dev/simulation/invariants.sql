@@ -77,7 +77,7 @@ WHERE referrals.status::text <> CASE orders.status WHEN 'delivered' THEN 'earned
 
 WITH counts (email, reward_count, notice_count) AS (
     SELECT email, 1, 0 FROM reward_details JOIN simulation.customers ON customers.id = user_id WHERE status = 'earned'
-    UNION ALL SELECT recipient, 0, 1 FROM simulation.queued_mail WHERE subject = 'ご紹介特典が確定しました'
+    UNION ALL SELECT recipient, 0, 1 FROM simulation.queued_mail WHERE subject = '紹介特典が確定しました'
 )
 SELECT 'each reward is earned once', email FROM counts GROUP BY email HAVING sum(reward_count) <> sum(notice_count);
 

@@ -29,7 +29,7 @@ pub async fn send_status_notice(
                 "ご注文ありがとうございます。アプリで契約内容をご確認のうえ、ご署名ください。期限を過ぎると、ご注文は自動的にキャンセルされます。",
                 "Thank you for your order. Please read and sign the contract in the app. An order that is not signed in time is cancelled.",
             )
-            .with_detail("お支払総額", "Total", order.total_jpy)
+            .with_detail("お支払い総額", "Total", order.total_jpy)
             .with_detail("ご署名期限", "Sign by", format_deadline(OFFER_PERIOD)),
         OrderStatus::AwaitingDeposit => notice
             .with_subject("申込金のお支払いのお願い", "Please pay your deposit")
@@ -38,7 +38,7 @@ pub async fn send_status_notice(
                 "Thank you for signing. Your order is confirmed once the deposit is paid.",
             )
             .with_detail("申込金", "Deposit", order.deposit_jpy)
-            .with_detail("お支払期限", "Pay by", format_deadline(OFFER_PERIOD)),
+            .with_detail("お支払い期限", "Pay by", format_deadline(OFFER_PERIOD)),
         OrderStatus::Confirmed => describe_confirmation(connection, notice, order).await?,
         OrderStatus::BalanceDue => notice
             .with_subject("残金のお支払いのお願い", "Your balance is due")
@@ -47,7 +47,7 @@ pub async fn send_status_notice(
                 "Your car is registered. Please pay the balance in the app.",
             )
             .with_detail("残金", "Balance", order.get_balance())
-            .with_detail("お支払期限", "Pay by", format_deadline(BALANCE_PERIOD)),
+            .with_detail("お支払い期限", "Pay by", format_deadline(BALANCE_PERIOD)),
         OrderStatus::PaidInFull => notice
             .with_subject("納車希望日をお選びください", "Choose your delivery date")
             .with_paragraph(
@@ -81,7 +81,7 @@ async fn describe_confirmation(
         .get_delivery_window()?
         .format_dates(notice.language);
     let notice = notice
-        .with_subject("ご注文が確定しました", "Your order is confirmed")
+        .with_subject("ご成約ありがとうございます", "Your order is confirmed")
         .with_paragraph(
             "お車の準備を始めます。登録に必要な書類をご郵送ください。取得方法はアプリでご案内しています。登録が完了しましたら、残金のお支払いをご案内いたします。",
             "We will now prepare your car. Please post the documents that we need to register it; the app explains how to get each one. We will then ask for the balance.",
@@ -142,8 +142,8 @@ pub async fn send_balance_reminder(
             "残金のご入金がまだ確認できておりません。すでにお振り込み済みの場合は、行き違いですのでご容赦ください。",
             "We have not yet received your balance. If you have just transferred it, please ignore this message.",
         )
-        .with_detail("お支払残額", "Amount due", due_jpy)
-        .with_detail("お支払期限", "Pay by", due_date)
+        .with_detail("お支払い残額", "Amount due", due_jpy)
+        .with_detail("お支払い期限", "Pay by", due_date)
         .send_notice(connection)
         .await
 }

@@ -60,10 +60,10 @@ fn compose_notice(
         ),
         BookingEvent::CancelledByCustomer => notice
             .with_subject("試乗のご予約をキャンセルしました", "Your test drive is cancelled")
-            .with_paragraph("以下のご予約をキャンセルしました。またのご予約をお待ちしております。", "We have cancelled this booking as you asked. You are welcome to book again."),
+            .with_paragraph("下記のご予約をキャンセルしました。またのご予約をお待ちしております。", "We have cancelled this booking as you asked. You are welcome to book again."),
         BookingEvent::CancelledByStore => notice
             .with_subject("試乗のご予約の中止について", "We had to cancel your test drive")
-            .with_paragraph("誠に申し訳ございません。店舗の都合により、以下の試乗を中止いたしました。お手数ですが、アプリから別の日時をお選びください。", "We are sorry: the store can no longer offer this test drive. Please choose another time in the app."),
+            .with_paragraph("誠に申し訳ございません。店舗の都合により、下記の試乗を中止いたしました。お手数ですが、アプリから別の日時をお選びください。", "We are sorry: the store can no longer offer this test drive. Please choose another time in the app."),
     };
     notice
         .with_detail(

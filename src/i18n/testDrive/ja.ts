@@ -19,10 +19,10 @@ export const ja: typeof en = {
     byPrefecture: '都道府県順（北から）',
     openDates: '{{fromDate, monthDay}}〜{{toDate, monthDay}} 開催',
     noneForModel:
-      '現在このモデルに試乗できる店舗はありません。ほかのモデルをお選びください。',
+      '現在、このモデルに試乗できる店舗はありません。ほかのモデルをお選びください。',
     empty: '開催中の店舗はありません',
     emptyMessage:
-      'ポップアップストアの日程が決まり次第、こちらでご案内します。',
+      'ポップアップストアの日程が決まりしだい、こちらでご案内します。',
   },
   sheet: {
     date: '日付',
@@ -31,11 +31,11 @@ export const ja: typeof en = {
     seatsLeft: '残り{{seatCount}}枠',
     full: '満席',
     noSlots:
-      '現在このモデルの試乗枠はありません。ほかのモデルか店舗をお選びください。',
+      '現在、このモデルの試乗枠はありません。ほかのモデルか店舗をお選びください。',
     noSlotsOnDate: 'この日の試乗枠はありません。ほかの日をお選びください。',
     summary:
       '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}〜{{endsAt, time}}',
-    confirm: '予約を確定する',
+    confirm: '予約を確定',
     signInAndConfirm: 'ログインして予約する',
   },
   bookings: {
@@ -62,7 +62,7 @@ export const ja: typeof en = {
       'キャンセルは開始の2時間前（{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}）まで承ります。',
     cancellationRule: 'キャンセルは開始の2時間前までです',
     cancel: '予約をキャンセル',
-    cancelTitle: '予約を取り消しますか？',
+    cancelTitle: 'キャンセルしますか？',
     cancelMessage:
       '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}、{{storeName}}でのご予約をキャンセルします。',
     cancelConfirm: 'キャンセルする',
@@ -77,7 +77,7 @@ export const ja: typeof en = {
     slot_unavailable:
       'この時間の受付は終了しました。ほかの時間をお選びください。',
     booking_exists_on_date:
-      '{{date, monthDay}}はすでにご予約があります。試乗は1日1回までです。別の日を選ぶか、先のご予約をキャンセルしてください。',
+      '{{date, monthDay}}はすでにご予約があります。試乗は1日1回までです。別の日をお選びいただくか、その日のご予約をキャンセルしてください。',
     cancellation_closed:
       'キャンセルは開始の2時間前までのため、このご予約はキャンセルできません。',
   },

@@ -37,7 +37,7 @@ export const ja: typeof en = {
     booked: '予約数',
     full: '満席',
     empty: 'この日の試乗枠はありません。',
-    removeTitle: '{{time}} の試乗枠を削除しますか？',
+    removeTitle: '{{time}}の試乗枠を削除しますか？',
     removeDescription:
       'この枠の予約（現在{{bookedCount}}件）はキャンセルされ、お客様にメールでお知らせします。',
   },

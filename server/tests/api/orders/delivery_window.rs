@@ -49,7 +49,7 @@ async fn estimates_eight_to_eleven_weeks_without_lead_time() {
 async fn mails_window_and_document_deadline_on_confirmation() {
     let server = SalesServer::start().await;
     server.create_purchase("confirmed").await;
-    let text = &server.list_buyer_mail("ご注文が確定").await[0];
+    let text = &server.list_buyer_mail("ご成約ありがとう").await[0];
     for line in [
         "納車予定時期: 2027年5月13日〜2027年5月27日",
         "車庫証明: 2027年4月15日までに投函",
