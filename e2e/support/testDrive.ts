@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { formatTokyoDate, getTokyoDate } from '../../src/i18n/format';
 import type { Account } from './accounts';
 import { openApp } from './app';
+import { fetchModel } from './configurator';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -29,11 +30,7 @@ export async function createSlot(
   { api }: Account,
   startsAt: Date,
 ): Promise<TestSlot> {
-  const { models } = await (await api.get('/catalogue')).json();
-  const modelIds = [
-    models.find((model: { name: { en: string } }) => model.name.en === 'Minamo')
-      .id,
-  ];
+  const modelIds = [(await fetchModel('Minamo')).id];
   const storeName = `Store ${randomUUID().slice(0, 8)}`;
   const date = getTokyoDate(startsAt);
   const response = await api.post('/operator/stores', {

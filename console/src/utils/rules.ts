@@ -31,6 +31,19 @@ export function createYenRules(min = 0, max = MAX_AMOUNT_JPY): FormRule[] {
   return [{ required: true }, { type: 'integer', min, max, message }];
 }
 
+export function createRangeRule(
+  min: number,
+  max: number,
+  type: 'integer' | 'number' = 'integer',
+): FormRule {
+  return {
+    type,
+    min,
+    max,
+    message: i18next.t(`common.validation.range.${type}`, { min, max }),
+  };
+}
+
 /** Converts an optional text field's value for the API, which refuses empty text. */
 export function convertBlankToNull(text?: string | null): string | null {
   return text?.trim() || null;

@@ -3,23 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../api/client';
+import { AddButton } from '../../components/AddButton';
 import { DataTable } from '../../components/DataTable';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
 import { MediaUpload } from '../../components/MediaUpload';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { TextPair } from '../../components/TextPair';
+import { Thumbnail } from '../../components/Thumbnail';
 import { formatYen, localize } from '../../utils/format';
 import { createRecordOptions, ListingFields, NameField } from './fields';
 import { OfferStatus } from './OfferStatus';
-import { AddButton, RowActions } from './RecordButtons';
+import { RowActions } from './RecordButtons';
 import {
   getModelName,
   getNextSortOrder,
   useOfferedModels,
   useRecordsQuery,
 } from './records';
-import { Thumbnail } from './Thumbnail';
 
 export function AccessoriesPage(): ReactNode {
   const { t } = useTranslation();

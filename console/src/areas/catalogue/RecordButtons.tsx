@@ -1,4 +1,3 @@
-import { PlusOutlined } from '@ant-design/icons';
 import { Flex } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +12,6 @@ const REFERRING_TABLES = [
   'colours',
   'accessories',
 ] as const;
-
-export function AddButton<Values>(props: FormButtonProps<Values>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FormButton<Values>
-      width={720}
-      submitLabel={t('common.add')}
-      buttonProps={{ type: 'primary', icon: <PlusOutlined aria-hidden /> }}
-      {...props}
-    />
-  );
-}
 
 interface DeleteButtonProps {
   name: string;

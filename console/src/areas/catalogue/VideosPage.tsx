@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { api, client, CURSOR_PAGING, type Schemas } from '../../api/client';
 import { getPublicMediaUrl } from '../../api/files';
+import { AddButton } from '../../components/AddButton';
 import { PagedTable } from '../../components/DataTable';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
 import { MediaUpload } from '../../components/MediaUpload';
+import { NumberInput } from '../../components/NumberInput';
 import { Page } from '../../components/Page';
+import { Thumbnail } from '../../components/Thumbnail';
 import { localize } from '../../utils/format';
-import { REQUIRED_RULES } from '../../utils/rules';
-import { createRangeRule, NumberInput } from './NumberInput';
-import { AddButton, RowActions } from './RecordButtons';
-import { Thumbnail } from './Thumbnail';
+import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
+import { RowActions } from './RecordButtons';
 
 const MAX_DURATION_SEC = 65_535;
 const STREAM_KEY_PATH = ['details', 'streamKey'];

@@ -17,10 +17,6 @@ export const en = {
     other:
       'Stores or test drives use it. To stop selling it, turn off “On sale”.',
   },
-  range: {
-    integer: 'Enter a whole number from {{min}} to {{max}}.',
-    number: 'Enter a number from {{min}} to {{max}}.',
-  },
   status: {
     offered: 'In the app',
     notOffered: 'Not in the app yet',

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
+import { NumberInput } from '../../components/NumberInput';
 import { localize } from '../../utils/format';
-import { REQUIRED_RULES } from '../../utils/rules';
-import { createRangeRule, NumberInput } from './NumberInput';
+import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 
 const MAX_SORT_ORDER = 65_535;
 
@@ -40,13 +40,6 @@ export function NameField(): ReactNode {
   return (
     <LocalizedTextField name={['details', 'name']} label={t('common.name')} />
   );
-}
-
-export function createOptions<Value extends string>(
-  values: readonly Value[],
-  getLabel: (value: Value) => string,
-): { value: Value; label: string }[] {
-  return values.map(value => ({ value, label: getLabel(value) }));
 }
 
 export function createRecordOptions(

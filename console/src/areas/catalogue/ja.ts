@@ -21,10 +21,6 @@ export const ja: typeof en = {
     other:
       '店舗または試乗で使われています。販売を終了するには「販売する」をオフにしてください。',
   },
-  range: {
-    integer: '{{min}}〜{{max}}の整数を入力してください。',
-    number: '{{min}}〜{{max}}の数値を入力してください。',
-  },
   status: {
     offered: '販売中',
     notOffered: '未公開',

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { Flex, Select } from 'antd';
+import { Flex } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -7,6 +7,7 @@ import { Link } from 'react-router';
 import { api, client, CURSOR_PAGING, type Schemas } from '../../api/client';
 import { PagedTable } from '../../components/DataTable';
 import { DownloadButton } from '../../components/DownloadButton';
+import { FilterSelect } from '../../components/FilterSelect';
 import { Page } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import { TextPair } from '../../components/TextPair';
@@ -52,27 +53,19 @@ export function OrdersPage(): ReactNode {
           value={search}
           onSearch={setSearch}
         />
-        <Select
-          allowClear
-          aria-label={t('common.status')}
+        <FilterSelect
+          label={t('common.status')}
           placeholder={t('orders.allStatuses')}
-          style={{ flex: '0 0 220px' }}
-          options={ORDER_STATUSES.map(value => ({
-            value,
-            label: t(`orders.status.${value}`),
-          }))}
+          values={ORDER_STATUSES}
+          getLabel={value => t(`orders.status.${value}`)}
           value={status}
           onChange={setStatus}
         />
-        <Select
-          allowClear
-          aria-label={t('orders.task')}
+        <FilterSelect
+          label={t('orders.task')}
           placeholder={t('orders.allTasks')}
-          style={{ flex: '0 0 220px' }}
-          options={TASKS.map(value => ({
-            value,
-            label: t(`workQueue.kinds.${value}`),
-          }))}
+          values={TASKS}
+          getLabel={value => t(`workQueue.kinds.${value}`)}
           value={task}
           onChange={setTask}
         />

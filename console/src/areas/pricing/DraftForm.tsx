@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../api/client';
+import { NumberInput } from '../../components/NumberInput';
 import { PageForm } from '../../components/PageForm';
 import { REQUIRED_RULES } from '../../utils/rules';
-import { NumberInput } from '../catalogue/NumberInput';
 import { BandFields } from './BandFields';
 import { FeeFields } from './FeeFields';
 import { hasAnyAmount, ItemPriceTable } from './ItemPriceTable';
@@ -97,7 +97,7 @@ export function DraftForm({
                   type: 'integer',
                   min: 0,
                   max: MAX_ANNUAL_RATE_BASIS_POINTS,
-                  message: t('catalogue.range.number', {
+                  message: t('common.validation.range.number', {
                     min: 0,
                     max: MAX_ANNUAL_RATE_BASIS_POINTS / 100,
                   }),

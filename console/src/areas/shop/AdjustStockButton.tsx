@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../api/client';
 import { ReasonButton } from '../../components/ConfirmButton';
+import { NumberInput } from '../../components/NumberInput';
 import { localize } from '../../utils/format';
-import { REQUIRED_RULES } from '../../utils/rules';
-import { createRangeRule, NumberInput } from '../catalogue/NumberInput';
+import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 
 const MAX_STOCK = 1_000_000;
 

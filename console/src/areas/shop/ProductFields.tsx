@@ -6,8 +6,8 @@ import type { Schemas } from '../../api/client';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
 import { MediaUpload } from '../../components/MediaUpload';
 import { YenInput } from '../../components/YenInput';
+import { createOptions } from '../../utils/options';
 import { createYenRules, REQUIRED_RULES } from '../../utils/rules';
-import { createOptions } from '../catalogue/fields';
 
 export type ProductValues = Schemas['ProductRequest'];
 

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, client, CURSOR_PAGING, type Schemas } from '../../api/client';
+import { AddButton } from '../../components/AddButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { StatusTag } from '../../components/StatusTag';
 import { TextPair } from '../../components/TextPair';
+import { Thumbnail } from '../../components/Thumbnail';
 import { formatYen, localize } from '../../utils/format';
-import { AddButton, RowActions } from '../catalogue/RecordButtons';
-import { Thumbnail } from '../catalogue/Thumbnail';
+import { RowActions } from '../catalogue/RecordButtons';
 import { AdjustStockButton } from './AdjustStockButton';
 import {
   createProductRequest,

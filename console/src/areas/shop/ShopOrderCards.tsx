@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { TextPair } from '../../components/TextPair';
+import { Thumbnail } from '../../components/Thumbnail';
 import {
   formatAddress,
   formatDateTime,
   formatYen,
   localize,
 } from '../../utils/format';
-import { Thumbnail } from '../catalogue/Thumbnail';
 import { AmountRow } from '../orders/detail/LinesCard';
 import styles from '../orders/detail/LinesCard.module.css';
 

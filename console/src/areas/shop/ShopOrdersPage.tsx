@@ -1,18 +1,18 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { Flex, Select } from 'antd';
+import { Flex } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { api, CURSOR_PAGING, type Schemas } from '../../api/client';
 import { PagedTable } from '../../components/DataTable';
+import { FilterSelect } from '../../components/FilterSelect';
 import { Page } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import { TextPair } from '../../components/TextPair';
+import { Thumbnail } from '../../components/Thumbnail';
 import { formatDate, formatYen, localize } from '../../utils/format';
 import { useSearchParameter } from '../../utils/useSearchParameter';
-import { createOptions } from '../catalogue/fields';
-import { Thumbnail } from '../catalogue/Thumbnail';
 import { SHOP_ORDER_STATUSES, ShopOrderStatusTag } from './ShopOrderStatusTag';
 
 type ShopOrder = Schemas['Page_ShopOrder']['items'][number];
@@ -42,14 +42,11 @@ export function ShopOrdersPage(): ReactNode {
           value={search}
           onSearch={setSearch}
         />
-        <Select
-          allowClear
-          aria-label={t('common.status')}
+        <FilterSelect
+          label={t('common.status')}
           placeholder={t('orders.allStatuses')}
-          style={{ flex: '0 0 220px' }}
-          options={createOptions(SHOP_ORDER_STATUSES, value =>
-            t(`shop.status.${value}`),
-          )}
+          values={SHOP_ORDER_STATUSES}
+          getLabel={value => t(`shop.status.${value}`)}
           value={status}
           onChange={setStatus}
         />

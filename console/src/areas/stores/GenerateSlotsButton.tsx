@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, getData, type Schemas } from '../../api/client';
+import { AddButton } from '../../components/AddButton';
+import { NumberInput } from '../../components/NumberInput';
 import { getTodayInJapan } from '../../utils/format';
-import { REQUIRED_RULES } from '../../utils/rules';
+import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 import { createRecordOptions } from '../catalogue/fields';
-import { createRangeRule, NumberInput } from '../catalogue/NumberInput';
-import { AddButton } from '../catalogue/RecordButtons';
 import { useRecordsQuery } from '../catalogue/records';
 import { DateRangeFields } from './StoreFields';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateInput } from '../../components/DateInput';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
+import { NumberInput } from '../../components/NumberInput';
 import { listPrefectureOptions } from '../../utils/prefectures';
-import { REQUIRED_RULES } from '../../utils/rules';
+import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 import { createRecordOptions } from '../catalogue/fields';
-import { createRangeRule, NumberInput } from '../catalogue/NumberInput';
 import { useRecordsQuery } from '../catalogue/records';
 
 /** `path` is that of the details in the request, so that a refused field shows its error. */

@@ -9,11 +9,11 @@ import {
   getData,
   type Schemas,
 } from '../../api/client';
+import { AddButton } from '../../components/AddButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { TextPair } from '../../components/TextPair';
 import { localize } from '../../utils/format';
-import { AddButton } from '../catalogue/RecordButtons';
 import { getModelName, useRecordsQuery } from '../catalogue/records';
 import { formatOpenDates } from './format';
 import { StoreFields } from './StoreFields';

@@ -60,6 +60,10 @@ export const en = {
   validation: {
     required: 'This field is required.',
     maxLength: 'Use at most {{maxLength}} characters.',
+    range: {
+      integer: 'Enter a whole number from {{min}} to {{max}}.',
+      number: 'Enter a number from {{min}} to {{max}}.',
+    },
     yenRange: 'Enter a whole amount from {{min}} to {{max}}.',
   },
   upload: {

@@ -63,6 +63,10 @@ export const ja: typeof en = {
   validation: {
     required: '必須項目です。',
     maxLength: '{{maxLength}}文字以内で入力してください。',
+    range: {
+      integer: '{{min}}〜{{max}}の整数を入力してください。',
+      number: '{{min}}〜{{max}}の数値を入力してください。',
+    },
     yenRange: '{{min}}〜{{max}}の整数で入力してください。',
   },
   upload: {

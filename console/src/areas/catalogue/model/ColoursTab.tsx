@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../../api/client';
+import { AddButton } from '../../../components/AddButton';
 import { DataTable } from '../../../components/DataTable';
 import { TextPair } from '../../../components/TextPair';
 import { formatYen, localize } from '../../../utils/format';
+import { createOptions } from '../../../utils/options';
 import { ColourLabel } from '../ColourLabel';
-import { createOptions, ListingFields, NameField } from '../fields';
+import { ListingFields, NameField } from '../fields';
 import { OfferStatus } from '../OfferStatus';
-import { AddButton, RowActions } from '../RecordButtons';
+import { RowActions } from '../RecordButtons';
 import {
   getNextSortOrder,
   selectColours,

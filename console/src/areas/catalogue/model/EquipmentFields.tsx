@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/client';
+import { createOptions } from '../../../utils/options';
 import { createTextRules } from '../../../utils/rules';
 import styles from '../catalogue.module.css';
-import { createOptions } from '../fields';
 
 const CATEGORIES: Schemas['EquipmentCategory'][] = [
   'safety',

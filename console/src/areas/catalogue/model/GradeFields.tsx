@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/client';
 import { LocalizedTextField } from '../../../components/LocalizedTextField';
+import { NumberInput } from '../../../components/NumberInput';
 import { YenInput } from '../../../components/YenInput';
-import { createYenRules, REQUIRED_RULES } from '../../../utils/rules';
+import { createOptions } from '../../../utils/options';
+import {
+  createRangeRule,
+  createYenRules,
+  REQUIRED_RULES,
+} from '../../../utils/rules';
 import styles from '../catalogue.module.css';
-import { createOptions, ListingFields, NameField } from '../fields';
-import { createRangeRule, NumberInput } from '../NumberInput';
+import { ListingFields, NameField } from '../fields';
 import { EquipmentFields } from './EquipmentFields';
 
 const MAX_BYTE_VALUE = 255;

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../../api/client';
+import { AddButton } from '../../../components/AddButton';
 import { DataTable } from '../../../components/DataTable';
 import { TextPair } from '../../../components/TextPair';
 import { formatYen, localize } from '../../../utils/format';
 import { OfferStatus } from '../OfferStatus';
-import { AddButton, RowActions } from '../RecordButtons';
+import { RowActions } from '../RecordButtons';
 import {
   getNextSortOrder,
   updateGrade,

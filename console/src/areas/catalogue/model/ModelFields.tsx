@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/client';
 import { LocalizedTextField } from '../../../components/LocalizedTextField';
-import { createOptions, ListingFields, NameField } from '../fields';
+import { createOptions } from '../../../utils/options';
+import { ListingFields, NameField } from '../fields';
 
 const BODY_TYPES: Schemas['BodyType'][] = [
   'hatchback',

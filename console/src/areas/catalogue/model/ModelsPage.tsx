@@ -5,21 +5,21 @@ import { Link, useNavigate } from 'react-router';
 
 import { client, getData, type Schemas } from '../../../api/client';
 import { queryClient } from '../../../api/queryClient';
+import { AddButton } from '../../../components/AddButton';
 import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { TextPair } from '../../../components/TextPair';
+import { Thumbnail } from '../../../components/Thumbnail';
 import { formatYen, localize } from '../../../utils/format';
 import { OfferStatus } from '../OfferStatus';
-import { AddButton } from '../RecordButtons';
 import {
   getNextSortOrder,
   selectModelRecords,
   useOfferedModels,
   useRecordsQuery,
 } from '../records';
-import { Thumbnail } from '../Thumbnail';
 import { ModelFields } from './ModelFields';
 
 export function ModelsPage(): ReactNode {

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, client, CURSOR_PAGING, type Schemas } from '../../../api/client';
+import { AddButton } from '../../../components/AddButton';
 import { PagedTable } from '../../../components/DataTable';
 import { formatPostcode } from '../../../utils/format';
+import { createOptions } from '../../../utils/options';
 import { convertBlankToNull, REQUIRED_RULES } from '../../../utils/rules';
-import { createOptions } from '../fields';
-import { AddButton, DeleteButton } from '../RecordButtons';
+import { DeleteButton } from '../RecordButtons';
 
 type Island = Schemas['RemoteIsland'];
 

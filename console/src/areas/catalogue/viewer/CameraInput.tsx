@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/client';
+import { NumberInput } from '../../../components/NumberInput';
 import styles from '../catalogue.module.css';
-import { NumberInput } from '../NumberInput';
 
 type Camera = Schemas['ViewerCamera'];
 

@@ -1,7 +1,5 @@
-import { InputNumber, type FormRule, type InputNumberProps } from 'antd';
+import { InputNumber, type InputNumberProps } from 'antd';
 import type { ReactNode } from 'react';
-
-import i18next from 'i18next';
 
 /** Accepts full-width digits and thousands separators. */
 export function NumberInput(props: InputNumberProps<number>): ReactNode {
@@ -21,17 +19,4 @@ export function NumberInput(props: InputNumberProps<number>): ReactNode {
       {...props}
     />
   );
-}
-
-export function createRangeRule(
-  min: number,
-  max: number,
-  type: 'integer' | 'number' = 'integer',
-): FormRule {
-  return {
-    type,
-    min,
-    max,
-    message: i18next.t(`catalogue.range.${type}`, { min, max }),
-  };
 }

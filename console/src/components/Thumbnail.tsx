@@ -2,8 +2,8 @@ import { PictureOutlined } from '@ant-design/icons';
 import { Flex } from 'antd';
 import type { ReactNode } from 'react';
 
-import { getPublicMediaUrl } from '../../api/files';
-import styles from './catalogue.module.css';
+import { getPublicMediaUrl } from '../api/files';
+import styles from './Thumbnail.module.css';
 
 interface ThumbnailProps {
   imageKey: string | null;
