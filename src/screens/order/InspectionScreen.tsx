@@ -36,20 +36,22 @@ function Inspection({ order }: { order: Order }): ReactNode {
   const title = t('order.inspection.title');
   const status = getInspectionStatus(order);
   // The form stays until it is submitted, so that a change to the order discards no notes.
-  const [isFormOpen, setIsFormOpen] = useState(false);
-  if (status === 'open' && !isFormOpen) {
-    setIsFormOpen(true);
+  const [wasOpen, setWasOpen] = useState(false);
+  // Separate from `wasOpen`, because the submission can succeed one render before `order` changes.
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  if (status === 'open' && !wasOpen) {
+    setWasOpen(true);
   }
   const support = {
     label: t('order.information.support'),
     onPress: () => navigation.navigate('Support'),
   };
 
-  if (status === 'open' || isFormOpen) {
+  if (status === 'open' || (wasOpen && !isSubmitted)) {
     return (
       <InspectionForm
         orderId={order.id}
-        onSubmitted={() => setIsFormOpen(false)}
+        onSubmitted={() => setIsSubmitted(true)}
       />
     );
   }
