@@ -1,9 +1,11 @@
 // Usage: check-bundle-contents.js <output_directory> <platform>
-// Fails when a release bundle contains a file from dev/, or imports a native library
-// that autolinking does not link.
+// Fails when a release bundle is too large, contains a file from dev/, or imports a
+// native library that autolinking does not link.
 const assert = require('node:assert/strict');
-const { existsSync, readFileSync } = require('node:fs');
+const { existsSync, readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
+
+const MAX_BYTECODE_BYTES = 7_000_000;
 
 const [outputDirectory, platform] = process.argv.slice(2);
 
@@ -12,6 +14,13 @@ function readOutput(suffix) {
     readFileSync(path.join(outputDirectory, platform + suffix), 'utf8'),
   );
 }
+
+const { size } = statSync(path.join(outputDirectory, `${platform}.bundle.hbc`));
+console.log(`The ${platform} Hermes bundle has ${size} bytes.`);
+assert.ok(
+  size < MAX_BYTECODE_BYTES,
+  `The ${platform} bundle exceeds MAX_BYTECODE_BYTES ${MAX_BYTECODE_BYTES}`,
+);
 
 const sourcePaths = readOutput('.bundle.map').sources.map(source =>
   source.replace(process.cwd(), '').replace(/^\//, ''),

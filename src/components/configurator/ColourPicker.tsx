@@ -1,10 +1,13 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 
 import { formatSignedYen, useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { createThemedStyles, radii, sizes } from '../../theme';
+import type { CarConfiguration } from '../../utils/carConfiguration';
 import { ColourSwatch } from '../showroom/ColourSwatch';
 import { PressableScale, Row, Section, Text } from '../ui';
+import { listColours } from './selection';
 
 type Colour = Schemas['Colour'];
 
@@ -12,20 +15,21 @@ const RING_WIDTH = 2;
 const SWATCH_SIZE = sizes.touchTarget - 4 * RING_WIDTH;
 
 interface ColourPickerProps {
-  title: string;
-  colours: Colour[];
+  model: Schemas['Model'];
   selectedColour: Colour;
-  onSelect: (colourId: string) => void;
+  onSelect: (change: Partial<CarConfiguration>) => void;
 }
 
-export function ColourPicker({
-  title,
-  colours,
+/** Offers the model's colours of the same kind as `selectedColour`. */
+export const ColourPicker = memo(function ColourPicker({
+  model,
   selectedColour,
   onSelect,
 }: ColourPickerProps): ReactNode {
   const { t, localize } = useI18n();
   const styles = useStyles();
+  const { kind } = selectedColour;
+  const title = t(`configurator.${kind}Colour`);
 
   function formatSurcharge({ surchargeWithTaxJpy }: Colour): string {
     return surchargeWithTaxJpy === 0
@@ -40,13 +44,13 @@ export function ColourPicker({
       action={<Text variant="label">{formatSurcharge(selectedColour)}</Text>}
     >
       <Row role="radiogroup" aria-label={title} wrap style={styles.swatches}>
-        {colours.map(colour => (
+        {listColours(model, kind).map(colour => (
           <PressableScale
             key={colour.id}
             role="radio"
             aria-label={`${localize(colour.name)}, ${formatSurcharge(colour)}`}
             aria-checked={colour === selectedColour}
-            onPress={() => onSelect(colour.id)}
+            onPress={() => onSelect({ [`${kind}ColourId`]: colour.id })}
             pressedScale={0.9}
             style={[
               styles.ring,
@@ -59,7 +63,7 @@ export function ColourPicker({
       </Row>
     </Section>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   // Six swatches fit in one line at a width of 320.

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { isInteriorView, type View } from '../../../viewer/src/protocol';
@@ -9,11 +9,7 @@ import { PriceFooter, Screen } from '../ui';
 import { CarStage } from './CarStage';
 import { ColourPicker } from './ColourPicker';
 import { GradeCards } from './GradeCards';
-import {
-  calculateVehiclePrice,
-  listColours,
-  type CarSelection,
-} from './selection';
+import { calculateVehiclePrice, type CarSelection } from './selection';
 import { useViewerStatus } from './useViewerStatus';
 import { ViewerNotice } from './ViewerNotice';
 
@@ -23,6 +19,15 @@ interface ConfiguratorProps {
   shareButton: ReactNode;
   onChange: (change: Partial<CarConfiguration>) => void;
   onNext: () => void;
+}
+
+/** Turns to the exterior or the interior, whichever shows `change`. */
+function getRevealingView(view: View, change: Partial<CarConfiguration>): View {
+  const isInteriorChange = 'interiorColourId' in change;
+  if (isInteriorChange === isInteriorView(view)) {
+    return view;
+  }
+  return isInteriorChange ? 'driver' : 'front';
 }
 
 export function Configurator({
@@ -38,15 +43,15 @@ export function Configurator({
   const { model, grade, bodyColour, interiorColour } = selection;
   const price = calculateVehiclePrice(selection, taxPercent);
 
-  /** Also turns to the exterior or the interior, whichever shows the change. */
-  function selectOption(change: Partial<CarConfiguration>): void {
-    const isInteriorChange = 'interiorColourId' in change;
-    if (isInteriorChange !== isInteriorView(view)) {
-      setView(isInteriorChange ? 'driver' : 'front');
-    }
-    void selectionAsync();
-    onChange(change);
-  }
+  // Stable, so that choosing an option does not render the other pickers.
+  const selectOption = useCallback(
+    (change: Partial<CarConfiguration>): void => {
+      setView(current => getRevealingView(current, change));
+      void selectionAsync();
+      onChange(change);
+    },
+    [onChange],
+  );
 
   return (
     <Screen
@@ -81,19 +86,17 @@ export function Configurator({
       <GradeCards
         grades={model.grades}
         selectedGrade={grade}
-        onSelect={gradeId => selectOption({ gradeId })}
+        onSelect={selectOption}
       />
       <ColourPicker
-        title={t('configurator.bodyColour')}
-        colours={listColours(model, 'body')}
+        model={model}
         selectedColour={bodyColour}
-        onSelect={bodyColourId => selectOption({ bodyColourId })}
+        onSelect={selectOption}
       />
       <ColourPicker
-        title={t('configurator.interiorColour')}
-        colours={listColours(model, 'interior')}
+        model={model}
         selectedColour={interiorColour}
-        onSelect={interiorColourId => selectOption({ interiorColourId })}
+        onSelect={selectOption}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '../../i18n';
@@ -10,10 +11,10 @@ type Grade = Schemas['Grade'];
 interface GradeCardsProps {
   grades: Grade[];
   selectedGrade: Grade;
-  onSelect: (gradeId: string) => void;
+  onSelect: (change: { gradeId: string }) => void;
 }
 
-export function GradeCards({
+export const GradeCards = memo(function GradeCards({
   grades,
   selectedGrade,
   onSelect,
@@ -34,7 +35,7 @@ export function GradeCards({
             key={grade.id}
             role="radio"
             aria-checked={grade === selectedGrade}
-            onPress={() => onSelect(grade.id)}
+            onPress={() => onSelect({ gradeId: grade.id })}
             style={[
               styles.card,
               grade === selectedGrade && styles.selectedCard,
@@ -54,7 +55,7 @@ export function GradeCards({
       </Text>
     </Section>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   card: {

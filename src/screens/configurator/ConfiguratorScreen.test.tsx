@@ -3,6 +3,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import type { ViewerMessage } from '../../../viewer/src/protocol';
+import * as swatchModule from '../../components/showroom/ColourSwatch';
 import type { ConfiguratorRoutes } from '../../navigation/configuratorScreens';
 import type { WebViewProps } from '../../platform/types';
 import {
@@ -65,6 +66,18 @@ function getLastState() {
 }
 
 describe('selection', () => {
+  test('choosing a grade renders no colour swatch again', async () => {
+    const renderSwatch = jest.spyOn(swatchModule, 'ColourSwatch');
+    await openConfigurator();
+    expect(renderSwatch).toHaveBeenCalled();
+    renderSwatch.mockClear();
+
+    choose(/^Plus/);
+
+    expect(screen.getByRole('radio', { name: /^Plus/ })).toBeChecked();
+    expect(renderSwatch).not.toHaveBeenCalled();
+  });
+
   test('acceptance check 2: a ¥55,000 colour on a ¥4,000,000 grade shows ¥4,055,000', async () => {
     await openConfigurator();
     expect(screen.getByText('¥4,000,000 before tax')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 
 import { useStageHeight } from '../../components/configurator/CarStage';
@@ -18,6 +19,7 @@ import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { radii, sizes } from '../../theme';
+import type { CarConfiguration } from '../../utils/carConfiguration';
 import { findBuild } from '../../utils/catalogue';
 
 function ConfiguratorSkeleton(): ReactNode {
@@ -39,6 +41,10 @@ export function ConfiguratorScreen({
 }: ScreenProps<'Configurator'>): ReactNode {
   const { t } = useI18n();
   const query = useCatalogueQuery();
+  const setParams = useCallback(
+    (change: Partial<CarConfiguration>) => navigation.setParams(change),
+    [navigation],
+  );
   // A link can omit every parameter.
   const params = route.params ?? {};
   const model = query.data?.models.find(({ id }) => id === params.modelId);
@@ -69,7 +75,7 @@ export function ConfiguratorScreen({
           <ShareBuildButton car={build.car} configuration={configuration} />
         )
       }
-      onChange={change => navigation.setParams(change)}
+      onChange={setParams}
       onNext={() => navigation.navigate('DetailedQuote', { configuration })}
     />
   );
