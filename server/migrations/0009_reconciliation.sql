@@ -52,3 +52,9 @@ SELECT statement_rows.id, statement_rows.booked_date, statement_rows.amount_jpy,
         ELSE 'matched'
     END::statement_row_status AS status
 FROM statement_rows LEFT JOIN unreversed_receipts receipt ON receipt.id = statement_rows.ledger_entry_id;
+
+-- The unmatched and ignored rows, found by index. A filter on the derived status alone reads every row.
+CREATE VIEW uncredited_statement_rows AS
+SELECT id FROM statement_rows
+WHERE ledger_entry_id IS NULL
+    OR ledger_entry_id = ANY(ARRAY(SELECT reversed_entry_id FROM ledger_entries WHERE reversed_entry_id IS NOT NULL));

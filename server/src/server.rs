@@ -4,6 +4,7 @@ use std::io::IsTerminal;
 use std::net::SocketAddr;
 
 use axum::Router;
+use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
@@ -12,6 +13,12 @@ use tracing_subscriber::EnvFilter;
 /// Serves requests until `shutdown`, then finishes those in progress.
 pub async fn serve_http(router: Router, listener: TcpListener, shutdown: CancellationToken) {
     let service = router.into_make_service_with_connect_info::<SocketAddr>();
+    // Nagle's algorithm would hold a live update until the previous frame is acknowledged.
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::debug!("cannot set TCP_NODELAY: {error}");
+        }
+    });
     axum::serve(listener, service)
         .with_graceful_shutdown(shutdown.cancelled_owned())
         .await

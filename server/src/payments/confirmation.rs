@@ -4,9 +4,9 @@ use utoipa::ToSchema;
 
 use super::mail::send_transfer_instructions;
 use super::model::{PaymentToken, load_payment};
-use super::target::lock_payment;
+use super::target::lock_loaded_payment;
 use super::transfer::start_transfer;
-use super::{PaymentErrorCode, PaymentId, PaymentMethod, PaymentStatus};
+use super::{Payment, PaymentErrorCode, PaymentMethod, PaymentStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::live::publish_update;
 use crate::state::AppState;
@@ -24,11 +24,12 @@ pub(super) struct ConfirmPaymentRequest {
 pub(super) async fn store_confirmation(
     state: &AppState,
     connection: &mut PgConnection,
-    payment_id: PaymentId,
+    payment: Payment,
     request: &ConfirmPaymentRequest,
 ) -> ApiResult<()> {
     validate_method(state, request)?;
-    let (target, payment) = lock_payment(connection, payment_id).await?;
+    let (target, payment) = lock_loaded_payment(connection, payment).await?;
+    let payment_id = payment.id;
     if payment.status != PaymentStatus::Pending || payment.method == Some(request.method) {
         return Ok(());
     }

@@ -73,8 +73,8 @@ async fn confirm_payment(
     Json(request): Json<ConfirmPaymentRequest>,
 ) -> ApiResult<Json<PaymentDetail>> {
     let mut transaction = state.pool.begin().await?;
-    load_own_payment(&mut transaction, user_id, payment_id).await?;
-    store_confirmation(&state, &mut transaction, payment_id, &request).await?;
+    let payment = load_own_payment(&mut transaction, user_id, payment_id).await?;
+    store_confirmation(&state, &mut transaction, payment, &request).await?;
     transaction.commit().await?;
     recheck_and_load(&state, user_id, payment_id).await
 }

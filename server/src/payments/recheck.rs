@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use futures::{StreamExt, stream};
+use sqlx::PgExecutor;
 
 use super::cancellation::mark_payment_failed;
 use super::ledger::append_ledger_entry;
@@ -59,6 +60,11 @@ pub(super) async fn recheck_payment(
     };
     match call_provider(state, row.method, row.status, &request).await {
         Ok(ProviderOutcome::Processing) => Ok(()),
+        // It changes no payment, so it needs no lock.
+        Ok(ProviderOutcome::AwaitingTransfer) => {
+            delete_request(&state.pool, payment_id).await?;
+            Ok(())
+        }
         Ok(outcome) => record_outcome(state, payment_id, outcome, actor).await,
         Err(error) => {
             tracing::error!("outcome of payment {payment_id} is unknown: {error:#}");
@@ -91,13 +97,7 @@ async fn record_outcome(
     let mut transaction = state.pool.begin().await?;
     let (target, payment) = lock_payment(&mut transaction, payment_id).await?;
     // Of several concurrent rechecks, only the one that deletes the request records the outcome.
-    let deletion = sqlx::query!(
-        "DELETE FROM provider_requests WHERE payment_id = $1",
-        payment_id.0
-    )
-    .execute(&mut *transaction)
-    .await?;
-    if deletion.rows_affected() == 0 {
+    if !delete_request(&mut *transaction, payment_id).await? {
         return Ok(());
     }
 
@@ -126,6 +126,17 @@ async fn record_outcome(
     let cause = Cause::new(actor);
     settle_payment(state, &mut transaction, &target, payment_id, cause).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Returns false if the payment has no stored request.
+async fn delete_request(executor: impl PgExecutor<'_>, payment_id: PaymentId) -> ApiResult<bool> {
+    let deletion = sqlx::query!(
+        "DELETE FROM provider_requests WHERE payment_id = $1",
+        payment_id.0
+    )
+    .execute(executor)
+    .await?;
+    Ok(deletion.rows_affected() == 1)
 }
 
 fn build_provider_receipt(state: &AppState, payment: &Payment) -> LedgerEntry {

@@ -71,6 +71,14 @@ pub(super) async fn lock_payment(
     payment_id: PaymentId,
 ) -> ApiResult<(PaymentTarget, Payment)> {
     let payment = load_payment(connection, payment_id).await?;
+    lock_loaded_payment(connection, payment).await
+}
+
+/// `lock_payment` for a caller that has already read the payment without the lock.
+pub(super) async fn lock_loaded_payment(
+    connection: &mut PgConnection,
+    payment: Payment,
+) -> ApiResult<(PaymentTarget, Payment)> {
     let target = lock_target(connection, payment.kind, payment.target_id).await?;
-    Ok((target, load_payment(connection, payment_id).await?))
+    Ok((target, load_payment(connection, payment.id).await?))
 }

@@ -12,11 +12,14 @@ use super::rows::{StatementRowId, load_statement_row};
 use crate::auth::AuthenticatedOperator;
 use crate::error::ApiResult;
 use crate::http::{ApiRouter, Json, Path, Query};
-use crate::input::{KanaName, Name, create_match_key};
+use crate::input::Name;
+use crate::orders::create_search_prefix;
 use crate::payments::Payment;
 use crate::state::AppState;
 
 const MAX_CANDIDATE_COUNT: usize = 20;
+/// A search ranks only this many of the newest matching orders, and as many shop orders.
+const MAX_SEARCHED_ORDER_COUNT: i64 = 100;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_statement_candidates))
@@ -35,7 +38,7 @@ struct StatementCandidate {
     payment: Payment,
     has_same_name: bool,
     has_same_amount: bool,
-    /// A transfer with this date and amount was recorded by hand, so assigning only links it.
+    /// A transfer with this amount was recorded by hand, so assigning only links it.
     is_recorded: bool,
 }
 
@@ -53,20 +56,13 @@ async fn list_statement_candidates(
 ) -> ApiResult<Json<Vec<StatementCandidate>>> {
     let mut connection = state.pool.acquire().await?;
     let (transfer, _) = load_statement_row(&mut connection, id).await?;
-    let rows = sqlx::query!(
-        r#"WITH recorded AS (SELECT target_id FROM unlinked_receipts WHERE booked_date = $1 AND amount_jpy = $2)
-           SELECT DISTINCT ON (target_id) to_json(payment) AS "payment!: sqlx::types::Json<Payment>",
-               target_id IN (TABLE recorded) AS "is_recorded!"
-           FROM payment_details payment
-           WHERE CASE WHEN $3::text IS NULL
-               THEN (status = 'pending' AND method = 'bank_transfer') OR target_id IN (TABLE recorded)
-               ELSE reference_number = $3 OR strpos(target_number, $3) > 0
-                   OR strpos(replace(payer_name_kana, ' ', ''), $3) > 0
-           END
-           ORDER BY target_id, id DESC"#,
+    let term = filter.search.as_deref().map(create_search_prefix);
+    let rows = sqlx::query_file!(
+        "src/reconciliation/candidates.sql",
         transfer.booked_date,
         transfer.amount_jpy.0,
-        filter.search.as_deref().map(create_search_key),
+        term.filter(|term| !term.is_empty()),
+        MAX_SEARCHED_ORDER_COUNT,
     )
     .fetch_all(&mut *connection)
     .await?;
@@ -87,8 +83,4 @@ async fn list_statement_candidates(
     });
     candidates.truncate(MAX_CANDIDATE_COUNT);
     Ok(Json(candidates))
-}
-
-fn create_search_key(search: &str) -> String {
-    create_match_key(search.parse::<KanaName>().as_deref().unwrap_or(search))
 }

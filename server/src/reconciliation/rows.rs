@@ -79,7 +79,9 @@ async fn list_statement_rows(
                ledger_entry_id AS "ledger_entry_id?: _", target_id AS "target_id?",
                target_number AS "target_number?", payment_kind AS "payment_kind?: _"
            FROM statement_row_details
-           WHERE ($1::statement_row_status IS NULL OR status = $1) AND id < $2 ORDER BY id DESC LIMIT $3"#,
+           WHERE ($1::statement_row_status IS NULL OR status = $1) AND id < $2
+             AND ($1 IS NULL OR $1 IN ('matched', 'linked') OR id = ANY(ARRAY(TABLE uncredited_statement_rows)))
+           ORDER BY id DESC LIMIT $3"#,
         filter.status as Option<StatementRowStatus>,
         page.get_cursor(),
         page.get_query_limit(),

@@ -67,6 +67,8 @@ async fn search_shop_orders(
         filter.status as Option<ShopOrderStatus>,
         term.filter(|term| !term.is_empty()),
     )
+    // PostgreSQL's generic plan for a prepared statement would scan every order for a search.
+    .persistent(false)
     .fetch_all(&state.pool)
     .await?;
     let orders = orders.into_iter().map(|order| order.0).collect();

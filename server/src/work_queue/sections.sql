@@ -17,7 +17,7 @@ WITH items (kind, id, name, target_id, target_number, payment_kind, model_name, 
     UNION ALL
     SELECT 'unmatched_transfers', id, description, NULL, NULL, NULL, NULL, amount_jpy,
         booked_date::timestamp AT TIME ZONE 'Asia/Tokyo'
-    FROM statement_row_details WHERE status = 'unmatched'
+    FROM statement_row_details WHERE status = 'unmatched' AND id = ANY(ARRAY(TABLE uncredited_statement_rows))
     UNION ALL
     SELECT 'overdue_transfers', id, payer_name_kana, target_id, target_number, kind, NULL, remaining_jpy, due_at
     FROM payment_details WHERE status = 'pending' AND method = 'bank_transfer' AND due_at < $1
