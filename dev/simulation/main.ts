@@ -90,8 +90,9 @@ async function listViolations(
   await database.insertRows('delivered_mail', deliveredMail);
   await database.insertRows('stored_files', keys);
   return [
-    ...network.serverErrors.map(error => `no response is a 500|${error}`),
     ...(await database.runFile('invariants.sql')),
+    ...network.serverErrors.map(error => `no response is a 500|${error}`),
+    ...workload.failures.map(failure => `every purchase ends|${failure}`),
   ];
 }
 

@@ -158,13 +158,16 @@ export class UnreliableNetwork {
   }
 }
 
+/** Ends one purchase, and counts as a violation. */
+export class PurchaseError extends Error {}
+
 /** Returns the body of a request that no race can refuse. */
 export async function getData<Data>(
   request: Promise<{ data?: Data; error?: unknown }>,
 ): Promise<Data> {
   const { data, error } = await request;
   if (data === undefined) {
-    throw new Error(`unexpected problem ${JSON.stringify(error)}`);
+    throw new PurchaseError(`unexpected problem ${JSON.stringify(error)}`);
   }
   return data;
 }

@@ -1,4 +1,4 @@
-import type { Api, Schemas } from './network';
+import { PurchaseError, type Api, type Schemas } from './network';
 import type { Random } from './random';
 
 export const ADDRESS = {
@@ -13,7 +13,7 @@ const CANCELLATION_PERCENT = 8;
 
 /** What all customers compete for. */
 export interface Offer {
-  models: Schemas['Catalogue']['models'];
+  models: Pick<Schemas['Catalogue']['models'][number], 'grades' | 'colours'>[];
   products: Schemas['Product'][];
   shippingJpy: number;
   slotIds: string[];
@@ -69,7 +69,7 @@ export async function driveOrder<Order extends OrderState>(
       return order;
     }
     if (stepCount === MAX_STEP_COUNT) {
-      throw new Error(
+      throw new PurchaseError(
         `order ${order.id} is ${order.status} after MAX_STEP_COUNT ${MAX_STEP_COUNT}`,
       );
     }

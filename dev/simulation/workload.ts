@@ -1,5 +1,10 @@
 import { buyCar } from './carPurchase';
-import { getData, selectId, type UnreliableNetwork } from './network';
+import {
+  getData,
+  PurchaseError,
+  selectId,
+  type UnreliableNetwork,
+} from './network';
 import type { Offer, Purchase } from './purchase';
 import type { Random } from './random';
 import { buyGoods } from './shopPurchase';
@@ -13,6 +18,7 @@ const PURCHASES_PER_SCHEDULER_RUN = 25;
 /** The customers and the operator of one run. */
 export class Workload {
   readonly bankTransfers: string[] = [];
+  readonly failures: string[] = [];
   private operatorToken = '';
   private offer!: Offer;
 
@@ -70,7 +76,12 @@ export class Workload {
       random.drawChance(30) &&
         bookTestDrive({ ...purchase, random: random.createChild('booking') }),
       index % PURCHASES_PER_SCHEDULER_RUN === 0 && this.runScheduledTasks(),
-    ]);
+    ]).catch(error => {
+      if (!(error instanceof PurchaseError)) {
+        throw error;
+      }
+      this.failures.push(`purchase ${index}: ${error.message}`);
+    });
   }
 
   async runScheduledTasks(): Promise<void> {
