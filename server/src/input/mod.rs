@@ -4,6 +4,7 @@ mod address;
 mod amount;
 mod bank_account;
 mod contact;
+mod date;
 mod postcode;
 mod prefecture;
 #[cfg(test)]
@@ -14,6 +15,7 @@ pub use address::{PostalAddress, validate_point_in_japan};
 pub use amount::Amount;
 pub use bank_account::{BankAccount, BankAccountType};
 pub use contact::{Email, Phone};
+pub use date::{deserialize_date, deserialize_dates};
 pub use postcode::Postcode;
 pub use prefecture::{PREFECTURES, Prefecture};
 pub use text::{

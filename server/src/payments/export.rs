@@ -36,8 +36,10 @@ pub fn build_routes() -> ApiRouter {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 struct LedgerDateRange {
+    #[serde(deserialize_with = "crate::input::deserialize_date")]
     from_date: NaiveDate,
     /// Inclusive.
+    #[serde(deserialize_with = "crate::input::deserialize_date")]
     to_date: NaiveDate,
 }
 
@@ -51,8 +53,8 @@ async fn export_ledger(
     _: AuthenticatedOperator,
     Query(LedgerDateRange { from_date, to_date }): Query<LedgerDateRange>,
 ) -> ApiResult<Response> {
-    if from_date > to_date || from_date < NaiveDate::default() {
-        let detail = format!("fromDate {from_date} is after toDate {to_date}, or before 1970");
+    if from_date > to_date {
+        let detail = format!("fromDate {from_date} is after toDate {to_date}");
         return Err(ApiError::invalid_field("fromDate", detail));
     }
     let file_name = format!("ledger-{from_date}-{to_date}.csv");

@@ -48,6 +48,7 @@ impl Setting for BankAccount {
 pub struct ClosedDays {
     /// Days of every week, from 0 for Sunday to 6 for Saturday.
     pub weekdays: BTreeSet<u32>,
+    #[serde(deserialize_with = "crate::input::deserialize_dates")]
     pub dates: BTreeSet<NaiveDate>,
 }
 

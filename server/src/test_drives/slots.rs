@@ -52,6 +52,7 @@ struct SlotFilter {
 #[into_params(parameter_in = Query)]
 pub struct DateFilter {
     /// A date in Japan.
+    #[serde(deserialize_with = "crate::input::deserialize_date")]
     pub date: NaiveDate,
 }
 

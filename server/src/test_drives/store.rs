@@ -18,8 +18,10 @@ pub struct StoreDetails {
     pub address: LocalizedName,
     pub lat: f64,
     pub lng: f64,
+    #[serde(deserialize_with = "crate::input::deserialize_date")]
     pub open_from_date: NaiveDate,
     /// Inclusive.
+    #[serde(deserialize_with = "crate::input::deserialize_date")]
     pub open_to_date: NaiveDate,
     pub model_ids: Vec<ModelId>,
 }

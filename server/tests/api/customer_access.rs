@@ -5,7 +5,9 @@ use std::collections::HashMap;
 
 use reqwest::Method;
 use ruri_dev::api_client::{ApiClient, ApiResponse, get_id, send_request};
-use ruri_dev::seed::orders::{Purchase, create_delivery_request, get_text};
+use ruri_dev::seed::orders::{
+    Purchase, create_delivery_request, create_inspection_request, get_text,
+};
 use serde_json::{Value, json};
 
 use crate::accounts::fixtures::create_address;
@@ -115,6 +117,7 @@ impl<'a> Records<'a> {
             ("/documents", get_id(&documents[0])),
             ("/media", get_text(&contract["signatureKey"])),
             ("/orders", &purchase.order_id),
+            ("/orders/{id}/registration-documents", "seal_certificate"),
             ("/payments", get_id(&payment)),
             ("/quotes", get_id(&quote)),
             ("/shop-orders", &shop_order_id),
@@ -138,7 +141,9 @@ impl<'a> Records<'a> {
             "confirm_payment" => json!({ "method": "bank_transfer" }),
             "create_order" => json!({ "expectedTotalJpy": 4_800_000 }),
             "create_payment" => json!({ "kind": "balance", "idempotencyKey": "key-1" }),
+            "mark_registration_document" => json!({ "isSent": true }),
             "set_up_delivery" => create_delivery_request("1000001", "東京都"),
+            "submit_inspection" => create_inspection_request(&[]),
             "update_address" => create_address("2-2"),
             "update_quote" => self.server.catalogue.create_quote_request(),
             _ => json!({}),

@@ -50,3 +50,13 @@ async fn limits_note_to_2000_characters() {
     );
     cancel(2000).await.expect_success();
 }
+
+#[tokio::test]
+async fn refuses_date_outside_years_1970_to_9999() {
+    let server = TestServer::start().await;
+    let operator = server.sign_in_default_operator().await;
+    for date in ["-5000-01-01", "%2B10000-01-01"] {
+        let path = format!("/operator/bookings?date={date}");
+        operator.get(&path).await.expect_invalid_field("date");
+    }
+}
