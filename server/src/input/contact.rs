@@ -42,7 +42,9 @@ fn parse_phone(input: &str) -> Result<String, String> {
             "length {length} exceeds MAX_PHONE_LENGTH {MAX_PHONE_LENGTH}"
         ));
     }
-    match phonenumber::parse(Some(JP), normalize_digits(input)) {
+    // With hyphens, phonenumber reads +8190-1234-5678 as having the country code 8190.
+    let digits = normalize_digits(input).replace('-', "");
+    match phonenumber::parse(Some(JP), digits) {
         Ok(number) if number.is_valid() && number.country().id() == Some(JP) => Ok(number
             .format()
             .mode(phonenumber::Mode::National)
