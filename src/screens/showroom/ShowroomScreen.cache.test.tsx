@@ -12,14 +12,10 @@ import {
 async function storeCatalogue() {
   mockCatalogue();
   await renderApp();
-  await waitFor(
-    async () =>
-      expect(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain(
-        'Minamo',
-      ),
-    {
-      timeout: 10_000,
-    },
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain(
+      'Minamo',
+    ),
   );
   screen.unmount();
   mockApi.reset();
