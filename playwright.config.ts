@@ -31,6 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

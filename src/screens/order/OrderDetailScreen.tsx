@@ -24,6 +24,7 @@ import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { RefundSection } from '../../components/payment/RefundSection';
 import { Column, Screen, useToast } from '../../components/ui';
 import type { ScreenScrollRef } from '../../components/ui';
+import { useDocumentsQuery } from '../../hooks/useDocuments';
 import { orderKeys, useOrderQuery } from '../../hooks/useOrders';
 import type { Order } from '../../hooks/useOrders';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -38,6 +39,8 @@ export function OrderDetailScreen({
   const { t } = useI18n();
   const showToast = useToast();
   const orderQuery = useOrderQuery(orderId);
+  // Requested together with the order, for DocumentsSection.
+  useDocumentsQuery(orderId, orderKeys.details);
   useRefetchOnFocus(orderKeys.details);
 
   function closePaymentSheet(): void {

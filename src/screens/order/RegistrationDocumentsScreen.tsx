@@ -27,6 +27,8 @@ export function RegistrationDocumentsScreen({
 }: ScreenProps<'RegistrationDocuments'>): ReactNode {
   const { t } = useI18n();
   const orderQuery = useOrderQuery(route.params.orderId);
+  // Requested together with the order, for the postal address.
+  useSellerQuery();
   const title = t('order.registration.title');
   return (
     <OrderQueryScreen title={title} route={route} query={orderQuery}>

@@ -23,6 +23,7 @@ import {
 } from '../../components/ui';
 import type { ScreenScrollRef } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDocumentsQuery } from '../../hooks/useDocuments';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { shopOrderKeys, useShopOrderQuery } from '../../hooks/useShopOrders';
 import type { ShopOrder } from '../../hooks/useShopOrders';
@@ -36,6 +37,8 @@ export function ShopOrderDetailScreen({
   const { shopOrderId, isPaying } = route.params;
   const { t } = useI18n();
   const orderQuery = useShopOrderQuery(shopOrderId);
+  // Requested together with the order, for DocumentsSection.
+  useDocumentsQuery(shopOrderId, shopOrderKeys.details);
   useRefetchOnFocus(shopOrderKeys.details);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const status = orderQuery.data?.status;
