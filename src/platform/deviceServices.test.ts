@@ -65,13 +65,11 @@ describe('sharePdf', () => {
     ['android', '領収書_R100001-3'],
   ] as const)('shares a named A4 PDF on %s', async (system, filename) => {
     const replacedSystem = jest.replaceProperty(Platform, 'OS', system);
-    jest
-      .mocked(printToFileAsync)
-      .mockResolvedValue({
-        uri: 'file:///a.pdf',
-        numberOfPages: 1,
-        base64: 'JVBERg==',
-      });
+    jest.mocked(printToFileAsync).mockResolvedValue({
+      uri: 'file:///a.pdf',
+      numberOfPages: 1,
+      base64: 'JVBERg==',
+    });
 
     await sharePdf({ html: '<p>Receipt</p>', fileName: '領収書_R100001-3' });
     replacedSystem.restore();

@@ -77,13 +77,11 @@ test('returns to the typed address with Edit', async () => {
 });
 
 test('offers code entry when the mail limit is reached', async () => {
-  mockApi
-    .onPost('/auth/email-link')
-    .reply(
-      ...createProblem(429, 'too_many_sign_in_requests', {
-        parameters: { retryAfterMinutes: 9 },
-      }),
-    );
+  mockApi.onPost('/auth/email-link').reply(
+    ...createProblem(429, 'too_many_sign_in_requests', {
+      parameters: { retryAfterMinutes: 9 },
+    }),
+  );
 
   await submitEmail('buyer@example.com');
 

@@ -189,13 +189,11 @@ describe('booking sheet', () => {
   });
 
   test('explains the limit of one booking a day', async () => {
-    mockApi
-      .onPost('/test-drive-bookings')
-      .reply(
-        ...createProblem(409, 'booking_exists_on_date', {
-          parameters: { date: '2027-04-03' },
-        }),
-      );
+    mockApi.onPost('/test-drive-bookings').reply(
+      ...createProblem(409, 'booking_exists_on_date', {
+        parameters: { date: '2027-04-03' },
+      }),
+    );
     await selectFirstSlot();
 
     await pressButton('Confirm booking');
