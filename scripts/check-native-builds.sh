@@ -20,7 +20,8 @@ for platform in ios android; do
   npx expo export:embed --platform "$platform" --dev false --minify false --entry-file index.js \
     --bundle-output "$bundle" --sourcemap-output "$bundle.map" \
     --assets-dest "$output_directory/$platform-assets"
-  "${hermesc[@]}" -O -w -emit-binary -out "$bundle.hbc" "$bundle"
+  # As in both release builds, the debug information goes into a source map.
+  "${hermesc[@]}" -O -w -emit-binary -output-source-map -out "$bundle.hbc" "$bundle"
 
   npx expo-modules-autolinking react-native-config --json --platform "$platform" \
     >"$output_directory/$platform-libraries.json"
