@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { en, ja } from '../../src/i18n/resources';
 import { test } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -13,12 +14,15 @@ const VIEWPORTS = [
 ] as const;
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LOCALES = { ja: 'ja-JP', en: 'en-US' };
+const TEXTS = { ja, en };
 const MAX_ATTEMPT_COUNT = 6;
 const SHEET_BACKGROUND = '#64748B';
 
 export interface ScreenshotContext {
   page: Page;
   language: keyof typeof LOCALES;
+  /** The app's translations in `language`. */
+  text: typeof en;
   /** Writes the current state in both sizes and themes to `screenshots/<name>-<language>.png`. */
   capture(name: string): Promise<void>;
 }
@@ -68,6 +72,11 @@ async function captureContactSheet(
   }).toFile(path.join(OUTPUT_DIRECTORY, `${fileName}.png`));
 }
 
+/** A capture can outlast the app's request timeout, which would end a loading state. */
+function disableRequestTimeout(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} });
+}
+
 /** Declares one Playwright test per language that runs `scenario`. */
 export function defineScreenshots(
   title: string,
@@ -76,12 +85,15 @@ export function defineScreenshots(
   for (const language of ['ja', 'en'] as const) {
     test.describe(() => {
       test.use({ locale: LOCALES[language] });
-      test(`${title} (${language})`, ({ page }) =>
-        scenario({
+      test(`${title} (${language})`, async ({ page }) => {
+        await page.addInitScript(disableRequestTimeout);
+        await scenario({
           page,
           language,
+          text: TEXTS[language],
           capture: name => captureContactSheet(page, `${name}-${language}`),
-        }));
+        });
+      });
     });
   }
 }
