@@ -43,6 +43,8 @@ export function createBrowserDependencies(apiBaseUrl: string): Dependencies {
     printHtml: printInBrowser,
     // A browser makes a PDF only in its print dialog.
     sharePdf: ({ html }) => printInBrowser(html),
+    // Printing in a browser stores no file.
+    deleteSharedPdfs: async () => {},
     getCurrentLocation: getBrowserLocation,
     deviceInfo: browserDeviceInfo,
     crashReporter: browserCrashReporter,

@@ -7,11 +7,10 @@ import type { Dependencies } from './dependencies';
 import {
   appendPngFile,
   getCurrentLocation,
-  printHtml,
   readDeviceInfo,
   shareContent,
-  sharePdf,
 } from './deviceServices';
+import { deleteSharedPdfs, printHtml, sharePdf } from './documentExport';
 import {
   createGoogleIdentityProvider,
   type GoogleClientIds,
@@ -54,6 +53,7 @@ export function createNativeDependencies({
     shareContent,
     printHtml,
     sharePdf,
+    deleteSharedPdfs,
     getCurrentLocation,
   };
 }

@@ -35,6 +35,8 @@ export interface Dependencies {
   printHtml(html: string): Promise<void>;
   /** Makes an A4 PDF and opens the share sheet. Resolves when the user cancels too. */
   sharePdf(source: PdfSource): Promise<void>;
+  /** Deletes the files that `sharePdf` left on the device. */
+  deleteSharedPdfs(): Promise<void>;
   /** Requests the location permission if it is undetermined. Never rejects. */
   getCurrentLocation(): Promise<LocationResult>;
   deviceInfo: DeviceInfo;

@@ -34,6 +34,7 @@ export function createFakeDependencies(
       form.append(fieldName, dataUri),
     shareContent: jest.fn(async () => {}),
     sharePdf: jest.fn(async () => {}),
+    deleteSharedPdfs: jest.fn(async () => {}),
     printHtml: jest.fn(async () => {}),
     getCurrentLocation: jest.fn(async () => ({ status: 'denied' as const })),
     deviceInfo: {
