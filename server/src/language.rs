@@ -23,7 +23,7 @@ impl Language {
         }
     }
 
-    pub fn select<T>(self, japanese: T, english: T) -> T {
+    pub fn select_text<T>(self, japanese: T, english: T) -> T {
         match self {
             Self::Ja => japanese,
             Self::En => english,
@@ -31,7 +31,7 @@ impl Language {
     }
 
     pub fn format_date(self, date: NaiveDate) -> String {
-        date.format(self.select("%Y年%-m月%-d日", "%-d %B %Y"))
+        date.format(self.select_text("%Y年%-m月%-d日", "%-d %B %Y"))
             .to_string()
     }
 }
@@ -52,6 +52,6 @@ impl LocalizedText {
     }
 
     pub fn get_text(&self, language: Language) -> &str {
-        language.select(&self.ja, &self.en)
+        language.select_text(&self.ja, &self.en)
     }
 }

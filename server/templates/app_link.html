@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ language.select("ja", "en") }}">
+<html lang="{{ language.select_text("ja", "en") }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -23,17 +23,17 @@
     <header>RURI</header>
     {% match link %}
     {% when AppLink::SignIn %}
-    <h1>{{ language.select("アプリでログイン", "Sign in with the app") }}</h1>
-    <p>{{ language.select("メールに記載された6桁の確認コードを、Ruriアプリに入力してください。", "Enter the six-digit code from the email in the Ruri app.") }}</p>
+    <h1>{{ language.select_text("アプリでログイン", "Sign in with the app") }}</h1>
+    <p>{{ language.select_text("メールに記載された6桁の確認コードを、Ruriアプリに入力してください。", "Enter the six-digit code from the email in the Ruri app.") }}</p>
     {% when AppLink::Referral(referral_code) %}
-    <h1>{{ language.select("Ruriへのご招待", "You’re invited to Ruri") }}</h1>
-    <p>{{ language.select("初めてのご注文でこの紹介コードを使うと、納車後にお二人へ特典を進呈します。", "Use this referral code on your first order, and you both receive a reward after delivery.") }}</p>
+    <h1>{{ language.select_text("Ruriへのご招待", "You’re invited to Ruri") }}</h1>
+    <p>{{ language.select_text("初めてのご注文でこの紹介コードを使うと、納車後にお二人へ特典を進呈します。", "Use this referral code on your first order, and you both receive a reward after delivery.") }}</p>
     {% if let Some(code) = referral_code %}<p class="code">{{ code }}</p>{% endif %}
     {% when AppLink::Record %}
-    <h1>{{ language.select("アプリでご確認ください", "Continue in the app") }}</h1>
-    <p>{{ language.select("詳しい内容は、スマートフォンのRuriアプリでご覧いただけます。", "Open the Ruri app on your phone to see the details.") }}</p>
+    <h1>{{ language.select_text("アプリでご確認ください", "Continue in the app") }}</h1>
+    <p>{{ language.select_text("詳しい内容は、スマートフォンのRuriアプリでご覧いただけます。", "Open the Ruri app on your phone to see the details.") }}</p>
     {% endmatch %}
-    <a class="button" href="{{ app_url }}">{{ language.select("アプリを開く", "Open the app") }}</a>
+    <a class="button" href="{{ app_url }}">{{ language.select_text("アプリを開く", "Open the app") }}</a>
     {% if let Some(url) = config.app_store_url %}<a href="{{ url }}">App Store</a>{% endif %}
     <a href="https://play.google.com/store/apps/details?id={{ config.app_id }}">Google Play</a>
   </main>

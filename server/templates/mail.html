@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ mail.language.select("ja", "en") }}">
+<html lang="{{ mail.language.select_text("ja", "en") }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -14,7 +14,7 @@
       <p style="margin:0 0 16px;white-space:pre-line">{{ paragraph }}</p>
       {% endfor %}
       {% if let Some(code) = mail.verification_code %}
-      <p style="margin:0;padding:16px;background:#F1F5F9;border-radius:16px;color:#475569;font-size:14px;text-align:center">{{ mail.language.select("確認コード", "Verification code") }}<br><strong style="color:#0F172A;font-size:32px;letter-spacing:8px">{{ code }}</strong></p>
+      <p style="margin:0;padding:16px;background:#F1F5F9;border-radius:16px;color:#475569;font-size:14px;text-align:center">{{ mail.language.select_text("確認コード", "Verification code") }}<br><strong style="color:#0F172A;font-size:32px;letter-spacing:8px">{{ code }}</strong></p>
       {% endif %}
       <table style="width:100%;border-collapse:collapse">
         {% for (label, value) in mail.details %}
@@ -28,7 +28,7 @@
       <a href="{{ url }}" style="display:block;margin-top:20px;padding:14px;background:#4F46E5;border-radius:16px;color:#FFFFFF;font-weight:700;text-align:center;text-decoration:none">{{ label }}</a>
       {% endif %}
     </div>
-    <p style="margin:20px 0 0;color:#475569;font-size:13px">{{ mail.language.select("このメールは送信専用です。お問い合わせはアプリのマイページからお願いいたします。", "This address does not accept replies. Contact us from My Page in the app.") }}</p>
+    <p style="margin:20px 0 0;color:#475569;font-size:13px">{{ mail.language.select_text("このメールは送信専用です。お問い合わせはアプリのマイページからお願いいたします。", "This address does not accept replies. Contact us from My Page in the app.") }}</p>
   </div>
 </body>
 </html>

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ language.select("ja", "en") }}">
+<html lang="{{ language.select_text("ja", "en") }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -7,7 +7,7 @@
   {%- if let Some(build) = build %}
   <title>Ruri {{ build.car.format_name(*language) }}</title>
   <meta property="og:title" content="Ruri {{ build.car.format_name(*language) }}">
-  <meta property="og:description" content="{{ build.car.body_colour.name.get_text(*language) }} · {{ build.price_with_tax }}{{ language.select("（税込）", " including tax") }}">
+  <meta property="og:description" content="{{ build.car.body_colour.name.get_text(*language) }} · {{ build.price_with_tax }}{{ language.select_text("（税込）", " including tax") }}">
   {%- if let Some(image_url) = build.image_url %}
   <meta property="og:image" content="{{ image_url }}">
   <meta name="twitter:card" content="summary_large_image">
@@ -43,29 +43,29 @@
     <img src="{{ image_url }}" alt="{{ build.car.format_name(*language) }}">
     {%- endif %}
     <h1>{{ build.car.format_name(*language) }}</h1>
-    <p><strong>{{ build.price_with_tax }}</strong> {{ language.select("税込", "including tax") }}</p>
+    <p><strong>{{ build.price_with_tax }}</strong> {{ language.select_text("税込", "including tax") }}</p>
     <dl>
       <div>
-        <dt>{{ language.select("ボディカラー", "Body colour") }}</dt>
+        <dt>{{ language.select_text("ボディカラー", "Body colour") }}</dt>
         <dd><span class="swatch" style="background: {{ build.car.body_colour.hex }}"></span>{{ build.car.body_colour.name.get_text(*language) }}</dd>
       </div>
       <div>
-        <dt>{{ language.select("インテリアカラー", "Interior colour") }}</dt>
+        <dt>{{ language.select_text("インテリアカラー", "Interior colour") }}</dt>
         <dd><span class="swatch" style="background: {{ build.car.interior_colour.hex }}"></span>{{ build.car.interior_colour.name.get_text(*language) }}</dd>
       </div>
       {%- if !build.accessory_names.is_empty() %}
       <div>
-        <dt>{{ language.select("アクセサリー", "Accessories") }}</dt>
+        <dt>{{ language.select_text("アクセサリー", "Accessories") }}</dt>
         <dd>{% for name in build.accessory_names %}{{ name }}<br>{% endfor %}</dd>
       </div>
       {%- endif %}
     </dl>
-    <p class="note">{{ language.select("輸送費、登録諸費用、消費税以外の税金、保険料は含まれていません。", "Transport, registration fees, other taxes and insurance are not included.") }}</p>
-    <a class="button" href="ruri://build?{{ build.app_query }}">{{ language.select("Ruriアプリで開く", "Open in the Ruri app") }}</a>
+    <p class="note">{{ language.select_text("輸送費、登録諸費用、消費税以外の税金、保険料は含まれていません。", "Transport, registration fees, other taxes and insurance are not included.") }}</p>
+    <a class="button" href="ruri://build?{{ build.app_query }}">{{ language.select_text("Ruriアプリで開く", "Open in the Ruri app") }}</a>
     {%- else %}
-    <h1>{{ language.select("この仕様は表示できません", "This build is not available") }}</h1>
-    <p>{{ language.select("リンクが途中で切れているか、販売を終了した仕様です。Ruriアプリで現在のラインアップをご覧ください。", "The link is incomplete, or part of the build is no longer offered. See the current range in the Ruri app.") }}</p>
-    <a class="button" href="ruri://">{{ language.select("Ruriアプリを開く", "Open the Ruri app") }}</a>
+    <h1>{{ language.select_text("この仕様は表示できません", "This build is not available") }}</h1>
+    <p>{{ language.select_text("リンクが途中で切れているか、販売を終了した仕様です。Ruriアプリで現在のラインアップをご覧ください。", "The link is incomplete, or part of the build is no longer offered. See the current range in the Ruri app.") }}</p>
+    <a class="button" href="ruri://">{{ language.select_text("Ruriアプリを開く", "Open the Ruri app") }}</a>
     {%- endif %}
   </main>
 </body>

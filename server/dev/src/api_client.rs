@@ -70,7 +70,7 @@ impl ApiClient {
     }
 
     /// Posts `content` as the whole request body.
-    pub async fn upload(&self, path: &str, content: impl Into<reqwest::Body>) -> ApiResponse {
+    pub async fn post_file(&self, path: &str, content: impl Into<reqwest::Body>) -> ApiResponse {
         send_request(self.build_request(Method::POST, path).body(content)).await
     }
 

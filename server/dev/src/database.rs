@@ -39,8 +39,8 @@ impl DatabaseServer {
     pub async fn create_database(&mut self, name: &str, template: &str) -> anyhow::Result<()> {
         let statement = format!(
             "CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'",
-            check_name(name)?,
-            check_name(template)?
+            validate_name(name)?,
+            validate_name(template)?
         );
         self.execute_statement(statement)
             .await
@@ -50,8 +50,8 @@ impl DatabaseServer {
     pub async fn rename_database(&mut self, name: &str, new_name: &str) -> anyhow::Result<()> {
         self.execute_statement(format!(
             "ALTER DATABASE {} RENAME TO {}",
-            check_name(name)?,
-            check_name(new_name)?
+            validate_name(name)?,
+            validate_name(new_name)?
         ))
         .await
     }
@@ -59,7 +59,7 @@ impl DatabaseServer {
     pub async fn drop_database(&mut self, name: &str) -> anyhow::Result<()> {
         self.execute_statement(format!(
             "DROP DATABASE IF EXISTS {} WITH (FORCE)",
-            check_name(name)?
+            validate_name(name)?
         ))
         .await
     }
@@ -73,7 +73,7 @@ impl DatabaseServer {
 }
 
 /// A database name cannot be a bound parameter, so it is restricted to safe characters.
-fn check_name(name: &str) -> anyhow::Result<&str> {
+fn validate_name(name: &str) -> anyhow::Result<&str> {
     let is_safe = name
         .bytes()
         .all(|byte| matches!(byte, b'a'..=b'z' | b'0'..=b'9' | b'_'));

@@ -46,7 +46,7 @@ fn build_mail(
     code: String,
 ) -> Mail {
     let (subject, instruction) = match role {
-        AccountRole::Customer => language.select(
+        AccountRole::Customer => language.select_text(
             (
                 "Ruriにログイン",
                 "スマートフォンで下のボタンを押すか、アプリに確認コードを入力してください。",
@@ -56,7 +56,7 @@ fn build_mail(
                 "Tap the button on the phone that has the app, or enter the code in the app.",
             ),
         ),
-        AccountRole::Operator => language.select(
+        AccountRole::Operator => language.select_text(
             (
                 "Ruriコンソールにログイン",
                 "下のボタンを押すか、コンソールに確認コードを入力してください。",
@@ -68,7 +68,7 @@ fn build_mail(
         ),
     };
     let minutes = LINK_LIFETIME.num_minutes();
-    let caution = language.select(
+    let caution = language.select_text(
         format!("{minutes}分以内に1回だけ使えます。リンクとコードは誰にも教えないでください。お心当たりがない場合は、このメールを破棄してください。"),
         format!("It works once, within {minutes} minutes. Never share the link or the code. If you did not ask to sign in, you can ignore this message."),
     );
@@ -78,7 +78,10 @@ fn build_mail(
         subject: subject.to_owned(),
         paragraphs: vec![instruction.to_owned(), caution],
         verification_code: Some(code),
-        action: Some((language.select("ログインする", "Sign in").to_owned(), link)),
+        action: Some((
+            language.select_text("ログインする", "Sign in").to_owned(),
+            link,
+        )),
         ..Mail::default()
     }
 }

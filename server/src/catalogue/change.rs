@@ -41,7 +41,7 @@ impl CatalogueChange {
     }
 
     /// Commits with an audit entry and a new revision, which invalidates every instance's cache.
-    pub async fn commit(
+    pub async fn commit_change(
         mut self,
         action: &str,
         subject: impl Display,

@@ -24,11 +24,11 @@ pub fn build_saved_quote<'a>(
 ) -> Statement<'a> {
     let warning = match quote.status {
         QuoteStatus::Valid | QuoteStatus::Ordered => None,
-        QuoteStatus::Expired => Some(language.select(
+        QuoteStatus::Expired => Some(language.select_text(
             "この見積書は有効期限を過ぎています。",
             "This quote has expired.",
         )),
-        QuoteStatus::Unavailable => Some(language.select(
+        QuoteStatus::Unavailable => Some(language.select_text(
             "この見積書の内容では、現在ご注文いただけません。",
             "This quote can no longer be ordered.",
         )),
@@ -44,9 +44,9 @@ pub fn build_saved_quote<'a>(
     let (car, lines, tax_percent) = (&quote.car, &quote.lines, CONSUMPTION_TAX_PERCENT);
     let mut statement = build_quote(heading, recipient_name, seller, car, lines, tax_percent);
     let expiry_date = language.format_date(to_business_date(quote.expires_at));
-    let expiry = Row::new(language.select("有効期限", "Valid until"), expiry_date);
+    let expiry = Row::new(language.select_text("有効期限", "Valid until"), expiry_date);
     statement.fields.insert(0, expiry);
-    let note = language.select(
+    let note = language.select_text(
         "価格を改定した場合は、ご注文時の価格が適用されます。",
         "If prices change, those at the time of ordering apply.",
     );
@@ -85,44 +85,49 @@ pub fn build_invoice<'a>(
     let mut fields = vec![
         Row::from_order_number(language, &document.target.order_number),
         Row::new(
-            language.select("取引日（納車日）", "Delivery date"),
+            language.select_text("取引日（納車日）", "Delivery date"),
             language.format_date(delivery_date),
         ),
     ];
     fields.extend(list_car_fields(&order.car, language));
-    let chassis_label = language.select("車台番号", "Chassis number");
+    let chassis_label = language.select_text("車台番号", "Chassis number");
     let chassis_number = order.chassis_number.as_ref();
     fields.extend(chassis_number.map(|number| Row::new(chassis_label, number)));
-    let note = language.select(
+    let note = language.select_text(
         "代金は全額お支払い済みです。あらためてお支払いいただく必要はありません。",
         "This invoice has been paid in full. No further payment is needed.",
     );
     Statement {
-        heading: document
-            .create_heading(language, language.select("適格請求書", "Qualified invoice")),
+        heading: document.create_heading(
+            language,
+            language.select_text("適格請求書", "Qualified invoice"),
+        ),
         recipient_name: &document.target.buyer_name,
         seller: &document.seller,
-        introduction: language.select(
+        introduction: language.select_text(
             "お買い上げいただき、誠にありがとうございます。",
             "Thank you for your purchase.",
         ),
         amount: Row::new(
-            language.select("ご請求金額（税込）", "Total, including tax"),
+            language.select_text("ご請求金額（税込）", "Total, including tax"),
             total_jpy,
         ),
         fields,
         tables: build_tables(&order.lines, document.tax_percent, language),
         totals: vec![
-            Row::new(language.select("合計", "Total"), total_jpy),
-            Row::new(language.select("ご入金済み", "Paid"), total_jpy),
-            Row::new(language.select("お支払い残額", "Amount due"), Yen::ZERO),
+            Row::new(language.select_text("合計", "Total"), total_jpy),
+            Row::new(language.select_text("ご入金済み", "Paid"), total_jpy),
+            Row::new(
+                language.select_text("お支払い残額", "Amount due"),
+                Yen::ZERO,
+            ),
         ],
         notes: vec![note.to_owned()],
     }
 }
 
 fn get_quote_title(language: Language) -> &'static str {
-    language.select("御見積書", "Quote")
+    language.select_text("御見積書", "Quote")
 }
 
 fn build_quote<'a>(
@@ -138,17 +143,17 @@ fn build_quote<'a>(
         heading,
         recipient_name,
         seller,
-        introduction: language.select(
+        introduction: language.select_text(
             "下記のとおりお見積もり申し上げます。",
             "We are pleased to quote as follows.",
         ),
         amount: Row::new(
-            language.select("お見積金額（税込）", "Total, including tax"),
+            language.select_text("お見積金額（税込）", "Total, including tax"),
             total_jpy,
         ),
         fields: list_car_fields(car, language).into(),
         tables: build_tables(lines, tax_percent, language),
-        totals: vec![Row::new(language.select("合計", "Total"), total_jpy)],
+        totals: vec![Row::new(language.select_text("合計", "Total"), total_jpy)],
         notes: list_quote_notes(car, language),
     }
 }
@@ -157,14 +162,14 @@ fn list_quote_notes(car: &CarDescription, language: Language) -> Vec<String> {
     let mut notes = Vec::new();
     if let Some(lead_time) = car.lead_time {
         let (min_weeks, max_weeks) = (lead_time.min_weeks, lead_time.max_weeks);
-        notes.push(language.select(
+        notes.push(language.select_text(
             format!("納期の目安は{min_weeks}〜{max_weeks}週間です。"),
             format!("The estimated lead time is {min_weeks}–{max_weeks} weeks."),
         ));
     }
     let subsidy_jpy = car.subsidy_jpy;
     if subsidy_jpy > Yen::ZERO {
-        notes.push(language.select(
+        notes.push(language.select_text(
             format!("CEV補助金（{subsidy_jpy}）は、登録後にお客様が申請するものです。お見積金額からは差し引いていません。"),
             format!("You can apply for the CEV subsidy of {subsidy_jpy} after registration. It is not subtracted from the total."),
         ));
@@ -177,12 +182,12 @@ fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
     let interior = car.interior_colour.name.get_text(language);
     [
         Row::new(
-            language.select("車両", "Vehicle"),
+            language.select_text("車両", "Vehicle"),
             car.format_name(language),
         ),
         Row::new(
-            language.select("ボディ／インテリア", "Body / interior"),
-            language.select(
+            language.select_text("ボディ／インテリア", "Body / interior"),
+            language.select_text(
                 format!("{body}／{interior}"),
                 format!("{body} / {interior}"),
             ),
@@ -200,21 +205,22 @@ fn build_tables(lines: &[QuoteLine], tax_percent: i64, language: Language) -> Ve
         let rows = lines.iter().map(|line| create_line_row(line, language));
         rows.collect::<Vec<_>>()
     };
-    let taxable_label = language.select(
+    let taxable_label = language.select_text(
         format!("{tax_percent}%対象 小計（税抜）"),
         format!("Subtotal at {tax_percent}%, before tax"),
     );
-    let exempt_label = language.select("非課税・不課税 小計", "Subtotal, not taxed");
+    let exempt_label = language.select_text("非課税・不課税 小計", "Subtotal, not taxed");
     let mut taxable_subtotals = vec![Row::new(taxable_label, sum_lines(&taxable_lines))];
     taxable_subtotals.extend(create_rows(&tax_lines));
     vec![
         Table {
-            title: language.select("車両・付属品・諸費用", "Vehicle, accessories and services"),
+            title: language
+                .select_text("車両・付属品・諸費用", "Vehicle, accessories and services"),
             rows: create_rows(&taxable_lines),
             subtotals: taxable_subtotals,
         },
         Table {
-            title: language.select(
+            title: language.select_text(
                 "税金・保険料・法定費用",
                 "Taxes, insurance and statutory fees",
             ),
@@ -228,16 +234,16 @@ fn create_line_row(line: &QuoteLine, language: Language) -> Row {
     let name = line.label.get_text(language);
     let label = match line.kind {
         QuoteLineKind::Vehicle => {
-            language.select(format!("車両本体（{name}）"), format!("Vehicle ({name})"))
+            language.select_text(format!("車両本体（{name}）"), format!("Vehicle ({name})"))
         }
-        QuoteLineKind::Option => language.select(
+        QuoteLineKind::Option => language.select_text(
             format!("オプションカラー（{name}）"),
             format!("Optional colour ({name})"),
         ),
         _ => name.to_owned(),
     };
     if line.kind == QuoteLineKind::Tax && line.amount_jpy == Yen::ZERO {
-        return Row::new(label, language.select("非課税", "Exempt"));
+        return Row::new(label, language.select_text("非課税", "Exempt"));
     }
     Row::new(label, line.amount_jpy)
 }

@@ -41,7 +41,10 @@ impl Row {
     }
 
     pub fn from_order_number(language: Language, order_number: &str) -> Self {
-        Self::new(language.select("注文番号", "Order number"), order_number)
+        Self::new(
+            language.select_text("注文番号", "Order number"),
+            order_number,
+        )
     }
 }
 
@@ -50,7 +53,7 @@ impl Statement<'_> {
         RenderedDocument::new(&self.heading, self)
     }
 
-    fn localize<'a>(&self, japanese: &'a str, english: &'a str) -> &'a str {
-        self.heading.language.select(japanese, english)
+    fn select_text<'a>(&self, japanese: &'a str, english: &'a str) -> &'a str {
+        self.heading.language.select_text(japanese, english)
     }
 }

@@ -85,7 +85,7 @@ impl IssuedDocument {
     }
 
     pub fn create_heading(&self, language: Language, title: &str) -> Heading {
-        let void_warning = language.select(
+        let void_warning = language.select_text(
             "無効：入金の記録を取り消したため、この領収書は使用できません。",
             "Void: the record of this payment was reversed, so this receipt cannot be used.",
         );

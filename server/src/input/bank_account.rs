@@ -42,8 +42,8 @@ pub enum BankAccountType {
 impl BankAccountType {
     pub fn get_label(self, language: Language) -> &'static str {
         match self {
-            Self::Ordinary => language.select("普通", "Ordinary"),
-            Self::Current => language.select("当座", "Current"),
+            Self::Ordinary => language.select_text("普通", "Ordinary"),
+            Self::Current => language.select_text("当座", "Current"),
         }
     }
 }

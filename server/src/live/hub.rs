@@ -25,7 +25,7 @@ pub struct Subscription<'a> {
 }
 
 impl LiveHub {
-    pub(super) fn subscribe(&self, user_id: UserId) -> Subscription<'_> {
+    pub(super) fn subscribe_user(&self, user_id: UserId) -> Subscription<'_> {
         let receiver = self
             .lock_senders()
             .entry(user_id)
@@ -84,7 +84,7 @@ mod tests {
     fn removes_user_with_last_subscription() {
         let hub = LiveHub::default();
         let user_id = UserId::generate();
-        let (first, second) = (hub.subscribe(user_id), hub.subscribe(user_id));
+        let (first, second) = (hub.subscribe_user(user_id), hub.subscribe_user(user_id));
         drop(first);
         assert_eq!(hub.lock_senders().len(), 1);
         drop(second);
@@ -94,7 +94,7 @@ mod tests {
     #[tokio::test]
     async fn reports_gap_to_lagging_subscription() {
         let hub = LiveHub::default();
-        let mut subscription = hub.subscribe(UserId::generate());
+        let mut subscription = hub.subscribe_user(UserId::generate());
         for _ in 0..17 {
             hub.send_to_all(LiveEvent::SessionRevoked);
         }

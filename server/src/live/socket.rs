@@ -89,7 +89,7 @@ async fn forward_events(
         serde_json::from_str(&text).map_err(|_| close_code::POLICY)?;
     let mut subscription = state
         .live_hub
-        .subscribe(authenticate_user(state, &token).await?);
+        .subscribe_user(authenticate_user(state, &token).await?);
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     // A gap checks the session again, which covers a sign-out just before the subscription.
     let mut event = LiveEvent::Gap;

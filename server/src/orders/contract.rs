@@ -118,7 +118,7 @@ pub async fn create_contract(
         order_date: language.format_date(to_business_date(order.created_at)),
         seller: load_setting(&mut *connection).await?,
         sale_terms: list_sale_terms(&order.car),
-        terms: language.select(terms.ja.as_str(), terms.en.as_str()),
+        terms: language.select_text(terms.ja.as_str(), terms.en.as_str()),
     };
     let text = template.render().map_err(ApiError::internal)?;
     sqlx::query!(

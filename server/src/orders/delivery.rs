@@ -30,9 +30,9 @@ pub enum DeliveryBand {
 impl DeliveryBand {
     pub fn get_label(self, language: Language) -> &'static str {
         match self {
-            Self::Am => language.select("午前", "Morning"),
-            Self::Pm => language.select("午後", "Afternoon"),
-            Self::Evening => language.select("夕方", "Evening"),
+            Self::Am => language.select_text("午前", "Morning"),
+            Self::Pm => language.select_text("午後", "Afternoon"),
+            Self::Evening => language.select_text("夕方", "Evening"),
         }
     }
 }

@@ -47,7 +47,7 @@ pub struct DeliveryWindow {
 impl DeliveryWindow {
     pub fn format_dates(&self, language: Language) -> String {
         let dates = [self.from_date, self.to_date].map(|date| language.format_date(date));
-        dates.join(language.select("〜", " – "))
+        dates.join(language.select_text("〜", " – "))
     }
 }
 

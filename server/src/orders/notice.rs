@@ -26,7 +26,7 @@ impl Notice {
             return Ok(None);
         };
         let language = recipient.language;
-        let label = language.select("アプリで確認する", "View in the app");
+        let label = language.select_text("アプリで確認する", "View in the app");
         let url = state.config.app_link_url.join(app_path);
         let mail = Mail {
             recipient: recipient.email,
@@ -38,18 +38,18 @@ impl Notice {
     }
 
     pub fn with_subject(mut self, japanese: &str, english: &str) -> Self {
-        self.mail.subject = self.language.select(japanese, english).to_owned();
+        self.mail.subject = self.language.select_text(japanese, english).to_owned();
         self
     }
 
     pub fn with_paragraph(mut self, japanese: &str, english: &str) -> Self {
-        let paragraph = self.language.select(japanese, english);
+        let paragraph = self.language.select_text(japanese, english);
         self.mail.paragraphs.push(paragraph.to_owned());
         self
     }
 
     pub fn with_detail(mut self, japanese: &str, english: &str, value: impl Display) -> Self {
-        let label = self.language.select(japanese, english).to_owned();
+        let label = self.language.select_text(japanese, english).to_owned();
         self.mail.details.push((label, value.to_string()));
         self
     }

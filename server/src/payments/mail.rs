@@ -92,7 +92,7 @@ pub(super) async fn send_prepayment_notice(
     let language = notice.language;
     let received_date = language.format_date(receipt.booked_date);
     let delivery_timing = target.delivery_timing.get_text(language);
-    let seller_address = language.select(seller.address.ja, seller.address.en);
+    let seller_address = language.select_text(seller.address.ja, seller.address.en);
     notice
         .with_subject("ご入金を確認しました", "We have received your payment")
         .with_paragraph(
@@ -106,7 +106,7 @@ pub(super) async fn send_prepayment_notice(
         .with_detail(
             "販売業者",
             "Seller",
-            language.select(seller.name.ja, seller.name.en),
+            language.select_text(seller.name.ja, seller.name.en),
         )
         .with_detail("所在地", "Address", seller_address)
         .with_detail("電話番号", "Phone", seller.phone)

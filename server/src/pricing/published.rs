@@ -170,7 +170,7 @@ async fn publish_price_table(
     .execute(&mut *change.transaction)
     .await?;
     change
-        .commit(
+        .commit_change(
             "publish_price_table",
             version,
             json!({ "draftVersion": request.draft_version }),

@@ -46,7 +46,7 @@ pub async fn send_expiry_reminders(state: &AppState) -> ApiResult<()> {
 }
 
 fn create_reminder(quote: &Quote, recipient: String, language: Language, link: Url) -> Mail {
-    let select = |japanese: &str, english: &str| language.select(japanese, english).to_owned();
+    let select = |japanese: &str, english: &str| language.select_text(japanese, english).to_owned();
     let expiry = quote.expires_at.with_timezone(&BUSINESS_TIME_ZONE);
     let expiry_text = format!(
         "{} {}",

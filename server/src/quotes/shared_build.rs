@@ -134,7 +134,7 @@ fn describe_build(
         accessory_names: accessories
             .map(|accessory| {
                 language
-                    .select(&accessory.details.name.ja, &accessory.details.name.en)
+                    .select_text(&accessory.details.name.ja, &accessory.details.name.en)
                     .to_string()
             })
             .collect(),

@@ -38,7 +38,7 @@ impl ShopOrder {
         let items = self.items.iter();
         let lines =
             items.map(|item| format!("{} × {}", item.name.get_text(language), item.quantity));
-        Vec::from_iter(lines).join(language.select("、", ", "))
+        Vec::from_iter(lines).join(language.select_text("、", ", "))
     }
 }
 

@@ -95,7 +95,7 @@ fn create_calendar_attachment(
     language: Language,
     now: DateTime<Utc>,
 ) -> MailAttachment {
-    let title = language.select("試乗", "test drive");
+    let title = language.select_text("試乗", "test drive");
     let event = Event::new()
         .uid(&booking.id.to_string())
         .timestamp(now)

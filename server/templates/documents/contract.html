@@ -12,12 +12,12 @@
 {% endfor -%}
 </article>
 <section class="signature">
-  <h2>{{ heading.language.select("買主の電子署名", "The buyer’s electronic signature") }}</h2>
-  <img alt="{{ heading.language.select("署名", "Signature") }}" src="data:image/png;base64,{{ signature_base64 }}">
+  <h2>{{ heading.language.select_text("買主の電子署名", "The buyer’s electronic signature") }}</h2>
+  <img alt="{{ heading.language.select_text("署名", "Signature") }}" src="data:image/png;base64,{{ signature_base64 }}">
   <table class="fields">
-    <tr><th scope="row">{{ heading.language.select("署名者", "Signed by") }}</th><td lang="ja">{{ contract.signed_name }}</td></tr>
-    <tr><th scope="row">{{ heading.language.select("署名日時", "Signed on") }}</th><td>{{ signed_time }}</td></tr>
-    <tr><th scope="row">{{ heading.language.select("本文のSHA-256", "SHA-256 of the text") }}</th><td><code>{{ contract.hash }}</code></td></tr>
+    <tr><th scope="row">{{ heading.language.select_text("署名者", "Signed by") }}</th><td lang="ja">{{ contract.signed_name }}</td></tr>
+    <tr><th scope="row">{{ heading.language.select_text("署名日時", "Signed on") }}</th><td>{{ signed_time }}</td></tr>
+    <tr><th scope="row">{{ heading.language.select_text("本文のSHA-256", "SHA-256 of the text") }}</th><td><code>{{ contract.hash }}</code></td></tr>
   </table>
 </section>
 {% endblock %}

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ heading.language.select("ja", "en") }}">
+<html lang="{{ heading.language.select_text("ja", "en") }}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
@@ -14,8 +14,8 @@
 <header>
   <h1>{{ heading.title }}</h1>
   <dl class="reference">
-    <dt>{{ heading.language.select("書類番号", "Number") }}</dt><dd>{{ heading.number }}</dd>
-    <dt>{{ heading.language.select("発行日", "Issued") }}</dt><dd>{{ heading.issued_date }}</dd>
+    <dt>{{ heading.language.select_text("書類番号", "Number") }}</dt><dd>{{ heading.number }}</dd>
+    <dt>{{ heading.language.select_text("発行日", "Issued") }}</dt><dd>{{ heading.issued_date }}</dd>
   </dl>
 </header>
 {% if let Some(warning) = heading.warning %}<p class="warning">{{ warning }}</p>{% endif %}

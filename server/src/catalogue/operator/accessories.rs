@@ -73,7 +73,9 @@ async fn delete_accessory(
     sqlx::query!("DELETE FROM accessories WHERE id = $1", id.0)
         .execute(&mut *change.transaction)
         .await?;
-    change.commit("delete_accessory", id, details).await?;
+    change
+        .commit_change("delete_accessory", id, details)
+        .await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -93,6 +95,6 @@ async fn save_accessory(
     )
     .fetch_one(&mut *change.transaction)
     .await?;
-    change.commit(action, id, details).await?;
+    change.commit_change(action, id, details).await?;
     Ok(record)
 }

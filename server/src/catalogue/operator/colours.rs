@@ -71,7 +71,7 @@ async fn delete_colour(
     sqlx::query!("DELETE FROM colours WHERE id = $1", id.0)
         .execute(&mut *change.transaction)
         .await?;
-    change.commit("delete_colour", id, details).await?;
+    change.commit_change("delete_colour", id, details).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -91,6 +91,6 @@ async fn save_colour(
     )
     .fetch_one(&mut *change.transaction)
     .await?;
-    change.commit(action, id, details).await?;
+    change.commit_change(action, id, details).await?;
     Ok(record)
 }

@@ -70,7 +70,7 @@ async fn delete_grade(
     sqlx::query!("DELETE FROM grades WHERE id = $1", id.0)
         .execute(&mut *change.transaction)
         .await?;
-    change.commit("delete_grade", id, details).await?;
+    change.commit_change("delete_grade", id, details).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -90,7 +90,7 @@ async fn save_grade(
     )
     .fetch_one(&mut *change.transaction)
     .await?;
-    change.commit(action, id, details).await?;
+    change.commit_change(action, id, details).await?;
     Ok(record)
 }
 

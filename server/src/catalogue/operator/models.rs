@@ -68,7 +68,7 @@ async fn delete_model(
         .execute(&mut *change.transaction)
         .await
         .map_err(convert_delete_error)?;
-    change.commit("delete_model", id, details).await?;
+    change.commit_change("delete_model", id, details).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -88,7 +88,7 @@ async fn save_model(
     )
     .fetch_one(&mut *change.transaction)
     .await?;
-    change.commit(action, id, details).await?;
+    change.commit_change(action, id, details).await?;
     Ok(record)
 }
 

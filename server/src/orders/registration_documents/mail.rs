@@ -24,11 +24,11 @@ pub async fn add_unsent_documents(
             }
         };
         let date = language.format_date(document.due_date);
-        let deadline = language.select(format!("{date}までに投函"), format!("Post by {date}"));
+        let deadline = language.select_text(format!("{date}までに投函"), format!("Post by {date}"));
         notice = notice.with_detail(japanese, english, deadline);
     }
     let Seller { name, address, .. } = load_setting(connection).await?;
-    let recipient = language.select(
+    let recipient = language.select_text(
         format!("{} {}", address.ja, name.ja),
         format!("{}, {}", name.en, address.en),
     );

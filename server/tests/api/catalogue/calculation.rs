@@ -1,4 +1,4 @@
-use ruri_dev::seed::catalogue::{localize, publish_prices};
+use ruri_dev::seed::catalogue::{create_text_pair, publish_prices};
 use serde_json::json;
 
 use super::context::{TestContext, select_columns};
@@ -129,7 +129,7 @@ async fn refuses_interior_colour_as_body_colour() {
 async fn refuses_priced_items_of_another_model() {
     let context = TestContext::start().await;
     let model_id = create_record(&context.operator, "models", create_model_details()).await;
-    let colour_details = create_colour_details(&model_id, "body", localize("赤", "Red"));
+    let colour_details = create_colour_details(&model_id, "body", create_text_pair("赤", "Red"));
     let colour_id = create_record(&context.operator, "colours", colour_details).await;
     let accessory_id = create_record(
         &context.operator,

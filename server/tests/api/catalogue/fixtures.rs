@@ -1,7 +1,7 @@
 //! A small published catalogue whose standard quote totals ¥4,800,000.
 
 use ruri_dev::api_client::{ApiClient, get_id};
-use ruri_dev::seed::catalogue::{localize, publish_prices};
+use ruri_dev::seed::catalogue::{create_text_pair, publish_prices};
 use ruri_server::input::PREFECTURES;
 use serde_json::{Value, json};
 
@@ -40,13 +40,13 @@ impl TestCatalogue {
             },
             "accessories": { &self.accessory_id: { "priceJpy": 30_000, "installFeeJpy": 5_000 } },
             "fees": [
-                { "name": localize("登録代行費用", "Agency fee"), "amountJpy": 40_000, "isTaxable": true },
-                { "name": localize("法定費用", "Statutory fee"), "amountJpy": 35_000, "isTaxable": false },
+                { "name": create_text_pair("登録代行費用", "Agency fee"), "amountJpy": 40_000, "isTaxable": true },
+                { "name": create_text_pair("法定費用", "Statutory fee"), "amountJpy": 35_000, "isTaxable": false },
             ],
             "bands": [
-                { "name": localize("本土", "Mainland"), "prefectures": mainland, "transportJpy": 60_000, "insuranceJpy": 25_000 },
-                { "name": localize("北海道", "Hokkaido"), "prefectures": ["北海道"], "transportJpy": 110_000, "insuranceJpy": 25_000 },
-                { "name": localize("沖縄", "Okinawa"), "prefectures": ["沖縄県"], "transportJpy": 160_000, "insuranceJpy": 12_000 },
+                { "name": create_text_pair("本土", "Mainland"), "prefectures": mainland, "transportJpy": 60_000, "insuranceJpy": 25_000 },
+                { "name": create_text_pair("北海道", "Hokkaido"), "prefectures": ["北海道"], "transportJpy": 110_000, "insuranceJpy": 25_000 },
+                { "name": create_text_pair("沖縄", "Okinawa"), "prefectures": ["沖縄県"], "transportJpy": 160_000, "insuranceJpy": 12_000 },
             ],
             "annualRateBasisPoints": 300,
         })
@@ -55,8 +55,8 @@ impl TestCatalogue {
 
 pub fn create_model_details() -> Value {
     json!({
-        "name": localize("ミナモ", "Minamo"), "tagline": localize("セダン", "A sedan"),
-        "description": localize("説明", "Description"), "bodyType": "sedan", "heroImageKey": "public/hero.webp",
+        "name": create_text_pair("ミナモ", "Minamo"), "tagline": create_text_pair("セダン", "A sedan"),
+        "description": create_text_pair("説明", "Description"), "bodyType": "sedan", "heroImageKey": "public/hero.webp",
         "galleryImageKeys": [], "viewer": null, "exteriorImages": [], "interiorImages": [],
         "isActive": true, "sortOrder": 1,
     })
@@ -64,12 +64,12 @@ pub fn create_model_details() -> Value {
 
 pub fn create_grade_details(model_id: &str) -> Value {
     json!({
-        "modelId": model_id, "name": localize("コア", "Core"), "description": localize("説明", "Description"),
+        "modelId": model_id, "name": create_text_pair("コア", "Core"), "description": create_text_pair("説明", "Description"),
         "specs": {
             "powertrain": "hybrid", "drivetrain": "front", "seatCount": 5,
             "lengthMm": 4700, "widthMm": 1850, "heightMm": 1440, "fuelEconomyKmPerLitre": 22.4,
         },
-        "equipment": [{ "category": "comfort", "name": localize("シートヒーター", "Heated seats") }],
+        "equipment": [{ "category": "comfort", "name": create_text_pair("シートヒーター", "Heated seats") }],
         "leadTime": { "minWeeks": 6, "maxWeeks": 8 }, "subsidyJpy": 850_000, "viewerNodeNames": [],
         "isActive": true, "sortOrder": 1,
     })
@@ -84,8 +84,8 @@ pub fn create_colour_details(model_id: &str, kind: &str, name: Value) -> Value {
 
 pub fn create_accessory_details(model_id: Option<&str>) -> Value {
     json!({
-        "modelId": model_id, "name": localize("フロアマット", "Floor mats"),
-        "description": localize("説明", "Description"), "imageKey": null, "isActive": true, "sortOrder": 1,
+        "modelId": model_id, "name": create_text_pair("フロアマット", "Floor mats"),
+        "description": create_text_pair("説明", "Description"), "imageKey": null, "isActive": true, "sortOrder": 1,
     })
 }
 
@@ -109,9 +109,9 @@ pub async fn create_catalogue(operator: &ApiClient) -> TestCatalogue {
     };
     TestCatalogue {
         grade_id: create_record(operator, "grades", create_grade_details(&model_id)).await,
-        white_id: create_colour("body", localize("ホワイト", "White")).await,
-        blue_id: create_colour("body", localize("ブルー", "Blue")).await,
-        interior_id: create_colour("interior", localize("チャコール", "Charcoal")).await,
+        white_id: create_colour("body", create_text_pair("ホワイト", "White")).await,
+        blue_id: create_colour("body", create_text_pair("ブルー", "Blue")).await,
+        interior_id: create_colour("interior", create_text_pair("チャコール", "Charcoal")).await,
         accessory_id: create_record(operator, "accessories", create_accessory_details(None)).await,
         model_id,
     }
@@ -121,7 +121,7 @@ pub async fn create_catalogue(operator: &ApiClient) -> TestCatalogue {
 pub async fn publish_catalogue(server: &TestServer) -> TestCatalogue {
     let operator = server.sign_in_default_operator().await;
     operator
-        .upload("/operator/uploads/postcodes", TOWN_FILE)
+        .post_file("/operator/uploads/postcodes", TOWN_FILE)
         .await
         .expect_success();
     let catalogue = create_catalogue(&operator).await;

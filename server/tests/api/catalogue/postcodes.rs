@@ -84,7 +84,7 @@ async fn adds_business_postcodes_from_shift_jis_file() {
     let file = encoding_rs::SHIFT_JIS.encode(BUSINESS_ROW).0.into_owned();
     context
         .operator
-        .upload(IMPORT_PATH, file)
+        .post_file(IMPORT_PATH, file)
         .await
         .expect_success();
     let result = context
@@ -109,8 +109,8 @@ async fn replaces_rows_of_reimported_postcode() {
     let context = TestContext::start().await;
     let file = TOWN_FILE.replace("\"千代田\"", "\"新町\"");
     let (first, second) = tokio::join!(
-        context.operator.upload(IMPORT_PATH, file.clone()),
-        context.operator.upload(IMPORT_PATH, file)
+        context.operator.post_file(IMPORT_PATH, file.clone()),
+        context.operator.post_file(IMPORT_PATH, file)
     );
     for response in [first, second] {
         response.expect_success();
@@ -132,7 +132,7 @@ async fn refuses_whole_file_and_names_its_bad_row() {
     let server = TestServer::start().await;
     let operator = server.sign_in_default_operator().await;
     let response = operator
-        .upload(IMPORT_PATH, format!("{TOWN_FILE}13101,\"100"))
+        .post_file(IMPORT_PATH, format!("{TOWN_FILE}13101,\"100"))
         .await;
     assert_eq!(
         response.expect_problem(422, "postcode_file_invalid")["parameters"],
@@ -153,7 +153,7 @@ async fn refuses_empty_file() {
     let response = server
         .sign_in_default_operator()
         .await
-        .upload(IMPORT_PATH, "")
+        .post_file(IMPORT_PATH, "")
         .await;
     assert_eq!(
         response.expect_problem(422, "postcode_file_invalid")["parameters"]["cause"],

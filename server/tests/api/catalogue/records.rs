@@ -1,4 +1,4 @@
-use ruri_dev::seed::catalogue::localize;
+use ruri_dev::seed::catalogue::create_text_pair;
 use serde_json::json;
 
 use super::context::{TestContext, select_columns};
@@ -24,7 +24,7 @@ async fn refuses_update_of_stale_version() {
         ),
         (
             format!("/operator/colours/{}", catalogue.blue_id),
-            create_colour_details(model_id, "body", localize("青", "Blue")),
+            create_colour_details(model_id, "body", create_text_pair("青", "Blue")),
         ),
         (
             format!("/operator/accessories/{}", catalogue.accessory_id),
@@ -145,7 +145,11 @@ async fn names_invalid_field_of_update() {
     let body_image =
         json!({ "colourId": catalogue.blue_id, "view": "driver", "imageKey": "public/a.webp" });
     for ((collection, id), overrides, field) in [
-        (model, json!({ "name": localize(" ", "Name") }), "name.ja"),
+        (
+            model,
+            json!({ "name": create_text_pair(" ", "Name") }),
+            "name.ja",
+        ),
         (
             model,
             json!({ "heroImageKey": "private/a/b.png" }),

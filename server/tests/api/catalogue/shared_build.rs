@@ -1,6 +1,6 @@
 use reqwest::Method;
 use ruri_dev::api_client::{ApiResponse, send_request};
-use ruri_dev::seed::catalogue::localize;
+use ruri_dev::seed::catalogue::create_text_pair;
 use serde_json::json;
 
 use super::context::TestContext;
@@ -44,7 +44,7 @@ async fn escapes_catalogue_text() {
         .update_record(
             "grades",
             &context.catalogue.grade_id,
-            json!({ "name": localize("コア", "<b>") }),
+            json!({ "name": create_text_pair("コア", "<b>") }),
         )
         .await
         .expect_success();

@@ -23,7 +23,7 @@ fn create_glb(document: &str) -> Vec<u8> {
 async fn upload_media(server: &TestServer, kind: &str, content: Vec<u8>) -> ApiResponse {
     let operator = server.sign_in_default_operator().await;
     operator
-        .upload(&format!("/operator/uploads/media?kind={kind}"), content)
+        .post_file(&format!("/operator/uploads/media?kind={kind}"), content)
         .await
 }
 

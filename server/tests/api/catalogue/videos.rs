@@ -1,5 +1,5 @@
 use ruri_dev::api_client::ApiClient;
-use ruri_dev::seed::catalogue::{localize, merge_fields};
+use ruri_dev::seed::catalogue::{create_text_pair, merge_fields};
 use serde_json::{Value, json};
 
 use super::context::select_columns;
@@ -8,7 +8,7 @@ use crate::support::TestServer;
 
 fn create_video_details(title: &str) -> Value {
     json!({
-        "title": localize("動画", title), "durationSec": 90,
+        "title": create_text_pair("動画", title), "durationSec": 90,
         "thumbKey": "public/a.webp", "streamKey": "public/a.mp4",
     })
 }

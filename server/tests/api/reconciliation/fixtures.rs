@@ -40,7 +40,7 @@ pub async fn upload_rows(server: &SalesServer, path: &str, rows: &[&str]) -> Api
     );
     let bytes = encoding_rs::SHIFT_JIS.encode(&text).0.into_owned();
     let operator = server.sign_in_default_operator().await;
-    operator.upload(path, bytes).await
+    operator.post_file(path, bytes).await
 }
 
 /// Returns each row's outcome.

@@ -21,7 +21,7 @@ async fn reads_statement_in_saved_format() {
         .await
         .expect_success();
     let statement = "取引日,入出金(円),残高(円),入出金先内容\n20270331,192800,192800,ヤマダ";
-    let report = operator.upload(PREVIEW_PATH, statement).await;
+    let report = operator.post_file(PREVIEW_PATH, statement).await;
     assert_eq!(report.expect_success()["rows"][0]["amountJpy"], 192_800);
 }
 

@@ -1,6 +1,6 @@
 use derive_more::Deref;
 use ruri_dev::api_client::{ApiClient, ApiResponse, get_id};
-use ruri_dev::seed::catalogue::{localize, merge_fields};
+use ruri_dev::seed::catalogue::{create_text_pair, merge_fields};
 pub use ruri_dev::seed::shop::{ShopPurchase, create_checkout_request};
 use ruri_dev::seed::shop::{create_stocked_product, save_shipping_fee};
 use serde_json::{Value, json};
@@ -18,8 +18,8 @@ pub struct ShopServer {
 
 pub fn create_product_request(overrides: Value) -> Value {
     let request = json!({
-        "name": localize("マグカップ", "Mug"),
-        "description": localize("磁器製です。", "Made of porcelain."),
+        "name": create_text_pair("マグカップ", "Mug"),
+        "description": create_text_pair("磁器製です。", "Made of porcelain."),
         "category": "lifestyle",
         "imageKeys": ["public/mug.webp"],
         "priceJpy": 2000,
@@ -47,7 +47,7 @@ impl ShopServer {
 
     /// Creates a ¥3,000 product.
     pub async fn create_cap(&self, stock: i64) -> Value {
-        let overrides = json!({ "name": localize("キャップ", "Cap"), "priceJpy": 3000 });
+        let overrides = json!({ "name": create_text_pair("キャップ", "Cap"), "priceJpy": 3000 });
         let request = create_product_request(overrides);
         create_stocked_product(&self.operator, request, &json!(stock)).await
     }

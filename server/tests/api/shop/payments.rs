@@ -58,7 +58,7 @@ async fn matches_statement_row_to_shop_transfer() {
     let path = "/operator/uploads/statements";
     server
         .operator
-        .upload(path, statement)
+        .post_file(path, statement)
         .await
         .expect_success();
     assert_eq!(get_status(&purchase).await, "paid");

@@ -24,7 +24,7 @@ pub async fn upload_asset(operator: &ApiClient, name: &str) -> String {
     let content = std::fs::read(get_asset_path(name))
         .unwrap_or_else(|error| panic!("cannot read asset {name}: {error}"));
     let response = operator
-        .upload(&format!("/operator/uploads/media?kind={kind}"), content)
+        .post_file(&format!("/operator/uploads/media?kind={kind}"), content)
         .await;
     response.expect_success()["key"]
         .as_str()

@@ -57,7 +57,7 @@ fn create_earlier_prices(prices: &Value) -> Value {
     earlier_prices
 }
 
-pub fn localize(japanese: &str, english: &str) -> Value {
+pub fn create_text_pair(japanese: &str, english: &str) -> Value {
     json!({ "ja": japanese, "en": english })
 }
 

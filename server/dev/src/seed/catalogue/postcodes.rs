@@ -14,7 +14,7 @@ use crate::local_server::get_repository_root;
 pub async fn import_postcodes(operator: &ApiClient) -> anyhow::Result<()> {
     let file = tokio::task::spawn_blocking(create_postcode_file).await??;
     operator
-        .upload("/operator/uploads/postcodes", file)
+        .post_file("/operator/uploads/postcodes", file)
         .await
         .expect_success();
     Ok(())
