@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useDependencies } from '../context/DependenciesContext';
 import { useSession } from '../context/SessionContext';
@@ -11,7 +12,12 @@ import type { IdentityProvider } from '../platform/types';
 import { api } from '../services/api';
 import type { Schemas } from '../services/api';
 import { ApiError } from '../services/ApiError';
+import {
+  enqueueRevocation,
+  revokeQueuedSessions,
+} from '../services/sessionRevocation';
 import { writeInvitedReferralCode } from '../utils/referralCode';
+import { useIsOnline } from './useIsOnline';
 import { USER_QUERY_KEY } from './useUser';
 
 type Session = Schemas['CustomerSession'];
@@ -102,12 +108,30 @@ export function useIdentitySignInMutation(): UseMutationResult<
   });
 }
 
-/** Returns the function that signs out at once, also offline, where the server's session only expires. */
+/** Returns the function that signs out at once, also offline. `useSessionRevocation` then tells the server. */
 export function useSignOut(): () => Promise<void> {
-  const { endSession } = useSession();
+  const { secureStorage } = useDependencies();
+  const { token, endSession } = useSession();
   return async () => {
-    // The request takes its token synchronously, before `endSession` clears it.
-    api.post('/auth/sign-out').catch(() => {});
-    await Promise.all([endSession(), writeInvitedReferralCode(null)]);
+    try {
+      if (token) {
+        await enqueueRevocation(secureStorage, token);
+      }
+    } finally {
+      await Promise.all([endSession(), writeInvitedReferralCode(null)]);
+    }
   };
+}
+
+/** Revokes signed-out sessions on the server: at launch, on reconnection and when the session changes. */
+export function useSessionRevocation(): void {
+  const { secureStorage } = useDependencies();
+  const { token } = useSession();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) {
+      // After a failure, the next run sends the request again.
+      revokeQueuedSessions(secureStorage).catch(() => {});
+    }
+  }, [isOnline, secureStorage, token]);
 }

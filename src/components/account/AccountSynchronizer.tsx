@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 
+import { useSessionRevocation } from '../../hooks/useAuth';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { useUpdateLanguageMutation, useUserQuery } from '../../hooks/useUser';
 import { useI18n } from '../../i18n';
 
-/** Receives live updates, and keeps the language of the user's mail equal to the app's. */
+/** Receives live updates, revokes signed-out sessions, and keeps the language of the user's mail equal to the app's. */
 export function AccountSynchronizer(): null {
   const { language } = useI18n();
   const mailLanguage = useUserQuery().data?.language;
@@ -13,6 +14,7 @@ export function AccountSynchronizer(): null {
   const { mutate: updateLanguage } = useUpdateLanguageMutation();
 
   useLiveUpdates();
+  useSessionRevocation();
   useEffect(() => {
     if (isOnline && mailLanguage && mailLanguage !== language) {
       updateLanguage(language);

@@ -6,6 +6,7 @@ import {
   getRequestBodies,
   mockApi,
   renderApp,
+  setOnline,
 } from '../../testing';
 import { FakeWebSocket } from '../../testing/fakeWebSocket';
 import { createUser } from '../../testing/userFixture';
@@ -123,25 +124,74 @@ test('applies a chosen theme', async () => {
   });
 });
 
-test('revokes the session’s token at sign-out', async () => {
-  await renderSignedIn();
+describe('sign-out', () => {
+  const REVOCATION = {
+    url: '/auth/sign-out',
+    headers: { Authorization: 'Bearer test-session-token' },
+  };
 
-  await signOut();
+  function waitForRequests(expectedRequests: object[]) {
+    return waitFor(() =>
+      expect(mockApi.history.post).toMatchObject(expectedRequests),
+    );
+  }
 
-  expect(mockApi.history.post).toMatchObject([
-    {
-      url: '/auth/sign-out',
-      headers: { Authorization: 'Bearer test-session-token' },
-    },
-  ]);
-});
+  test('revokes the session’s token', async () => {
+    await renderSignedIn();
 
-test('signs out on the device when the server is unreachable', async () => {
-  mockApi.onPost('/auth/sign-out').networkError();
-  const { secureStorage } = await renderSignedIn();
+    await signOut();
 
-  await signOut();
+    await waitForRequests([REVOCATION]);
+  });
 
-  expect(await secureStorage.getItem('sessionToken')).toBeNull();
-  expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
+  test('removes the token when the server is unreachable', async () => {
+    mockApi.onPost('/auth/sign-out').networkError();
+    const { secureStorage } = await renderSignedIn();
+
+    await signOut();
+
+    expect(await secureStorage.getItem('sessionToken')).toBeNull();
+  });
+
+  test('closes the connection for live updates', async () => {
+    await renderSignedIn();
+
+    await signOut();
+
+    expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
+  });
+
+  test('while offline revokes the token on reconnection', async () => {
+    await renderSignedIn();
+    await setOnline(false);
+    await signOut();
+    expect(mockApi.history.post).toEqual([]);
+
+    await setOnline(true);
+
+    await waitForRequests([REVOCATION]);
+  });
+
+  test('repeats a failed revocation after a restart', async () => {
+    mockApi.onPost('/auth/sign-out').networkError();
+    const { secureStorage } = await renderSignedIn();
+    await signOut();
+    await waitForRequests([REVOCATION]);
+    screen.unmount();
+
+    await renderApp({ dependencies: { secureStorage } });
+
+    await waitForRequests([REVOCATION, REVOCATION]);
+  });
+
+  test('discards the token once it is revoked', async () => {
+    mockApi.onPost('/auth/sign-out').reply(204);
+    const { secureStorage } = await renderSignedIn();
+
+    await signOut();
+
+    await waitFor(async () =>
+      expect(await secureStorage.getItem('tokensToRevoke')).toBe('[]'),
+    );
+  });
 });
