@@ -1,5 +1,6 @@
 // Cuts meshes along the zero sets of fields.
-import { clamp } from './math';
+import { MathUtils } from 'three';
+
 import { compactMesh, interpolateVector } from './mesh';
 import type { Curve, Field, Mesh } from './types';
 
@@ -28,7 +29,7 @@ function findZero(
   }
   const span = high.fraction - low.fraction;
   const zero = low.fraction + (span * low.value) / (low.value - high.value);
-  return clamp(zero, EDGE_MARGIN, 1 - EDGE_MARGIN);
+  return MathUtils.clamp(zero, EDGE_MARGIN, 1 - EDGE_MARGIN);
 }
 
 /** Returns [inside, outside], which share uncompacted vertex arrays. */

@@ -1,5 +1,7 @@
 // Signed distances to simple shapes: negative inside, positive outside.
-import { clamp, getLength, smoothMax } from './math';
+import { MathUtils } from 'three';
+
+import { getLength, smoothMax } from './math';
 import type { Outline, Vector2 } from './types';
 
 const { abs, max, min } = Math;
@@ -47,7 +49,7 @@ export function createStrokeDistance(
       const spanU = points[index][0] - startU;
       const spanV = points[index][1] - startV;
       const projection = (u - startU) * spanU + (v - startV) * spanV;
-      const fraction = clamp(
+      const fraction = MathUtils.clamp(
         projection / (spanU * spanU + spanV * spanV),
         0,
         1,

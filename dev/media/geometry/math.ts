@@ -1,5 +1,7 @@
 // Scalar functions from which the surface fields are composed.
 
+import { MathUtils } from 'three';
+
 import type { Vector3 } from './types';
 
 /** Euclidean length. Faster than Math.hypot, which matters inside fields. */
@@ -7,13 +9,9 @@ export function getLength(x: number, y: number, z = 0): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Quintic (C2) step: 0 at `start`, 1 at `end`. `start` may exceed `end`. */
 export function smoothStep(start: number, end: number, value: number): number {
-  const t = clamp((value - start) / (end - start), 0, 1);
+  const t = MathUtils.clamp((value - start) / (end - start), 0, 1);
   return t * t * t * (t * (6 * t - 15) + 10);
 }
 

@@ -1,5 +1,7 @@
 // Converts a field (x, y, z) => number, negative inside, to a triangle mesh.
-import { clamp, getLength } from './math';
+import { MathUtils } from 'three';
+
+import { getLength } from './math';
 import { createMesh } from './mesh';
 import type { Field, Mesh, Vector3 } from './types';
 
@@ -115,7 +117,8 @@ function projectOntoSurface(
   const gradient = computeGradient(field, point, 0.001);
   const length = getLength(...gradient) || 1;
   const step =
-    clamp(field(...point) / length, -cellSize / 2, cellSize / 2) / length;
+    MathUtils.clamp(field(...point) / length, -cellSize / 2, cellSize / 2) /
+    length;
   return mapAxes(axis => point[axis] - gradient[axis] * step);
 }
 

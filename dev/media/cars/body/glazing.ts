@@ -1,7 +1,9 @@
 // Windows, their frames and the lining behind them. The outlines are level
 // sets of the cabin fields, so they follow any style.
+import { MathUtils } from 'three';
+
 import { clipMesh, splitMesh } from '../../geometry/clipping';
-import { clamp, smoothMax, smoothStep } from '../../geometry/math';
+import { smoothMax, smoothStep } from '../../geometry/math';
 import { flipMesh, offsetMesh } from '../../geometry/mesh';
 import { buildWall } from '../../geometry/primitives';
 import { OUTSIDE } from './shell';
@@ -110,7 +112,7 @@ function createGlazingRegions(
 function addLining({ style, surface, shell, parts }: BodyContext): void {
   // The headliner is the opaque part of the cabin, offset 30 mm inwards.
   const opaqueCabin = clipMesh(shell.mesh, (x, y, z) => {
-    const aboveBelt = surface.getBeltY(clamp(x, -1.5, 1)) - 0.03 - y;
+    const aboveBelt = surface.getBeltY(MathUtils.clamp(x, -1.5, 1)) - 0.03 - y;
     const onCabin = surface.getCabinDistance(x, y, z) - 0.012;
     const aheadOfSpoiler = style.tailgate
       ? style.tailgate.spoilerX + 0.22 - x
