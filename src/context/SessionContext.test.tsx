@@ -73,6 +73,17 @@ test("signing out removes the user's stored values", async () => {
   );
 });
 
+test('signing out deletes the shared PDFs', async () => {
+  const { deleteSharedPdfs } = await renderComponent(<UserName />, {
+    isSignedIn: true,
+  });
+  expect(deleteSharedPdfs).not.toHaveBeenCalled();
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(deleteSharedPdfs).toHaveBeenCalledTimes(1));
+});
+
 test('a second user gets their own data', async () => {
   await renderComponent(<UserName />, { isSignedIn: true });
   await screen.findByText('First user');

@@ -30,7 +30,7 @@ const SessionContext = createContext<Session | null>(null);
 
 /** Renders nothing until the stored token is read, so no request is sent without it. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const { secureStorage, crashReporter } = useDependencies();
+  const { secureStorage, crashReporter, deleteSharedPdfs } = useDependencies();
   const queryClient = useQueryClient();
   const [token, setToken] = useState<string | null>();
 
@@ -70,8 +70,11 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (token === null) {
       void clearUserStorage();
+      deleteSharedPdfs().catch(error =>
+        crashReporter.captureError(error, { operation: 'delete_shared_pdfs' }),
+      );
     }
-  }, [token]);
+  }, [crashReporter, deleteSharedPdfs, token]);
 
   const session = useMemo<Session>(
     () => ({
