@@ -1,15 +1,29 @@
 import type { Page } from '@playwright/test';
 
-import { en, ja } from '../src/i18n/resources';
 import { signInAccount, type Account } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import { captureConsolePage } from './support/console';
 import { test } from './support/fixtures';
+import { captureLoadStates } from './support/loadStates';
 import { getButton } from './support/order';
-import { defineScreenshots } from './support/screenshots';
-import { findProduct, listProducts, type ShopOrder } from './support/shop';
-
-const TEXTS = { en, ja };
+import { confirmPayment } from './support/purchase';
+import {
+  failRequests,
+  holdRequests,
+  rewriteResponses,
+} from './support/requests';
+import {
+  defineScreenshots,
+  type ScreenshotContext,
+} from './support/screenshots';
+import {
+  findProduct,
+  listShopOrders,
+  placeShopOrder,
+  SHIPPING_ADDRESS,
+  type Product,
+  type ShopOrder,
+} from './support/shop';
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
   return page
@@ -17,138 +31,325 @@ function scrollToHeading(page: Page, name: string): Promise<void> {
     .evaluate(element => element.scrollIntoView());
 }
 
-async function listSeededOrders(): Promise<[Account, ShopOrder[]]> {
-  const account = await signInAccount('customer', 'shop@example.com');
-  return [
-    account,
-    (await (await account.api.get('/shop-orders')).json()).items,
-  ];
+function rewriteProducts(
+  page: Page,
+  rewriteItems: (products: Product[]) => Product[],
+): ReturnType<typeof rewriteResponses> {
+  return rewriteResponses<{ items: Product[] }>(page, '/products', body => ({
+    ...body,
+    items: rewriteItems(body.items),
+  }));
 }
 
-defineScreenshots('shop browsing', async ({ page, language, capture }) => {
-  const text = TEXTS[language].shop;
-  const products = await listProducts(await signInAccount('customer'));
-  async function openProduct(englishName: string): Promise<void> {
-    const { name } = products.find(product => product.name.en === englishName)!;
-    await getButton(page, new RegExp(name[language])).click();
-    await page.getByRole('heading', { name: name[language] }).waitFor();
+function signInSeededCustomer(): Promise<Account> {
+  return signInAccount('customer', 'shop@example.com');
+}
+
+async function findSeededProduct(englishName: string): Promise<Product> {
+  return findProduct(await signInSeededCustomer(), englishName);
+}
+
+async function openProduct(
+  { page, language }: ScreenshotContext,
+  englishName: string,
+): Promise<void> {
+  const product = await findSeededProduct(englishName);
+  const name = product.name[language];
+  await getButton(page, new RegExp(name)).click();
+  await page.getByRole('heading', { name }).waitFor();
+}
+
+async function fillCart(
+  context: ScreenshotContext,
+  englishNames: string[],
+  account?: Account,
+): Promise<void> {
+  const { page, text } = context;
+  await openApp(page, { path: '/shop', account });
+  for (const englishName of englishNames) {
+    await openProduct(context, englishName);
+    await getButton(page, text.shop.product.addToCart).click();
+    await getButton(page, text.common.back).click();
   }
-  const goBack = (): Promise<void> =>
-    getButton(page, TEXTS[language].common.back).click();
+}
 
-  await openApp(page, { path: '/cart' });
-  await page.getByText(text.cart.empty).waitFor();
-  await capture('shop-cart-empty');
-  await getButton(page, text.browse).click();
-  await page.getByText(text.soldOut).waitFor();
-  await capture('shop-grid');
-
-  await openProduct('Umbrella');
-  await capture('shop-product-sold-out');
-  await goBack();
-  await openProduct('Minamo 1:18 scale model');
-  await getButton(page, /Increase|増やす/).click();
-  await getButton(page, text.product.addToCart).click();
-  await capture('shop-product-capped');
-  await goBack();
-  for (const name of ['Leather key case', 'Insulated tumbler']) {
-    await openProduct(name);
-    await getButton(page, text.product.addToCart).click();
-    await goBack();
-  }
-  await openApp(page, { path: '/cart' });
-  await page.getByText(text.shipping, { exact: true }).waitFor();
-  await capture('shop-cart');
-
-  const items = products.map(product => ({
-    ...product,
-    stock: product.stock === 1 ? 0 : product.stock,
-    priceJpy: product.priceJpy + (product.category === 'car_goods' ? 550 : 0),
-  }));
-  await page.route('**/products?*', route =>
-    route.fulfill({ json: { items, nextCursor: null } }),
+defineScreenshots('shop grid', async context => {
+  const { page, text, capture } = context;
+  await captureLoadStates(context, 'shop-grid', '/products', () =>
+    openApp(page, { path: '/shop' }),
   );
+  await page.getByText(text.shop.soldOut).waitFor();
+  await capture('shop-grid');
+  await page.getByText(text.shop.soldOut).scrollIntoViewIfNeeded();
+  await setOffline(page, true);
+  await capture('shop-grid-offline');
+
+  await setOffline(page, false);
+  await rewriteProducts(page, () => []);
   await page.reload();
-  await page.getByText(text.cart.unavailable).waitFor();
-  await capture('shop-cart-changed');
+  await page.getByText(text.shop.empty).waitFor();
+  await capture('shop-grid-empty');
+});
+
+defineScreenshots('shop product', async context => {
+  const { page, text, capture } = context;
+  await captureLoadStates(context, 'shop-product', '/products', () =>
+    openApp(page, { path: '/products/withdrawn' }),
+  );
+  await page.getByText(text.shop.product.unavailable).waitFor();
+  await capture('shop-product-unavailable');
+
+  await getButton(page, text.shop.browse).click();
+  await openProduct(context, 'Umbrella');
+  await capture('shop-product-sold-out');
+
+  await getButton(page, text.common.back).click();
+  await openProduct(context, 'Minamo 1:18 scale model');
+  await capture('shop-product');
+  await getButton(page, /Increase|増やす/).click();
+  await getButton(page, text.shop.product.returns).scrollIntoViewIfNeeded();
+  await capture('shop-product-capped');
+
+  await getButton(page, text.common.back).click();
+  await openProduct(context, 'Leather key case');
+  await setOffline(page, true);
+  await capture('shop-product-offline');
+  await setOffline(page, false);
+  await getButton(page, text.shop.product.addToCart).click();
+  await capture('shop-product-added');
+});
+
+defineScreenshots('shop cart', async context => {
+  const { page, text, capture } = context;
+  await openApp(page, { path: '/cart' });
+  await page.getByText(text.shop.cart.empty).waitFor();
+  await capture('shop-cart-empty');
+
+  await fillCart(context, [
+    'Minamo 1:18 scale model',
+    'Leather key case',
+    'Insulated tumbler',
+  ]);
+  await captureLoadStates(context, 'shop-cart', '/shop-terms', () =>
+    openApp(page, { path: '/cart' }),
+  );
+  await page.getByText(text.shop.shipping, { exact: true }).waitFor();
+  await capture('shop-cart');
   await setOffline(page, true);
   await capture('shop-cart-offline');
+  await setOffline(page, false);
+
+  await rewriteProducts(page, products =>
+    products.map(product => ({
+      ...product,
+      stock: product.stock === 1 ? 0 : product.stock,
+      priceJpy: product.priceJpy + (product.category === 'car_goods' ? 550 : 0),
+    })),
+  );
+  await page.reload();
+  await page.getByText(text.shop.cart.unavailable).waitFor();
+  await capture('shop-cart-changed');
+  await getButton(page, /^Remove|を削除$/)
+    .first()
+    .click();
+  await capture('shop-cart-removed');
 });
 
-defineScreenshots('shop checkout', async ({ page, language, capture }) => {
-  const { shop: text, payment, common } = TEXTS[language];
-  const account = await signInAccount('customer');
-  await account.api.put('/me/language', { data: { language } });
-  const [mug, cap] = [
-    await findProduct(account, 'Mug'),
-    await findProduct(account, 'Logo cap'),
-  ];
-  for (const { id } of [mug, cap]) {
-    await openApp(page, { path: `/products/${id}`, account });
-    await getButton(page, text.product.addToCart).click();
-  }
-  await getButton(page, text.product.viewCart).click();
-  await getButton(page, text.cart.checkOut).click();
-  await getButton(page, text.checkout.placeOrder).waitFor();
+defineScreenshots('shop checkout form', async context => {
+  const { page, text, capture } = context;
+  const { checkout } = text.shop;
+  await fillCart(context, ['Mug', 'Logo cap'], await signInAccount('customer'));
+  await openApp(page, { path: '/cart' });
+  await captureLoadStates(context, 'shop-checkout', '/addresses', () =>
+    getButton(page, text.shop.cart.checkOut).click(),
+  );
+  await getButton(page, checkout.placeOrder).waitFor();
   await capture('shop-checkout');
 
-  await page.getByRole('textbox').first().fill('1000001');
+  await getButton(page, checkout.placeOrder).click();
+  await page.getByText(text.common.required).first().waitFor();
+  await scrollToHeading(page, text.shop.destination);
+  await capture('shop-checkout-invalid');
+
+  await page.getByRole('textbox').first().fill(SHIPPING_ADDRESS.postcode);
   await page.getByText(/千代田区/).waitFor();
   await page
-    .getByLabel(TEXTS[language].account.addresses.street)
-    .fill('千代田0-1');
-  await page.route(
-    '**/shop-orders',
-    route =>
-      route.fulfill({
-        status: 409,
-        json: { code: 'stock_shortfall', parameters: { productIds: [cap.id] } },
-      }),
-    { times: 1 },
-  );
-  await getButton(page, text.checkout.placeOrder).click();
-  await page.getByRole('alert').waitFor();
-  await scrollToHeading(page, text.destination);
-  await capture('shop-checkout-shortfall');
+    .getByLabel(text.account.addresses.street)
+    .fill(SHIPPING_ADDRESS.street);
+  await scrollToHeading(page, text.order.review.saleTerms);
+  await capture('shop-checkout-terms');
 
-  await getButton(page, text.checkout.placeOrder).click();
-  await page
-    .getByRole('radio', { name: /Declined card|拒否されるカード/ })
-    .click();
-  await capture('shop-payment');
-  await getButton(page, /¥3,410/).click();
-  await page.getByText(payment.results.declined.title).waitFor();
-  await getButton(page, common.close).last().click();
-  await page
-    .getByText(payment.results.declined.title)
-    .waitFor({ state: 'hidden' });
-  await capture('shop-order-declined');
-  await getButton(page, text.cancel.open).click();
-  await getButton(page, text.cancel.keep).waitFor();
-  await capture('shop-order-cancel');
+  await getButton(page, text.common.back).click();
+  await getButton(page, text.common.discard.cancel).waitFor();
+  await capture('shop-checkout-discard');
 });
 
-defineScreenshots('shop orders', async ({ page, language, capture }) => {
-  const { shop: text, common } = TEXTS[language];
-  const [account, orders] = await listSeededOrders();
+defineScreenshots('shop checkout refusals', async context => {
+  const { page, text, capture } = context;
+  const account = await signInAccount('customer');
+  await account.api.post('/addresses', { data: SHIPPING_ADDRESS });
+  await fillCart(context, ['Mug', 'Logo cap'], account);
+  await openApp(page, { path: '/cart' });
+  await getButton(page, text.shop.cart.checkOut).click();
+  const orderButton = getButton(page, text.shop.checkout.placeOrder);
+
+  async function captureRefusal(
+    name: string,
+    code: string,
+    parameters: Record<string, unknown>,
+  ): Promise<void> {
+    const problem = { status: 409, code, parameters };
+    await failRequests(page, 'POST /shop-orders', problem);
+    await orderButton.click();
+    await page.getByRole('alert').waitFor();
+    await capture(name);
+  }
+
+  await orderButton.waitFor();
+  await setOffline(page, true);
+  await capture('shop-checkout-offline');
+  await setOffline(page, false);
+
+  await failRequests(page, 'POST /shop-orders');
+  const stopHolding = await holdRequests(page, 'POST /shop-orders');
+  await orderButton.click();
+  await scrollToHeading(page, text.shop.destination);
+  await capture('shop-checkout-busy');
+  await stopHolding();
+  await page.getByRole('alert').waitFor();
+  await capture('shop-checkout-failed');
+
+  await scrollToHeading(page, text.shop.items);
+  await captureRefusal(
+    'shop-checkout-unpaid-limit',
+    'too_many_unpaid_shop_orders',
+    { maxCount: 3 },
+  );
+  const [mug, cap] = [
+    await findSeededProduct('Mug'),
+    await findSeededProduct('Logo cap'),
+  ];
+  await captureRefusal('shop-checkout-shortfall', 'stock_shortfall', {
+    productIds: [cap.id],
+  });
+  await rewriteProducts(page, () => [{ ...mug, priceJpy: 3300 }]);
+  await captureRefusal('shop-checkout-price-changed', 'shop_total_changed', {
+    totalJpy: 3960,
+  });
+  await captureRefusal('shop-checkout-emptied', 'stock_shortfall', {
+    productIds: [mug.id],
+  });
+});
+
+defineScreenshots('shop signed out', async context => {
+  const { page, text, capture } = context;
+  await openApp(page, { path: '/shop-orders' });
+  await page.getByText(text.shop.orders.signedOut).waitFor();
+  await capture('shop-orders-signed-out');
+  await openApp(page, { path: '/shop-orders/unknown' });
+  await getButton(page, text.common.signIn).waitFor();
+  await capture('shop-order-signed-out');
+
+  // Checkout is shown signed out only when the session ends while it is open.
+  await fillCart(context, ['Mug'], await signInAccount('customer'));
+  await openApp(page, { path: '/cart' });
+  const problem = { status: 401, code: 'unauthenticated' };
+  await failRequests(page, '/addresses', problem);
+  await getButton(page, text.shop.cart.checkOut).click();
+  await page.getByText(text.auth.signIn.title).waitFor();
+  await getButton(page, /^(Back|Close|戻る|閉じる)$/).click();
+  await page.getByText(text.shop.checkout.signedOut).waitFor();
+  await capture('shop-checkout-signed-out');
+});
+
+defineScreenshots('shop unpaid order', async context => {
+  const { page, text, capture } = context;
+  const { states, orders, cancel } = text.shop;
+  const account = await signInAccount('customer');
   await openApp(page, { path: '/shop-orders', account });
-  await page.getByText(text.states.delivered.label).waitFor();
+  await page.getByText(orders.empty).waitFor();
+  await capture('shop-orders-empty');
+
+  const { id } = await placeShopOrder(account, await findSeededProduct('Mug'));
+  await openApp(page, { path: '/shop' });
+  await getButton(page, orders.view).waitFor();
+  await capture('shop-grid-unpaid-order');
+  await getButton(page, orders.view).click();
+  await page.getByText(states.awaiting_payment.title).waitFor();
+  await capture('shop-order-unpaid');
+  await setOffline(page, true);
+  await capture('shop-order-offline');
+  await setOffline(page, false);
+
+  await getButton(page, orders.pay).click();
+  await page.getByRole('radio').first().waitFor();
+  await capture('shop-payment');
+  await getButton(page, text.common.close).last().click();
+  await confirmPayment(account, id, 'shop', {
+    method: 'card',
+    paymentToken: 'test_declined',
+  });
+  await page.getByText(states.payment_declined.title).waitFor();
+  await capture('shop-order-declined');
+
+  // The test card settles after 30 seconds, and an order expires after 30 minutes.
+  const path = `/shop-orders/${id}`;
+  await rewriteResponses<ShopOrder>(page, path, order => ({
+    ...order,
+    expiresAt: null,
+    payments: order.payments.map(payment => ({
+      ...payment,
+      status: 'pending',
+    })),
+  }));
+  await page.reload();
+  await page.getByText(states.card_pending.title).waitFor();
+  await capture('shop-order-card-pending');
+
+  await getButton(page, cancel.open).click();
+  await getButton(page, cancel.keep).waitFor();
+  await capture('shop-order-cancel');
+
+  await account.api.post(`${path}/cancel`);
+  await rewriteResponses<ShopOrder>(page, path, order => ({
+    ...order,
+    cancelledBy: 'system',
+  }));
+  await page.reload();
+  await page.getByText(states.expired.title).waitFor();
+  await capture('shop-order-expired');
+});
+
+defineScreenshots('shop orders', async context => {
+  const { page, text, capture } = context;
+  const account = await signInSeededCustomer();
+  const orders = await listShopOrders(account);
+  await captureLoadStates(context, 'shop-orders', '/shop-orders', () =>
+    openApp(page, { path: '/shop-orders', account }),
+  );
+  await page.getByText(text.shop.states.delivered.label).waitFor();
   await capture('shop-orders');
   for (const { orderNumber, status } of orders) {
     await getButton(page, new RegExp(orderNumber)).click();
-    await page.getByRole('heading', { name: text.items }).waitFor();
+    await page.getByRole('heading', { name: text.shop.items }).waitFor();
     await capture(`shop-order-${status}`);
     if (status === 'delivered') {
-      await scrollToHeading(page, text.destination);
+      await scrollToHeading(page, text.shop.destination);
       await capture('shop-order-information');
     }
-    await getButton(page, common.back).click();
+    await getButton(page, text.common.back).click();
   }
+
+  // A listed order would be shown in place of the skeleton.
+  await holdRequests(page, '/shop-orders');
+  await captureLoadStates(context, 'shop-order', '/shop-orders/*', () =>
+    openApp(page, { path: `/shop-orders/${orders[0]!.id}` }),
+  );
 });
 
 for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
   test(`console shop (${language})`, async ({ openConsole }) => {
-    const [, orders] = await listSeededOrders();
+    const orders = await listShopOrders(await signInSeededCustomer());
     const shippedOrder = orders.find(({ status }) => status === 'shipped')!;
     const page = await openConsole('/products', { locale });
     const capture = (name: string): Promise<void> =>

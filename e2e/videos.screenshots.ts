@@ -1,19 +1,39 @@
 import { openApp, setOffline } from './support/app';
+import { captureLoadStates } from './support/loadStates';
+import { getButton } from './support/order';
+import { rewriteResponses } from './support/requests';
 import { defineScreenshots } from './support/screenshots';
 
-defineScreenshots('brand videos', async ({ page, capture }) => {
-  await openApp(page, { path: '/videos' });
+const STREAM_PATTERN = '/media/*/*.mp4';
+
+defineScreenshots('brand videos', async context => {
+  const { page, text, capture } = context;
+  await captureLoadStates(context, 'videos', '/videos', () =>
+    openApp(page, { path: '/videos' }),
+  );
   const firstVideo = page.getByRole('button', { name: /0:\d\d/ }).first();
   await firstVideo.waitFor();
   await capture('videos-list');
 
-  await firstVideo.click();
+  await captureLoadStates(context, 'videos-player', STREAM_PATTERN, () =>
+    firstVideo.click(),
+  );
   await page.waitForFunction(
     "document.querySelector('video')?.currentTime > 1.5",
   );
   await page.evaluate("document.querySelector('video').pause()");
   await capture('videos-player');
 
+  await getButton(page, text.videos.closePlayer).click();
   await setOffline(page, true);
   await capture('videos-offline');
+
+  await setOffline(page, false);
+  await rewriteResponses(page, '/videos', () => ({
+    items: [],
+    nextCursor: null,
+  }));
+  await page.reload();
+  await page.getByText(text.videos.empty).waitFor();
+  await capture('videos-empty');
 });

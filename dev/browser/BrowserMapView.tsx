@@ -1,5 +1,12 @@
 import { geoMercator, geoPath, type GeoProjection } from 'd3-geo';
-import { useMemo, useState, type MouseEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 
 import type { Coordinate, MapViewProps } from '../../src/platform/types';
@@ -44,10 +51,19 @@ export function BrowserMapView({
   userCoordinate,
   onMarkerPress,
   onMapPress,
+  onTileError,
   style,
 }: MapViewProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 390, height: 260 });
   const palette = PALETTES[colorScheme];
+
+  // A phone's map cannot load its tiles when it opens offline.
+  const reportTileError = useEffectEvent(() => onTileError?.());
+  useEffect(() => {
+    if (!navigator.onLine) {
+      reportTileError();
+    }
+  }, []);
 
   const { projection, japanPath, neighbourPath } = useMemo(() => {
     const mercator = geoMercator()

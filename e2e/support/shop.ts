@@ -8,15 +8,16 @@ type Schemas = components['schemas'];
 export type Product = Schemas['Product'];
 export type ShopOrder = Schemas['ShopOrderDetail'];
 
-export async function listProducts(account: Account): Promise<Product[]> {
-  return (await (await account.api.get('/products?limit=100')).json()).items;
+export async function listShopOrders({ api }: Account): Promise<ShopOrder[]> {
+  return (await (await api.get('/shop-orders')).json()).items;
 }
 
 export async function findProduct(
   account: Account,
   englishName: string,
 ): Promise<Product> {
-  const products = await listProducts(account);
+  const response = await account.api.get('/products?limit=100');
+  const products: Product[] = (await response.json()).items;
   return products.find(({ name }) => name.en === englishName)!;
 }
 

@@ -3,9 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { formatTokyoDate, getTokyoDate } from '../../src/i18n/format';
+import type { components } from '../../src/services/generated/api';
 import type { Account } from './accounts';
 import { openApp } from './app';
 import { fetchModel } from './configurator';
+
+export type Store = components['schemas']['Store'];
+export type Booking = components['schemas']['TestDriveBooking'];
 
 const HOUR_MS = 60 * 60 * 1000;
 
