@@ -22,9 +22,10 @@ UNION ALL
 SELECT id, user_id, order_number, buyer ->> 'nameKanji', total_jpy FROM shop_orders;
 
 CREATE VIEW document_details AS
-SELECT documents.*, coalesce(entry.amount_jpy, orders.total_jpy) AS amount_jpy, payments.kind AS payment_kind,
+SELECT documents.*, coalesce(entry.amount_jpy, orders.total_jpy, shop_orders.total_jpy) AS amount_jpy, payments.kind AS payment_kind,
     EXISTS (SELECT FROM ledger_entries reversal WHERE reversal.reversed_entry_id = entry.id) AS is_void
 FROM documents
 LEFT JOIN orders ON orders.id = documents.target_id
+LEFT JOIN shop_orders ON shop_orders.id = documents.target_id
 LEFT JOIN ledger_entries entry ON entry.id = documents.ledger_entry_id
 LEFT JOIN payments ON payments.id = entry.payment_id;

@@ -1,7 +1,9 @@
 use axum::http::{HeaderMap, header};
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+use crate::clock::BUSINESS_TIME_ZONE;
 
 #[derive(
     Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema,
@@ -33,6 +35,16 @@ impl Language {
     pub fn format_date(self, date: NaiveDate) -> String {
         date.format(self.select_text("%Y年%-m月%-d日", "%-d %B %Y"))
             .to_string()
+    }
+
+    /// The date and time in Japan, to the minute.
+    pub fn format_time(self, instant: DateTime<Utc>) -> String {
+        let time = instant.with_timezone(&BUSINESS_TIME_ZONE);
+        format!(
+            "{} {}",
+            self.format_date(time.date_naive()),
+            time.format("%H:%M")
+        )
     }
 }
 

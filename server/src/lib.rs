@@ -5,6 +5,7 @@ pub mod auth;
 pub mod catalogue;
 pub mod clock;
 pub mod config;
+pub mod csv_files;
 pub mod database;
 pub mod documents;
 pub mod error;

@@ -10,7 +10,7 @@ use super::AccountErrorCode;
 use super::email_requests::AccountRole;
 use super::sessions::hash_token;
 use crate::error::{ApiError, ApiResult};
-use crate::input::{Email, create_match_key, define_string};
+use crate::input::{Email, create_match_key, define_string, has_digits};
 use crate::language::Language;
 use crate::state::AppState;
 
@@ -163,7 +163,7 @@ async fn mark_request_used(
 
 fn parse_code(input: &str) -> Result<String, String> {
     let code = create_match_key(input);
-    if code.len() != CODE_LENGTH || !code.bytes().all(|byte| byte.is_ascii_digit()) {
+    if !has_digits(&code, CODE_LENGTH) {
         return Err(format!("text is not {CODE_LENGTH} digits"));
     }
     Ok(code)

@@ -1,4 +1,4 @@
-//! The quote and the invoice for a car.
+//! The quote for a car, whose fields and tables its invoice repeats.
 
 use chrono::{DateTime, Utc};
 
@@ -72,60 +72,6 @@ pub fn build_order_quote<'a>(
     statement
 }
 
-/// A qualified invoice (適格請求書). A delivered order has been paid in full.
-pub fn build_invoice<'a>(
-    document: &'a IssuedDocument,
-    order: &CarOrder,
-    language: Language,
-) -> Statement<'a> {
-    let total_jpy = document.target.total_jpy;
-    // An operator can record the handover after the scheduled date, or hand over before it.
-    let issued_date = document.get_issued_date();
-    let delivery_date = issued_date.min(order.delivery_date.unwrap_or(issued_date));
-    let mut fields = vec![
-        Row::from_order_number(language, &document.target.order_number),
-        Row::new(
-            language.select_text("取引日（納車日）", "Delivery date"),
-            language.format_date(delivery_date),
-        ),
-    ];
-    fields.extend(list_car_fields(&order.car, language));
-    let chassis_label = language.select_text("車台番号", "Chassis number");
-    let chassis_number = order.chassis_number.as_ref();
-    fields.extend(chassis_number.map(|number| Row::new(chassis_label, number)));
-    let note = language.select_text(
-        "代金は全額お支払い済みです。あらためてお支払いいただく必要はありません。",
-        "This invoice has been paid in full. No further payment is needed.",
-    );
-    Statement {
-        heading: document.create_heading(
-            language,
-            language.select_text("適格請求書", "Qualified invoice"),
-        ),
-        recipient_name: &document.target.buyer_name,
-        seller: &document.seller,
-        introduction: language.select_text(
-            "お買い上げいただき、誠にありがとうございます。",
-            "Thank you for your purchase.",
-        ),
-        amount: Row::new(
-            language.select_text("ご請求金額（税込）", "Total, including tax"),
-            total_jpy,
-        ),
-        fields,
-        tables: build_tables(&order.lines, document.tax_percent, language),
-        totals: vec![
-            Row::new(language.select_text("合計", "Total"), total_jpy),
-            Row::new(language.select_text("ご入金済み", "Paid"), total_jpy),
-            Row::new(
-                language.select_text("お支払い残額", "Amount due"),
-                Yen::ZERO,
-            ),
-        ],
-        notes: vec![note.to_owned()],
-    }
-}
-
 fn get_quote_title(language: Language) -> &'static str {
     language.select_text("御見積書", "Quote")
 }
@@ -177,7 +123,7 @@ fn list_quote_notes(car: &CarDescription, language: Language) -> Vec<String> {
     notes
 }
 
-fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
+pub fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
     let body = car.body_colour.name.get_text(language);
     let interior = car.interior_colour.name.get_text(language);
     [
@@ -196,7 +142,7 @@ fn list_car_fields(car: &CarDescription, language: Language) -> [Row; 2] {
 }
 
 /// Groups the lines by tax rate, with each rate's total and tax, as a qualified invoice requires.
-fn build_tables(lines: &[QuoteLine], tax_percent: i64, language: Language) -> Vec<Table> {
+pub fn build_tables(lines: &[QuoteLine], tax_percent: i64, language: Language) -> Vec<Table> {
     let (tax_lines, lines): (Vec<_>, Vec<_>) =
         (lines.iter().cloned()).partition(|line| line.key == CONSUMPTION_TAX_KEY);
     let (taxable_lines, exempt_lines): (Vec<_>, Vec<_>) =

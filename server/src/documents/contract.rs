@@ -4,7 +4,6 @@ use base64::prelude::{BASE64_STANDARD, Engine};
 use super::model::{Heading, RenderedDocument};
 use super::statement::Row;
 use super::store::{IssuedDocument, SignedContract};
-use crate::clock::BUSINESS_TIME_ZONE;
 use crate::error::ApiResult;
 use crate::media::MediaStore;
 
@@ -36,16 +35,11 @@ pub async fn render_contract(
 ) -> ApiResult<RenderedDocument> {
     let language = contract.language;
     let (title, body) = contract.text.split_once('\n').unwrap_or_default();
-    let signed_at = contract.signed_at.with_timezone(&BUSINESS_TIME_ZONE);
     let page = ContractPage {
         heading: document.create_heading(language, title.trim_start_matches(HEADING_PREFIX)),
         blocks: body.split("\n\n").flat_map(parse_section).collect(),
         contract,
-        signed_time: format!(
-            "{} {} JST",
-            language.format_date(signed_at.date_naive()),
-            signed_at.format("%H:%M")
-        ),
+        signed_time: format!("{} JST", language.format_time(contract.signed_at)),
         // Embedded, because a signed URL would expire and a PDF may be made offline.
         signature_base64: BASE64_STANDARD.encode(media.get_object(&contract.signature_key).await?),
     };

@@ -9,6 +9,7 @@ use crate::orders::{OrderId, OrderStatus};
 use crate::payments::{LedgerEntry, LedgerEntryId};
 use crate::pricing::CONSUMPTION_TAX_PERCENT;
 use crate::settings::{Seller, load_setting};
+use crate::shop::ShopOrderId;
 
 /// Issues the document, if any, that a locked order gets when it first enters `status`.
 pub async fn issue_order_document(
@@ -24,6 +25,15 @@ pub async fn issue_order_document(
         _ => return Ok(()),
     };
     insert_document(connection, order_id.0, kind, None, now).await
+}
+
+/// Issues the invoice of a locked shop order, unless it has one.
+pub async fn issue_shop_invoice(
+    connection: &mut PgConnection,
+    order_id: ShopOrderId,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    insert_document(connection, order_id.0, DocumentKind::Invoice, None, now).await
 }
 
 /// Issues the receipt for `entry`. The target of its payment must be locked.

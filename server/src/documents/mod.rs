@@ -4,6 +4,7 @@
 
 mod car;
 mod contract;
+mod invoice;
 mod issuing;
 mod model;
 mod receipt;
@@ -11,5 +12,5 @@ mod routes;
 mod statement;
 mod store;
 
-pub use issuing::{issue_order_document, issue_receipt};
+pub use issuing::{issue_order_document, issue_receipt, issue_shop_invoice};
 pub use routes::build_routes;

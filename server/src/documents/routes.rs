@@ -4,8 +4,9 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::car::{build_invoice, build_order_quote, build_saved_quote};
+use super::car::{build_order_quote, build_saved_quote};
 use super::contract::render_contract;
+use super::invoice::{build_car_invoice, build_shop_invoice};
 use super::model::{DocumentId, DocumentKind, DocumentSummary, RenderedDocument};
 use super::receipt::build_receipt;
 use super::store::{IssuedDocument, list_summaries, load_document};
@@ -139,10 +140,11 @@ async fn render_document(
             let order = document.car_order.as_ref().ok_or_else(create_error)?;
             build_order_quote(document, order, language).render_document()
         }
-        DocumentKind::Invoice => {
-            let order = document.car_order.as_ref().ok_or_else(create_error)?;
-            build_invoice(document, order, language).render_document()
-        }
+        DocumentKind::Invoice => match (&document.car_order, &document.shop_order) {
+            (Some(order), _) => build_car_invoice(document, order, language).render_document(),
+            (_, Some(order)) => build_shop_invoice(document, order, language).render_document(),
+            (None, None) => Err(create_error()),
+        },
         DocumentKind::Receipt => {
             let payment = document.receipt.as_ref().ok_or_else(create_error)?;
             build_receipt(document, payment, language).render_document()

@@ -9,13 +9,14 @@ use uuid::Uuid;
 use super::model::{DocumentId, DocumentSummary, Heading};
 use crate::clock::to_business_date;
 use crate::error::{ApiError, ApiResult};
-use crate::language::{Language, LocalizedText};
+use crate::language::Language;
 use crate::media::MediaKey;
 use crate::money::Yen;
 use crate::payments::{PaymentKind, PaymentMethod};
 use crate::pricing::QuoteLine;
 use crate::quotes::CarDescription;
 use crate::settings::Seller;
+use crate::shop::ShopOrderItem;
 use crate::users::UserId;
 
 /// A document with every record that it is rendered from.
@@ -48,16 +49,8 @@ pub struct CarOrder {
 
 #[derive(Deserialize)]
 pub struct ShopOrder {
-    pub items: Vec<ShopItem>,
+    pub items: Vec<ShopOrderItem>,
     pub shipping_jpy: Yen,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-pub struct ShopItem {
-    pub name: LocalizedText,
-    pub price_jpy: Yen,
-    pub quantity: i64,
 }
 
 #[derive(Deserialize)]

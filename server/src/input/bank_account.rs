@@ -2,9 +2,8 @@ use serde::{Deserialize, Serialize};
 use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 
-use super::postcode::normalize_digits;
 use super::text::convert_to_katakana;
-use super::{Name, define_string};
+use super::{Name, define_string, normalize_digits};
 use crate::language::Language;
 
 const ACCOUNT_NUMBER_LENGTH: usize = 7;

@@ -2,8 +2,7 @@ use phonenumber::country::Id::JP;
 use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 
-use super::define_string;
-use super::postcode::normalize_digits;
+use super::{define_string, normalize_digits};
 
 pub const MAX_EMAIL_LENGTH: usize = 254;
 pub const MAX_PHONE_LENGTH: usize = 40;

@@ -5,6 +5,7 @@ mod amount;
 mod bank_account;
 mod contact;
 mod date;
+mod digits;
 mod postcode;
 mod prefecture;
 #[cfg(test)]
@@ -16,6 +17,7 @@ pub use amount::Amount;
 pub use bank_account::{BankAccount, BankAccountType};
 pub use contact::{Email, Phone};
 pub use date::{deserialize_date, deserialize_dates};
+pub use digits::{has_digits, normalize_digits};
 pub use postcode::Postcode;
 pub use prefecture::{PREFECTURES, Prefecture};
 pub use text::{

@@ -1,7 +1,6 @@
-use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 
-use super::define_string;
+use super::{define_string, has_digits, normalize_digits};
 
 define_string!(
     /// Seven digits. Full-width digits, 〒 and separators are accepted in requests.
@@ -10,21 +9,10 @@ define_string!(
     parse_postcode
 );
 
-/// Applies NFKC and maps every dash that an IME produces to `-`, which NFKC does not.
-pub(super) fn normalize_digits(input: &str) -> String {
-    input
-        .nfkc()
-        .map(|character| match character {
-            'ー' | '−' | '‐'..='―' => '-',
-            _ => character,
-        })
-        .collect()
-}
-
 fn parse_postcode(input: &str) -> Result<String, String> {
     let mut digits = normalize_digits(input);
     digits.retain(|character| !matches!(character, '-' | '〒') && !character.is_whitespace());
-    if digits.len() != 7 || !digits.bytes().all(|byte| byte.is_ascii_digit()) {
+    if !has_digits(&digits, 7) {
         return Err("a postcode must have 7 digits".to_owned());
     }
     Ok(digits)

@@ -61,12 +61,29 @@ fn is_mp4(header: &[u8]) -> bool {
             .any(|brand| header[8..].starts_with(brand))
 }
 
+/// Deserializes only if it refers to no other file. Its elements have no size, so a document with
+/// millions of them takes no memory.
 #[derive(Deserialize)]
-struct GltfDocument {
-    #[serde(default)]
-    buffers: Vec<GltfResource>,
-    #[serde(default)]
-    images: Vec<GltfResource>,
+struct SelfContainedDocument {
+    #[serde(default, rename = "buffers")]
+    _buffers: Vec<EmbeddedResource>,
+    #[serde(default, rename = "images")]
+    _images: Vec<EmbeddedResource>,
+}
+
+#[derive(Deserialize)]
+#[serde(try_from = "GltfResource")]
+struct EmbeddedResource;
+
+impl TryFrom<GltfResource> for EmbeddedResource {
+    type Error = &'static str;
+
+    fn try_from(resource: GltfResource) -> Result<Self, Self::Error> {
+        match resource.uri {
+            Some(uri) if !uri.starts_with("data:") => Err("uri is not a data URI"),
+            _ => Ok(Self),
+        }
+    }
 }
 
 #[derive(Deserialize)]
@@ -85,12 +102,6 @@ fn is_self_contained_glb(header: &[u8; HEADER_LENGTH], file: &File) -> bool {
     if &words[0] != b"glTF" || version != 2 || !is_complete {
         return false;
     }
-    serde_json::from_reader(BufReader::new(file.take(json_length))).is_ok_and(
-        |document: GltfDocument| {
-            let resources = document.buffers.iter().chain(&document.images);
-            resources
-                .filter_map(|resource| resource.uri.as_ref())
-                .all(|uri| uri.starts_with("data:"))
-        },
-    )
+    let json = BufReader::new(file.take(json_length));
+    serde_json::from_reader::<_, SelfContainedDocument>(json).is_ok()
 }

@@ -40,10 +40,7 @@ pub struct OrderAggregate {
 impl OrderAggregate {
     /// The sum of the order's ledger entries.
     pub fn get_paid_amount(&self) -> Yen {
-        let payments = self.payments.iter();
-        payments
-            .map(|payment| payment.received_jpy - payment.refunded_jpy)
-            .sum()
+        self.payments.iter().map(Payment::get_net_amount).sum()
     }
 
     /// An overpayment is refunded, so it does not lower this.
@@ -70,7 +67,10 @@ impl OrderAggregate {
         if !is_waiting || self.find_payment_in_progress().is_some() {
             return None;
         }
-        let failure_times = self.payments.iter().filter_map(|payment| payment.failed_at);
+        let failure_times = self
+            .payments
+            .iter()
+            .filter_map(Payment::get_confirmed_failure_time);
         failure_times
             .map(|failed_at| failed_at + PAYMENT_RETRY_PERIOD)
             .chain([self.order.status_changed_at + OFFER_PERIOD])

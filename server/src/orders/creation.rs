@@ -114,12 +114,11 @@ async fn create_order(
 ) -> ApiResult<Json<OrderDetail>> {
     let mut transaction = state.pool.begin().await?;
     let buyer = lock_buyer(&mut transaction, user_id).await?;
-    let quote = lock_orderable_quote(&state, &mut transaction, user_id, request.quote_id).await;
-    // Read under the quote's lock, and before its errors: an ordered quote may have expired.
+    // First, because an ordered quote may have expired, and must keep the prices of its order.
     if let Some(order_id) = find_quote_order(&mut transaction, user_id, request.quote_id).await? {
         return commit_customer_change(&state, transaction, order_id).await;
     }
-    let quote = quote?;
+    let quote = lock_orderable_quote(&state, &mut transaction, user_id, request.quote_id).await?;
     validate_total(
         request.expected_total_jpy.0,
         quote.total_jpy,

@@ -6,10 +6,10 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::OrderStatus;
-use super::csv_export::{CsvBatch, EXPORT_BATCH_SIZE, escape_cell, stream_csv};
 use super::search::{OrderFilter, OrderMatch, find_orders};
 use crate::auth::AuthenticatedOperator;
 use crate::clock::to_business_date;
+use crate::csv_files::{CsvBatch, EXPORT_BATCH_SIZE, escape_cell, stream_csv};
 use crate::error::ApiResult;
 use crate::http::{ApiRouter, Query};
 use crate::language::Language;

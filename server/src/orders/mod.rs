@@ -6,7 +6,6 @@
 mod aggregate;
 mod contract;
 mod creation;
-pub mod csv_export;
 mod customer_routes;
 mod deletion;
 mod delivery;

@@ -8,7 +8,7 @@ use super::delivery::Delivery;
 use super::{OrderErrorCode, OrderStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::id::define_id;
-use crate::input::{Name, Postcode, Prefecture, create_match_key, define_string};
+use crate::input::{Name, Postcode, Prefecture, create_match_key, define_string, normalize_digits};
 use crate::money::Yen;
 use crate::pricing::QuoteLine;
 use crate::quotes::{CarDescription, QuoteId};
@@ -29,7 +29,7 @@ define_string!(
 );
 
 fn parse_chassis_number(input: &str) -> Result<String, String> {
-    let number = create_match_key(input).replace(['ー', '−'], "-");
+    let number = normalize_digits(&create_match_key(input));
     let is_allowed = |character: char| character.is_ascii_alphanumeric() || character == '-';
     if !number.chars().all(is_allowed) {
         return Err("text contains a character other than A-Z, 0-9 and -".to_owned());

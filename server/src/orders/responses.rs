@@ -17,7 +17,7 @@ use super::{OrderId, OrderStatus};
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::money::Yen;
-use crate::payments::{Payment, Refund, RefundStatus};
+use crate::payments::{Payment, Refund};
 use crate::quotes::CarDescription;
 use crate::referrals::ReferralStatus;
 use crate::state::AppState;
@@ -136,9 +136,7 @@ pub async fn build_order_detail(
         }
     }
     let status = aggregate.order.status;
-    let mut refund_statuses = aggregate.refunds.iter().map(|refund| refund.status);
-    let has_open_refund = refund_statuses
-        .any(|status| matches!(status, RefundStatus::ToDecide | RefundStatus::Approved));
+    let has_open_refund = aggregate.refunds.iter().any(Refund::is_open);
     Ok(OrderDetail {
         offered_delivery_dates: list_offered_dates(connection, &aggregate, state.now()).await?,
         can_sign: status == OrderStatus::AwaitingSignature,

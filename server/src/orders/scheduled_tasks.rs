@@ -1,4 +1,4 @@
-use chrono::{DateTime, TimeDelta, Timelike, Utc};
+use chrono::TimeDelta;
 use sqlx::PgConnection;
 
 use super::aggregate::{OrderAggregate, load_aggregate};
@@ -8,12 +8,10 @@ use super::next_step::{NextStepActor, find_next_step};
 use super::registration_documents::send_document_reminders;
 use super::transition::transition_order;
 use super::{Actor, Cause, OrderId, OrderStatus};
-use crate::clock::{BUSINESS_TIME_ZONE, to_business_date};
+use crate::clock::{is_reminder_time, to_business_date};
 use crate::error::ApiResult;
 use crate::state::AppState;
 
-/// The hour in Japan from which a day's reminders are sent.
-const REMINDER_HOUR: u32 = 9;
 const BALANCE_REMINDER_LEAD: TimeDelta = TimeDelta::days(2);
 const DELIVERY_REMINDER_LEAD: TimeDelta = TimeDelta::days(1);
 
@@ -44,10 +42,6 @@ pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
         results.push(send_document_reminders(state).await);
     }
     results.into_iter().collect()
-}
-
-fn is_reminder_time(now: DateTime<Utc>) -> bool {
-    now.with_timezone(&BUSINESS_TIME_ZONE).hour() >= REMINDER_HOUR
 }
 
 async fn process_order(state: &AppState, order_id: OrderId) -> ApiResult<()> {

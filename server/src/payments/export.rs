@@ -10,9 +10,9 @@ use uuid::Uuid;
 
 use super::{LedgerEntry, LedgerEntryKind, LedgerSource, PaymentKind};
 use crate::auth::AuthenticatedOperator;
+use crate::csv_files::{CsvBatch, EXPORT_BATCH_SIZE, escape_cell, stream_csv};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Query};
-use crate::orders::csv_export::{CsvBatch, EXPORT_BATCH_SIZE, escape_cell, stream_csv};
 use crate::state::AppState;
 
 const HEADER: &[&str] = &[

@@ -1,11 +1,8 @@
-use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 
 use super::{LedgerEntry, Payment, PaymentStatus, PaymentTarget, Refund, RefundStatus};
-use crate::clock::{BUSINESS_TIME_ZONE, to_business_date};
 use crate::error::ApiResult;
 use crate::input::BankAccount;
-use crate::language::Language;
 use crate::orders::Notice;
 use crate::settings::{Seller, load_setting};
 use crate::state::AppState;
@@ -40,7 +37,7 @@ pub(super) async fn send_transfer_instructions(
     let language = notice.language;
     let reference_number = payment.reference_number.as_deref().unwrap_or_default();
     let payer_name = format!("{reference_number} {}", payment.payer_name_kana);
-    let deadline = payment.due_at.map(|at| format_deadline(at, language));
+    let deadline = payment.due_at.map(|at| language.format_time(at));
     notice
         .with_subject("お振込先のご案内", "Bank transfer details")
         .with_paragraph(
@@ -57,12 +54,6 @@ pub(super) async fn send_transfer_instructions(
         .with_detail("お振込期限", "Deadline", deadline.unwrap_or_default())
         .send_notice(connection)
         .await
-}
-
-fn format_deadline(due_at: DateTime<Utc>, language: Language) -> String {
-    let date = language.format_date(to_business_date(due_at));
-    let time = due_at.with_timezone(&BUSINESS_TIME_ZONE).format("%H:%M");
-    format!("{date} {time}")
 }
 
 /// The notice that 特定商取引法 requires for money received before delivery. `payment` is as it

@@ -41,7 +41,7 @@ pub use recheck::run_scheduled_tasks;
 pub use refund_routes::PayoutRequest;
 pub use refunds::{Refund, RefundId, RefundStatus};
 pub use target::{AmountDue, PaymentTarget};
-pub use transfer::{find_payment_by_reference, is_valid_reference_number};
+pub use transfer::is_valid_reference_number;
 
 use crate::http::ApiRouter;
 

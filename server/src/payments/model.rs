@@ -131,6 +131,16 @@ impl Payment {
         self.status == PaymentStatus::Pending && self.method == Some(PaymentMethod::BankTransfer)
     }
 
+    /// Money received, less reversals and refunds.
+    pub fn get_net_amount(&self) -> Yen {
+        self.received_jpy - self.refunded_jpy
+    }
+
+    /// When a payment that the customer had confirmed failed.
+    pub fn get_confirmed_failure_time(&self) -> Option<DateTime<Utc>> {
+        self.method.and(self.failed_at)
+    }
+
     /// The part of the received money that counts toward the price.
     pub fn get_applied_amount(&self) -> Yen {
         if self.is_active() {

@@ -49,6 +49,13 @@ pub struct Refund {
     pub created_at: DateTime<Utc>,
 }
 
+impl Refund {
+    /// Still to be decided or paid.
+    pub fn is_open(&self) -> bool {
+        matches!(self.status, RefundStatus::ToDecide | RefundStatus::Approved)
+    }
+}
+
 /// Keeps the invariant that a payment's refunds add up to its money that is not due.
 pub(super) async fn update_refund_to_decide(
     state: &AppState,

@@ -2,10 +2,10 @@
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 
-use super::{Payment, PaymentId};
+use super::PaymentId;
 use crate::error::ApiResult;
+use crate::input::has_digits;
 
 pub(super) const TRANSFER_PERIOD: TimeDelta = TimeDelta::days(7);
 const REFERENCE_NUMBER_LENGTH: usize = 8;
@@ -30,23 +30,8 @@ pub(super) async fn start_transfer(
     Ok(())
 }
 
-pub async fn find_payment_by_reference(
-    connection: &mut PgConnection,
-    reference_number: &str,
-) -> ApiResult<Option<Payment>> {
-    let payment = sqlx::query_scalar!(
-        r#"SELECT to_json(payment) AS "payment!: Json<Payment>" FROM payment_details payment
-           WHERE reference_number = $1"#,
-        reference_number,
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(payment.map(|payment| payment.0))
-}
-
 pub fn is_valid_reference_number(text: &str) -> bool {
-    text.len() == REFERENCE_NUMBER_LENGTH
-        && text.bytes().all(|byte| byte.is_ascii_digit())
+    has_digits(text, REFERENCE_NUMBER_LENGTH)
         && append_check_digit(&text[..REFERENCE_NUMBER_LENGTH - 1]) == text
 }
 

@@ -1,15 +1,17 @@
 //! Reads Japan Post's utf_ken_all.csv (towns, UTF-8) and JIGYOSYO.CSV (businesses, Shift_JIS).
 
-use csv::{ReaderBuilder, StringRecord};
 use encoding_rs::{SHIFT_JIS, UTF_8};
 use serde::Serialize;
 
 use crate::catalogue::CatalogueErrorCode;
+use crate::csv_files::read_rows;
 use crate::error::{ApiError, ApiResult};
-use crate::input::PREFECTURES;
+use crate::input::{PREFECTURES, has_digits};
 
 const TOWN_FILE_COLUMN_COUNT: usize = 15;
 const BUSINESS_FILE_COLUMN_COUNT: usize = 13;
+/// utf_ken_all.csv has about 125,000 rows.
+const MAX_POSTCODE_ROW_COUNT: usize = 200_000;
 
 #[derive(Debug, PartialEq, Eq)]
 pub struct PostcodeRow {
@@ -25,6 +27,7 @@ pub struct PostcodeRow {
 #[serde(rename_all = "snake_case")]
 enum Cause {
     Empty,
+    TooManyRows,
     Encoding,
     Columns,
     Postcode,
@@ -40,28 +43,16 @@ pub fn parse_postcode_file(bytes: &[u8]) -> ApiResult<Vec<PostcodeRow>> {
         SHIFT_JIS
     };
     let (text, _, _) = encoding.decode(bytes);
-    let mut reader = ReaderBuilder::new()
-        .has_headers(false)
-        .flexible(true)
-        .from_reader(text.as_bytes());
-    let mut record = StringRecord::new();
     let mut rows = Vec::new();
-    while reader
-        .read_record(&mut record)
-        .map_err(ApiError::internal)?
-    {
-        if record.iter().all(|field| field.trim().is_empty()) {
-            continue;
+    for (row_number, cells) in read_rows(&text) {
+        let create_error = |cause| create_file_error(row_number, cause);
+        if row_number > MAX_POSTCODE_ROW_COUNT {
+            return Err(create_error(Cause::TooManyRows));
         }
-        let row = parse_row(&record).map_err(|cause| {
-            // The reader's own line count lags by one after a CRLF and ignores skipped blank lines.
-            let start = record
-                .position()
-                .map_or(0, |position| position.byte() as usize);
-            let end = text.len() - text[start..].trim_start_matches(['\r', '\n']).len();
-            create_file_error(text[..end].matches('\n').count() + 1, cause)
-        })?;
-        rows.push(row);
+        let cells = cells.map_err(|_| create_error(Cause::Columns))?;
+        if cells.iter().any(|cell| !cell.trim().is_empty()) {
+            rows.push(parse_row(&cells).map_err(create_error)?);
+        }
     }
     if rows.is_empty() {
         return Err(create_file_error(1, Cause::Empty));
@@ -69,14 +60,14 @@ pub fn parse_postcode_file(bytes: &[u8]) -> ApiResult<Vec<PostcodeRow>> {
     Ok(rows)
 }
 
-fn parse_row(record: &StringRecord) -> Result<PostcodeRow, Cause> {
-    let (postcode_index, address_index, is_business) = match record.len() {
+fn parse_row(cells: &[String]) -> Result<PostcodeRow, Cause> {
+    let (postcode_index, address_index, is_business) = match cells.len() {
         TOWN_FILE_COLUMN_COUNT => (2, 6, false),
         BUSINESS_FILE_COLUMN_COUNT => (7, 3, true),
         _ => return Err(Cause::Columns),
     };
-    let (municipality_code, postcode) = (record[0].trim(), record[postcode_index].trim());
-    let [prefecture, city, town] = [0, 1, 2].map(|offset| record[address_index + offset].trim());
+    let (municipality_code, postcode) = (cells[0].trim(), cells[postcode_index].trim());
+    let [prefecture, city, town] = [0, 1, 2].map(|offset| cells[address_index + offset].trim());
     if [prefecture, city, town]
         .iter()
         .any(|text| text.contains(char::REPLACEMENT_CHARACTER))
@@ -110,10 +101,6 @@ fn parse_row(record: &StringRecord) -> Result<PostcodeRow, Cause> {
     })
 }
 
-pub(super) fn has_digits(text: &str, digit_count: usize) -> bool {
-    text.len() == digit_count && text.bytes().all(|byte| byte.is_ascii_digit())
-}
-
 /// Returns an empty string if the column holds a note or a list instead of one town.
 fn remove_town_notes(column: &str) -> &str {
     let town = column.split_once('（').map_or(column, |(town, _)| town);
@@ -129,6 +116,9 @@ fn remove_town_notes(column: &str) -> &str {
 fn create_file_error(row_number: usize, cause: Cause) -> ApiError {
     let description = match cause {
         Cause::Empty => "the file has no rows",
+        Cause::TooManyRows => {
+            &format!("the file exceeds MAX_POSTCODE_ROW_COUNT {MAX_POSTCODE_ROW_COUNT}")
+        }
         Cause::Encoding => "the text is neither UTF-8 nor Shift_JIS",
         Cause::Columns => {
             "expected the 15 comma-separated columns of utf_ken_all.csv or the 13 of JIGYOSYO.CSV, unzipped and without a header"
@@ -187,6 +177,15 @@ mod tests {
             is_business: false,
         };
         assert_eq!(rows, [expected]);
+    }
+
+    #[test]
+    fn rejects_file_over_row_limit() {
+        let text = "\n".repeat(200_000) + TOWN_ROW;
+        assert_eq!(
+            parse_postcode_file(text.as_bytes()).unwrap_err().detail,
+            "row 200001: the file exceeds MAX_POSTCODE_ROW_COUNT 200000"
+        );
     }
 
     #[test]

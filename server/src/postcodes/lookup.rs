@@ -2,7 +2,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use sqlx::types::Json as Jsonb;
+use sqlx::types::Json as SqlJson;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -62,7 +62,7 @@ pub async fn find_postcode_candidates(
         r#"SELECT revision, (SELECT min(postcode) FROM postcodes) IS NOT NULL AS "is_imported!", (
                SELECT json_agg(candidate ORDER BY prefecture, city, town)
                FROM postcode_candidates candidate WHERE postcode = $1
-           ) AS "candidates: Jsonb<Vec<PostcodeCandidate>>"
+           ) AS "candidates: SqlJson<Vec<PostcodeCandidate>>"
            FROM catalogue_revision"#,
         postcode.as_str(),
     )

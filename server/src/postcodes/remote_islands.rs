@@ -5,14 +5,13 @@ use serde_json::json;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
-use super::file::has_digits;
 use crate::audit::record_audit_entry;
 use crate::auth::AuthenticatedOperator;
 use crate::catalogue::CatalogueErrorCode;
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
 use crate::id::define_id;
-use crate::input::{Postcode, create_match_key, define_string};
+use crate::input::{Postcode, create_match_key, define_string, has_digits};
 use crate::state::AppState;
 
 define_id!(RemoteIslandId);

@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use serde_json::json;
 use sqlx::PgConnection;
-use sqlx::types::Json as Jsonb;
+use sqlx::types::Json as SqlJson;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -33,7 +33,7 @@ pub struct PriceTable {
 pub async fn find_current_price_table(
     connection: &mut PgConnection,
 ) -> ApiResult<Option<PriceTable>> {
-    let row = sqlx::query!(r#"SELECT version, prices AS "prices: Jsonb<Prices>" FROM price_tables ORDER BY version DESC LIMIT 1"#)
+    let row = sqlx::query!(r#"SELECT version, prices AS "prices: SqlJson<Prices>" FROM price_tables ORDER BY version DESC LIMIT 1"#)
         .fetch_optional(connection)
         .await?;
     Ok(row.map(|row| PriceTable {
@@ -44,7 +44,7 @@ pub async fn find_current_price_table(
 
 pub async fn load_price_table(connection: &mut PgConnection, version: i32) -> ApiResult<Prices> {
     sqlx::query_scalar!(
-        r#"SELECT prices AS "prices: Jsonb<Prices>" FROM price_tables WHERE version = $1"#,
+        r#"SELECT prices AS "prices: SqlJson<Prices>" FROM price_tables WHERE version = $1"#,
         version
     )
     .fetch_optional(connection)

@@ -12,8 +12,7 @@ mod view;
 pub use car::{CarDescription, ColourDescription};
 pub use ordering::{OrderableQuote, lock_orderable_quote};
 pub use reminders::send_expiry_reminders as run_scheduled_tasks;
-pub use routes::load_quote;
-pub use view::{Quote, QuoteStatus};
+pub use view::{Quote, QuoteStatus, load_quote};
 
 use crate::http::ApiRouter;
 use crate::id::define_id;

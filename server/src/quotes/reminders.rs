@@ -1,9 +1,7 @@
 use chrono::TimeDelta;
 use url::Url;
 
-use super::routes::load_quote;
-use super::view::{Quote, QuoteStatus};
-use crate::clock::BUSINESS_TIME_ZONE;
+use super::view::{Quote, QuoteStatus, load_quote};
 use crate::error::{ApiError, ApiResult};
 use crate::language::Language;
 use crate::mail::{Mail, enqueue_mail};
@@ -47,12 +45,7 @@ pub async fn send_expiry_reminders(state: &AppState) -> ApiResult<()> {
 
 fn create_reminder(quote: &Quote, recipient: String, language: Language, link: Url) -> Mail {
     let select = |japanese: &str, english: &str| language.select_text(japanese, english).to_owned();
-    let expiry = quote.expires_at.with_timezone(&BUSINESS_TIME_ZONE);
-    let expiry_text = format!(
-        "{} {}",
-        language.format_date(expiry.date_naive()),
-        expiry.format("%H:%M")
-    );
+    let expiry_text = language.format_time(quote.expires_at);
     Mail {
         recipient,
         language,

@@ -1,41 +1,25 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use sqlx::PgConnection;
 use utoipa_axum::routes;
 
 use super::QuoteId;
 use super::calculation::{QuoteRequest, calculate_request};
 use super::ordering::apply_current_prices;
 use super::store::{
-    find_or_insert_quote, list_quote_rows, load_quote_row, lock_quote_row, renew_quote,
-    replace_quote,
+    find_or_insert_quote, list_quote_rows, lock_quote_row, renew_quote, replace_quote,
 };
-use super::view::Quote;
+use super::view::{Quote, load_quote};
 use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
 use crate::state::AppState;
-use crate::users::UserId;
+use crate::users::lock_user;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(list_quotes, create_quote))
         .routes(routes!(get_quote, update_quote, delete_quote))
         .routes(routes!(recalculate_quote))
-}
-
-pub async fn load_quote(
-    state: &AppState,
-    connection: &mut PgConnection,
-    user_id: UserId,
-    id: QuoteId,
-) -> ApiResult<Quote> {
-    let row = load_quote_row(connection, user_id, id).await?;
-    let snapshot = state
-        .catalogue_cache
-        .get_snapshot(connection, row.catalogue_revision)
-        .await?;
-    Quote::new(row, &snapshot, state.now())
 }
 
 /// List the customer's saved quotes, newest first.
@@ -80,10 +64,12 @@ async fn create_quote(
     AuthenticatedUser(user_id): AuthenticatedUser,
     Json(request): Json<QuoteRequest>,
 ) -> ApiResult<(StatusCode, Json<Quote>)> {
-    let mut connection = state.pool.acquire().await?;
-    let calculation = calculate_request(&state, &mut connection, request).await?;
-    let id = find_or_insert_quote(&mut connection, user_id, &calculation, state.now()).await?;
-    let quote = load_quote(&state, &mut connection, user_id, id).await?;
+    let mut transaction = state.pool.begin().await?;
+    lock_user(&mut transaction, user_id).await?;
+    let calculation = calculate_request(&state, &mut transaction, request).await?;
+    let id = find_or_insert_quote(&mut transaction, user_id, &calculation, state.now()).await?;
+    let quote = load_quote(&state, &mut transaction, user_id, id).await?;
+    transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(quote)))
 }
 

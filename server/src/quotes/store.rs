@@ -130,11 +130,7 @@ pub async fn find_or_insert_quote(
     calculation: &QuoteCalculation,
     now: DateTime<Utc>,
 ) -> ApiResult<QuoteId> {
-    let QuoteCalculation {
-        configuration,
-        destination,
-        ..
-    } = calculation;
+    let (configuration, destination) = (&calculation.configuration, &calculation.destination);
     let id = sqlx::query_scalar!(
         r#"WITH existing AS (
                SELECT id FROM quotes
@@ -175,11 +171,7 @@ pub async fn replace_quote(
     id: QuoteId,
     calculation: &QuoteCalculation,
 ) -> ApiResult<()> {
-    let QuoteCalculation {
-        configuration,
-        destination,
-        ..
-    } = calculation;
+    let (configuration, destination) = (&calculation.configuration, &calculation.destination);
     sqlx::query!(
         "UPDATE quotes SET grade_id = $2, body_colour_id = $3, interior_colour_id = $4, accessory_ids = $5,
              delivery_postcode = $6, delivery_prefecture = $7, lines = $8, total_jpy = $9, price_table_version = $10

@@ -2,11 +2,12 @@
 
 use chrono::{DateTime, Utc};
 use serde::Serialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::calculation::calculate_current_lines;
-use super::store::QuoteRow;
+use super::store::{QuoteRow, load_quote_row};
 use super::{CarDescription, QuoteId};
 use crate::catalogue::{AccessoryId, ColourId, ColourKind, Configuration, GradeId, Snapshot};
 use crate::error::ApiResult;
@@ -14,6 +15,8 @@ use crate::input::{Postcode, Prefecture};
 use crate::language::LocalizedText;
 use crate::money::Yen;
 use crate::pricing::{LineChange, QuoteLine, compare_lines, sum_lines};
+use crate::state::AppState;
+use crate::users::UserId;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -112,6 +115,20 @@ impl Quote {
             expires_at: row.expires_at,
         })
     }
+}
+
+pub async fn load_quote(
+    state: &AppState,
+    connection: &mut PgConnection,
+    user_id: UserId,
+    id: QuoteId,
+) -> ApiResult<Quote> {
+    let row = load_quote_row(connection, user_id, id).await?;
+    let snapshot = state
+        .catalogue_cache
+        .get_snapshot(connection, row.catalogue_revision)
+        .await?;
+    Quote::new(row, &snapshot, state.now())
 }
 
 fn list_unavailable_items(

@@ -88,32 +88,39 @@ fn link_receipts(
             *current_match = Match::Receipt(receipts.remove(index));
         }
     }
-    for requires_name in [true, false] {
-        let is_pair = |transfer: &Transfer, receipt: &UnlinkedReceipt| {
-            receipt.has_date_and_amount_of(transfer)
-                && (!requires_name
-                    || contains_payer_name(&transfer.description, &receipt.payer_name_kana))
+    link_unique_pairs(transfers, matches, receipts, |receipt, transfer| {
+        receipt.has_date_and_amount_of(transfer)
+            && contains_payer_name(&transfer.description, &receipt.payer_name_kana)
+    });
+    link_unique_pairs(
+        transfers,
+        matches,
+        receipts,
+        UnlinkedReceipt::has_date_and_amount_of,
+    );
+}
+
+/// Links a receipt and an unmatched transfer if each pairs with the other and with nothing else.
+fn link_unique_pairs(
+    transfers: &[&Transfer],
+    matches: &mut [Match],
+    receipts: &mut Vec<UnlinkedReceipt>,
+    is_pair: fn(&UnlinkedReceipt, &Transfer) -> bool,
+) {
+    // In reverse, so that a removal shifts no receipt that is still to be visited.
+    for receipt_index in (0..receipts.len()).rev() {
+        let mut transfer_indexes = (0..transfers.len()).filter(|&index| {
+            matches!(matches[index], Match::None)
+                && is_pair(&receipts[receipt_index], transfers[index])
+        });
+        let (Some(transfer_index), None) = (transfer_indexes.next(), transfer_indexes.next())
+        else {
+            continue;
         };
-        for (transfer_index, transfer) in transfers.iter().enumerate() {
-            let mut receipt_indexes =
-                (0..receipts.len()).filter(|&index| is_pair(transfer, &receipts[index]));
-            let (Match::None, Some(receipt_index), None) = (
-                &matches[transfer_index],
-                receipt_indexes.next(),
-                receipt_indexes.next(),
-            ) else {
-                continue;
-            };
-            let candidate_count = transfers
-                .iter()
-                .zip(matches.iter())
-                .filter(|(other, other_match)| {
-                    matches!(other_match, Match::None) && is_pair(other, &receipts[receipt_index])
-                })
-                .count();
-            if candidate_count == 1 {
-                matches[transfer_index] = Match::Receipt(receipts.remove(receipt_index));
-            }
+        let transfer = transfers[transfer_index];
+        let paired_receipts = receipts.iter().filter(|receipt| is_pair(receipt, transfer));
+        if paired_receipts.count() == 1 {
+            matches[transfer_index] = Match::Receipt(receipts.remove(receipt_index));
         }
     }
 }

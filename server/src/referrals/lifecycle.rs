@@ -27,6 +27,14 @@ pub enum ReferralStatus {
     Void,
 }
 
+#[derive(Clone, Copy, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "referral_role", rename_all = "snake_case")]
+pub(super) enum ReferralRole {
+    Referrer,
+    Referee,
+}
+
 pub async fn create_referral(
     connection: &mut PgConnection,
     referrer_id: UserId,

@@ -1,9 +1,15 @@
 //! Referral codes, and the reward that each party earns when the referred order is delivered.
 
 mod code;
+mod customer_routes;
 mod lifecycle;
-mod routes;
+mod operator_routes;
 
 pub use code::{ReferralCode, is_first_order, validate_referral_code};
 pub use lifecycle::{REWARD_JPY, ReferralStatus, close_referral, create_referral};
-pub use routes::build_routes;
+
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    customer_routes::build_routes().merge(operator_routes::build_routes())
+}

@@ -4,10 +4,11 @@ mod model;
 mod operator_routes;
 mod public_routes;
 mod store;
+mod versioned;
 
 pub use model::{ClosedDays, LegalDocumentKind, Seller, Setting};
-pub use operator_routes::{Versioned, parse_row, save_setting};
 pub use store::{find_setting, load_legal_document, load_setting};
+pub use versioned::{Versioned, parse_row, save_setting};
 
 use crate::http::ApiRouter;
 

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 
 use crate::input::{
     BankAccount, Email, LocalizedName, LocalizedNote, Name, Phone, create_match_key, define_string,
+    has_digits, normalize_digits,
 };
 
 const REGISTRATION_DIGIT_COUNT: usize = 13;
@@ -85,10 +86,10 @@ impl LegalDocumentKind {
 }
 
 fn parse_registration_number(input: &str) -> Result<String, String> {
-    let number = create_match_key(input).replace(['-', 'ー', '−'], "");
-    let is_valid = number.strip_prefix('T').is_some_and(|digits| {
-        digits.len() == REGISTRATION_DIGIT_COUNT && digits.bytes().all(|byte| byte.is_ascii_digit())
-    });
+    let number = normalize_digits(&create_match_key(input)).replace('-', "");
+    let is_valid = number
+        .strip_prefix('T')
+        .is_some_and(|digits| has_digits(digits, REGISTRATION_DIGIT_COUNT));
     if !is_valid {
         return Err(format!(
             "text is not T and {REGISTRATION_DIGIT_COUNT} digits"

@@ -11,7 +11,7 @@ use super::terms::RESERVATION_PERIOD;
 use crate::error::{ApiError, ApiResult};
 use crate::input::BankAccount;
 use crate::money::Yen;
-use crate::payments::{Payment, Refund, RefundStatus};
+use crate::payments::{Payment, Refund};
 
 /// A row of the shop_order_aggregates view.
 #[derive(Deserialize)]
@@ -31,7 +31,7 @@ impl ShopOrderAggregate {
             return None;
         }
         let payments = self.payments.iter();
-        let failure_times = payments.filter_map(|payment| payment.method.and(payment.failed_at));
+        let failure_times = payments.filter_map(Payment::get_confirmed_failure_time);
         Some(failure_times.fold(self.order.created_at, Ord::max) + RESERVATION_PERIOD)
     }
 }
@@ -56,19 +56,12 @@ pub struct ShopOrderDetail {
 
 impl From<ShopOrderAggregate> for ShopOrderDetail {
     fn from(aggregate: ShopOrderAggregate) -> Self {
-        let is_open = |refund: &Refund| {
-            matches!(
-                refund.status,
-                RefundStatus::ToDecide | RefundStatus::Approved
-            )
-        };
-        let get_net_amount = |payment: &Payment| payment.received_jpy - payment.refunded_jpy;
         Self {
-            paid_jpy: aggregate.payments.iter().map(get_net_amount).sum(),
+            paid_jpy: aggregate.payments.iter().map(Payment::get_net_amount).sum(),
             expires_at: aggregate.get_expiry(),
             can_cancel: aggregate.order.status.allows_cancellation(),
             needs_payout_account: aggregate.payout_account.is_none()
-                && aggregate.refunds.iter().any(is_open),
+                && aggregate.refunds.iter().any(Refund::is_open),
             order: aggregate.order,
             payments: aggregate.payments,
             refunds: aggregate.refunds,

@@ -13,6 +13,7 @@ use super::model::{Shipment, ShopOrder, ShopOrderId, ShopOrderStatus, lock_shop_
 use super::operator_routes::{OperatorShopOrderDetail, load_operator_detail};
 use crate::audit::record_audit_entry;
 use crate::auth::AuthenticatedOperator;
+use crate::documents::issue_shop_invoice;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json, Path};
 use crate::input::Note;
@@ -63,6 +64,7 @@ async fn ship_shop_order(
     )
     .execute(&mut *transaction)
     .await?;
+    issue_shop_invoice(&mut transaction, order_id, state.now()).await?;
     if order.shipment.as_ref() != Some(&shipment) {
         send_shipment_notice(&state, &mut transaction, &order, &shipment).await?;
     }

@@ -22,7 +22,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 pub use cancellation::run_scheduled_tasks;
-pub use model::{ShopOrderId, has_order_in_progress};
+pub use model::{ShopOrderId, ShopOrderItem, has_order_in_progress};
 pub use payment_target::{apply_payment, lock_payment_target};
 
 use crate::http::ApiRouter;

@@ -8,7 +8,7 @@ use super::ShopErrorCode;
 use super::products::{Product, ProductId};
 use crate::error::{ApiError, ApiResult};
 use crate::id::define_id;
-use crate::input::{Name, PostalAddress, create_match_key, define_string};
+use crate::input::{Name, PostalAddress, create_match_key, define_string, normalize_digits};
 use crate::language::LocalizedText;
 use crate::money::Yen;
 use crate::orders::{Actor, OrderBuyer};
@@ -23,7 +23,7 @@ define_string!(
 );
 
 fn parse_tracking_number(input: &str) -> Result<String, String> {
-    let number = create_match_key(input).replace(['-', 'ー', '−'], "");
+    let number = normalize_digits(&create_match_key(input)).replace('-', "");
     if !number.bytes().all(|byte| byte.is_ascii_alphanumeric()) {
         return Err("text contains a character other than A-Z and 0-9".to_owned());
     }

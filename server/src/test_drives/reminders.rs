@@ -1,17 +1,14 @@
-use chrono::{Days, Timelike};
+use chrono::Days;
 
 use super::mail::{BookingEvent, announce_booking_event};
-use crate::clock::BUSINESS_TIME_ZONE;
+use crate::clock::{is_reminder_time, to_business_date};
 use crate::error::ApiResult;
 use crate::state::AppState;
 
-/// In Japan, so that no reminder arrives at night.
-const REMINDER_HOUR: u32 = 9;
-
 /// Mails the customer of each of tomorrow's bookings once.
 pub async fn send_reminders(state: &AppState) -> ApiResult<()> {
-    let local_time = state.now().with_timezone(&BUSINESS_TIME_ZONE);
-    if local_time.hour() < REMINDER_HOUR {
+    let now = state.now();
+    if !is_reminder_time(now) {
         return Ok(());
     }
     loop {
@@ -21,7 +18,7 @@ pub async fn send_reminders(state: &AppState) -> ApiResult<()> {
                  SELECT id FROM test_drive_bookings WHERE drive_date = $1 AND status = 'booked' AND is_reminder_pending
                  LIMIT 1 FOR UPDATE SKIP LOCKED
              ) RETURNING id, user_id",
-            local_time.date_naive() + Days::new(1),
+            to_business_date(now) + Days::new(1),
         )
         .fetch_optional(&mut *transaction)
         .await?;

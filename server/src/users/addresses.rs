@@ -6,7 +6,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
-use super::store::create_deleted_error;
+use super::lock_user;
 use crate::auth::{AccountErrorCode, AuthenticatedUser};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::http::{ApiRouter, Json, Page, PageRequest, Path, Query};
@@ -76,14 +76,7 @@ async fn create_address(
 ) -> ApiResult<Json<Address>> {
     request.validate_point("")?;
     let mut transaction = state.pool.begin().await?;
-    // The lock serializes the count below, and excludes account deletion.
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
-        user_id.0
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or_else(create_deleted_error)?;
+    lock_user(&mut transaction, user_id).await?;
     let address = sqlx::query_as!(
         Address,
         "INSERT INTO addresses (id, user_id, postcode, prefecture, city, street, building, lat, lng)

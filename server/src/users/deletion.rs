@@ -27,7 +27,7 @@ async fn delete_account(
     AuthenticatedUser(user_id): AuthenticatedUser,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    // Conflicts with lock_buyer, so no order or booking is created between the check and the commit.
+    // Conflicts with lock_user, so nothing is created between the check and the commit.
     sqlx::query!(
         "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR UPDATE",
         user_id.0

@@ -8,7 +8,7 @@ mod store;
 pub use profile::{User, load_user};
 pub use store::{
     Buyer, Recipient, create_user_if_absent, find_or_create_user, find_recipient, is_referral_code,
-    lock_buyer,
+    lock_buyer, lock_user,
 };
 
 use crate::http::ApiRouter;

@@ -47,12 +47,24 @@ pub async fn create_user_if_absent(
     Ok(is_new.then_some(user_id))
 }
 
-/// Returns the user's complete profile. The lock excludes account deletion until the transaction
-/// ends, so call this before creating anything that prevents a deletion or that one must cancel.
+/// Until the transaction ends, excludes account deletion and the user's other locking requests.
+/// Call this before creating anything for the user.
+pub async fn lock_user(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
+        user_id.0
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(create_deleted_error)?;
+    Ok(())
+}
+
+/// Takes the lock of `lock_user`, and returns the user's complete profile.
 pub async fn lock_buyer(connection: &mut PgConnection, user_id: UserId) -> ApiResult<Buyer> {
     let user = sqlx::query!(
         r#"SELECT email AS "email!", language AS "language: Language", name_kanji, name_kana, phone
-           FROM users WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE"#,
+           FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE"#,
         user_id.0,
     )
     .fetch_optional(connection)

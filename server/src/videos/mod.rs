@@ -4,7 +4,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use serde::{Deserialize, Serialize};
 use serde_json::json;
-use sqlx::types::Json as Jsonb;
+use sqlx::types::Json as SqlJson;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
@@ -33,7 +33,7 @@ struct Video {
     id: VideoId,
     version: i32,
     #[schema(value_type = LocalizedText)]
-    title: Jsonb<LocalizedText>,
+    title: SqlJson<LocalizedText>,
     duration_sec: i32,
     thumb_key: String,
     stream_key: String,

@@ -3,6 +3,7 @@
 pub mod accounts;
 pub mod catalogue;
 pub mod orders;
+pub mod payments;
 pub mod reconciliation;
 pub mod shop;
 pub mod test_drives;

@@ -3,6 +3,8 @@
 #[cfg(test)]
 mod tests;
 
+use std::borrow::Cow;
+use std::cmp::max_by_key;
 use std::collections::HashMap;
 
 use chrono::NaiveDate;
@@ -11,6 +13,7 @@ use unicode_normalization::UnicodeNormalization;
 use super::ReconciliationErrorCode as Code;
 use super::cells::{is_blank_amount, parse_amount, parse_date};
 use super::format::{StatementEncoding, StatementFormat};
+use crate::csv_files::{CsvRowError, read_rows, split_lines};
 use crate::error::{ApiError, ApiResult};
 use crate::input::create_match_key;
 use crate::money::Yen;
@@ -50,30 +53,40 @@ struct Header {
 
 /// Returns the incoming transfers, in the file's order.
 pub fn parse_statement(bytes: &[u8], format: &StatementFormat) -> ApiResult<Vec<ParsedRow>> {
-    let records = read_records(&decode_text(bytes, format.encoding)?)?;
-    let column_names = format.get_column_names();
+    let text = decode_text(bytes, format.encoding)?;
+    validate_row_count(&text)?;
+    let column_keys = format.get_column_names().map(create_match_key);
     let mut header = None;
+    let mut most_similar_header = [None; 4];
     let mut repeat_counts = HashMap::new();
     let mut rows = Vec::new();
-    for record in &records {
+    for (row_number, cells) in read_rows(&text) {
+        let record = create_record(row_number, cells)?;
+        let indexes = find_columns(&record, &column_keys);
         // Joined exports repeat the header.
-        if let Some(next_header) = parse_header(record, column_names) {
-            header = Some(next_header);
+        if let [Some(date), Some(amount), Some(description), Some(balance)] = indexes {
+            header = Some(Header {
+                cell_count: record.cells.len(),
+                column_indexes: [date, amount, description, balance],
+            });
         } else if let Some(header) = &header
-            && let Some(mut transfer) = parse_transfer(record, header)?
+            && let Some(mut transfer) = parse_transfer(&record, header)?
         {
             let repeat_count = repeat_counts.entry(transfer.clone()).or_insert(0);
             transfer.repeat_index = *repeat_count;
             *repeat_count += 1;
             rows.push(ParsedRow {
-                row_number: record.row_number,
+                row_number,
                 transfer,
             });
         }
+        most_similar_header = max_by_key(most_similar_header, indexes, |indexes| {
+            indexes.iter().flatten().count()
+        });
     }
     match header {
         Some(_) => Ok(rows),
-        None => Err(create_header_error(&records, column_names)),
+        None => Err(create_header_error(format, most_similar_header)),
     }
 }
 
@@ -85,62 +98,42 @@ pub fn create_row_error(code: Code, row_number: usize, value: &str, cause: &str)
         .with_parameter("value", value)
 }
 
-/// The result's lines are separated by `\n`. A byte order mark overrides `encoding`.
-fn decode_text(bytes: &[u8], encoding: StatementEncoding) -> ApiResult<String> {
-    let (text, encoding, _) = match encoding {
+/// A byte order mark overrides `encoding`.
+fn decode_text(bytes: &[u8], encoding: StatementEncoding) -> ApiResult<Cow<'_, str>> {
+    let (text, encoding, has_errors) = match encoding {
         StatementEncoding::ShiftJis => encoding_rs::SHIFT_JIS.decode(bytes),
         StatementEncoding::Utf8 => encoding_rs::UTF_8.decode(bytes),
     };
-    let text = text.replace("\r\n", "\n").replace('\r', "\n");
-    let invalid_line_index = text
-        .lines()
-        .position(|line| line.contains(char::REPLACEMENT_CHARACTER));
-    match invalid_line_index {
-        None => Ok(text),
-        Some(index) => Err(create_row_error(
+    if has_errors
+        && let Some((row_number, _)) =
+            split_lines(&text).find(|(_, line)| line.contains(char::REPLACEMENT_CHARACTER))
+    {
+        let (code, cause) = (
             Code::StatementEncodingInvalid,
-            index + 1,
-            encoding.name(),
             "is not the encoding of this row",
-        )),
+        );
+        return Err(create_row_error(code, row_number, encoding.name(), cause));
     }
+    Ok(text)
 }
 
-fn read_records(text: &str) -> ApiResult<Vec<Record>> {
-    let mut reader = csv::ReaderBuilder::new()
-        .has_headers(false)
-        .flexible(true)
-        .from_reader(text.as_bytes());
-    let mut records = Vec::new();
-    for record in reader.records() {
-        let record = record.map_err(ApiError::internal)?;
-        let row_number = record
-            .position()
-            .map_or(0, |position| get_row_number(text, position));
-        if record.as_slice().contains('\n') {
-            let (code, cause) = (
-                Code::StatementRowMalformed,
-                "starts a row with a line break in a quoted cell",
-            );
-            return Err(create_row_error(code, row_number, &record[0], cause));
-        }
-        if records.len() == MAX_STATEMENT_ROW_COUNT {
-            let detail = format!("file exceeds MAX_STATEMENT_ROW_COUNT {MAX_STATEMENT_ROW_COUNT}");
-            return Err(
-                ApiError::unprocessable(Code::StatementTooManyRows, "file", detail)
-                    .with_parameter("maxRowCount", MAX_STATEMENT_ROW_COUNT),
-            );
-        }
-        let cells = record.iter().map(normalize_cell).collect();
-        records.push(Record { row_number, cells });
+fn validate_row_count(text: &str) -> ApiResult<()> {
+    if split_lines(text).nth(MAX_STATEMENT_ROW_COUNT).is_none() {
+        return Ok(());
     }
-    Ok(records)
+    let detail = format!("file exceeds MAX_STATEMENT_ROW_COUNT {MAX_STATEMENT_ROW_COUNT}");
+    let error = ApiError::unprocessable(Code::StatementTooManyRows, "file", detail);
+    Err(error.with_parameter("maxRowCount", MAX_STATEMENT_ROW_COUNT))
 }
 
-/// A record's position is before the blank lines that the reader skipped.
-fn get_row_number(text: &str, position: &csv::Position) -> usize {
-    let following_bytes = text.bytes().skip(position.byte() as usize);
-    position.line() as usize + following_bytes.take_while(|&byte| byte == b'\n').count()
+fn create_record(row_number: usize, cells: Result<Vec<String>, CsvRowError>) -> ApiResult<Record> {
+    let cells = cells.map_err(|cause| {
+        let detail = format!("row {row_number} {cause}");
+        ApiError::unprocessable(Code::StatementRowMalformed, "file", detail)
+            .with_parameter("rowNumber", row_number)
+    })?;
+    let cells = cells.iter().map(|cell| normalize_cell(cell)).collect();
+    Ok(Record { row_number, cells })
 }
 
 fn normalize_cell(cell: &str) -> String {
@@ -149,29 +142,16 @@ fn normalize_cell(cell: &str) -> String {
     text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
-fn find_columns(record: &Record, column_names: [&str; 4]) -> [Option<usize>; 4] {
+fn find_columns(record: &Record, column_keys: &[String; 4]) -> [Option<usize>; 4] {
     let keys = Vec::from_iter(record.cells.iter().map(|cell| create_match_key(cell)));
-    column_names
-        .map(create_match_key)
-        .map(|column_key| keys.iter().position(|key| *key == column_key))
+    column_keys
+        .each_ref()
+        .map(|column_key| keys.iter().position(|key| key == column_key))
 }
 
-fn parse_header(record: &Record, column_names: [&str; 4]) -> Option<Header> {
-    let [date, amount, description, balance] = find_columns(record, column_names);
-    Some(Header {
-        cell_count: record.cells.len(),
-        column_indexes: [date?, amount?, description?, balance?],
-    })
-}
-
-/// Names the columns that the most similar row lacks.
-fn create_header_error(records: &[Record], column_names: [&str; 4]) -> ApiError {
-    let indexes = records
-        .iter()
-        .map(|record| find_columns(record, column_names))
-        .max_by_key(|indexes| indexes.iter().flatten().count())
-        .unwrap_or_default();
-    let missing_names: Vec<&str> = std::iter::zip(column_names, indexes)
+/// Names the columns that have no entry in `indexes`.
+fn create_header_error(format: &StatementFormat, indexes: [Option<usize>; 4]) -> ApiError {
+    let missing_names: Vec<&str> = std::iter::zip(format.get_column_names(), indexes)
         .filter_map(|(name, index)| index.is_none().then_some(name))
         .collect();
     let columns = missing_names.join(", ");

@@ -145,6 +145,12 @@ fn names_missing_columns() {
 }
 
 #[test]
+fn rejects_row_over_column_limit() {
+    let error = parse_rows(&",".repeat(100)).unwrap_err();
+    assert_eq!(error.detail, "row 2 exceeds MAX_COLUMN_COUNT 100");
+}
+
+#[test]
 fn rejects_file_over_row_limit() {
     let error = parse_rows(&"20260907,ﾔﾏﾀﾞ,1,,1,\n".repeat(20_000)).unwrap_err();
     assert_eq!(error.detail, "file exceeds MAX_STATEMENT_ROW_COUNT 20000");

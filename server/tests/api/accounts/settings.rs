@@ -53,7 +53,7 @@ async fn normalizes_invoice_registration_number() {
     save_sample_settings(&server).await;
     let operator = server.sign_in_default_operator().await;
     let mut request = operator.get("/operator/settings").await.expect_success()["seller"].take();
-    request["value"]["invoiceRegistrationNumber"] = json!("ｔ９－８７６５－４３２１－０９８７");
+    request["value"]["invoiceRegistrationNumber"] = json!("ｔ９－８７６５‐４３２１―０９８７");
     let seller = operator
         .put("/operator/settings/seller", request)
         .await

@@ -2,11 +2,7 @@ use chrono::TimeDelta;
 use futures::future::join_all;
 use reqwest::Method;
 use ruri_dev::api_client::{ApiClient, send_request};
-use ruri_server::payments::PaymentProviders;
-use ruri_server::state::{AppState, Dependencies};
 use serde_json::json;
-use tokio::net::TcpListener;
-use tokio_util::sync::CancellationToken;
 
 use super::fixtures::*;
 use crate::support::TestServer;
@@ -16,21 +12,7 @@ async fn start_limited_instance(server: &TestServer, trusted_proxy_count: usize)
     let mut config = server.state.config.clone();
     config.auth.max_sign_in_mails_per_client = 2;
     config.auth.trusted_proxy_count = trusted_proxy_count;
-    let dependencies = Dependencies {
-        clock: server.clock.clone(),
-        payment_providers: PaymentProviders::default(),
-        identity_endpoints: ruri_dev::identity::create_endpoints(&server.anonymous.base_url),
-    };
-    let state = AppState::new(config, server.state.pool.clone(), dependencies).unwrap();
-    let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
-    let client = ApiClient::new(format!("http://{}", listener.local_addr().unwrap()));
-    let router = ruri_server::http::build_router(state);
-    tokio::spawn(ruri_server::server::serve_http(
-        router,
-        listener,
-        CancellationToken::new(),
-    ));
-    client
+    server.start_production_instance(config).await
 }
 
 /// Requests one mail per X-Forwarded-For value, each to a different address.

@@ -33,6 +33,20 @@ async fn ordered_quote_shows_its_order_and_the_ordered_total() {
 }
 
 #[tokio::test]
+async fn keeps_ordered_total_when_order_is_repeated_after_price_update() {
+    let (context, quote) = start_with_quote().await;
+    order_quote(&context, &quote, 4_800_000)
+        .await
+        .expect_success();
+    raise_grade_price(&context.server, &context.catalogue).await;
+    order_quote(&context, &quote, 4_800_000)
+        .await
+        .expect_success();
+    let list = context.customer.get("/quotes").await.expect_success();
+    assert_eq!(list["items"][0]["totalJpy"], 4_800_000);
+}
+
+#[tokio::test]
 async fn saves_new_quote_when_the_equal_one_is_ordered() {
     let (context, quote) = start_with_quote().await;
     order_quote(&context, &quote, 4_800_000)

@@ -47,6 +47,30 @@ async fn returns_same_quote_when_saved_twice() {
 }
 
 #[tokio::test]
+async fn returns_same_quote_when_saved_twice_concurrently() {
+    let context = TestContext::start().await;
+    let server = &context.server;
+    let locks = server.hold_locks("SELECT FROM grades FOR UPDATE").await;
+    let save_quote = || context.save_standard_quote();
+    let (first_path, second_path) = server
+        .run_in_lock_order(locks, save_quote(), save_quote())
+        .await;
+    assert_eq!(first_path, second_path);
+}
+
+#[tokio::test]
+async fn refuses_quote_that_waits_behind_account_deletion() {
+    let context = TestContext::start().await;
+    let (server, customer) = (&context.server, &context.customer);
+    let locks = server.hold_locks("LOCK addresses").await;
+    let saving = customer.post("/quotes", context.catalogue.create_quote_request());
+    let (_, response) = server
+        .run_in_lock_order(locks, customer.delete("/me"), saving)
+        .await;
+    response.expect_problem(401, "unauthenticated");
+}
+
+#[tokio::test]
 async fn acceptance_check_4_accessory_raises_total_by_38500() {
     let context = TestContext::start().await;
     let path = context.save_standard_quote().await;

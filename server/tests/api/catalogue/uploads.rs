@@ -71,6 +71,13 @@ async fn serves_upload_with_type_of_its_content() {
 }
 
 #[tokio::test]
+async fn accepts_glb_with_embedded_resources() {
+    let server = TestServer::start().await;
+    let glb = create_glb(r#"{"buffers":[{"byteLength":0}],"images":[{"uri":"data:,"}]}"#);
+    assert_eq!(upload_media(&server, "glb", glb).await.status, 201);
+}
+
+#[tokio::test]
 async fn accepts_upload_above_json_limit() {
     let server = TestServer::start().await;
     let upload = upload_media(&server, "image", [WEBP, &vec![0; 3 * MIB]].concat()).await;

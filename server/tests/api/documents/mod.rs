@@ -4,3 +4,4 @@ pub mod fixtures;
 mod issuing;
 mod receipts;
 mod saved_quote;
+mod shop;

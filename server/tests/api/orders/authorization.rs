@@ -1,5 +1,6 @@
 use ruri_dev::api_client::get_id;
 use ruri_dev::seed::orders::create_order_request;
+use ruri_dev::seed::payments::{abandon_payment, confirm_transfer};
 use serde_json::json;
 
 use super::fixtures::{SalesServer, get_payment_path};
@@ -32,15 +33,8 @@ async fn hides_order_and_payment_from_another_customer() {
         other_purchase.cancel_order().await,
         other_purchase.create_payment("deposit", "key-1").await,
         other_customer.get(&get_payment_path(&payment, "")).await,
-        other_customer
-            .post(
-                &get_payment_path(&payment, "/confirm"),
-                json!({ "method": "bank_transfer" }),
-            )
-            .await,
-        other_customer
-            .post(&get_payment_path(&payment, "/abandon"), json!({}))
-            .await,
+        confirm_transfer(&other_customer, &payment).await,
+        abandon_payment(&other_customer, &payment).await,
     ] {
         response.expect_problem(404, "not_found");
     }

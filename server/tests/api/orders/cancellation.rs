@@ -1,9 +1,8 @@
 use chrono::TimeDelta;
+use ruri_dev::seed::payments::{abandon_payment, confirm_card};
 use serde_json::json;
 
-use super::fixtures::{
-    SalesServer, get_payment_path, get_totals, list_refunds, select_column, select_fields,
-};
+use super::fixtures::{SalesServer, get_totals, list_refunds, select_column, select_fields};
 
 #[tokio::test]
 async fn records_who_cancelled_and_why() {
@@ -48,14 +47,17 @@ async fn refuses_cancellation_once_paid_in_full() {
 async fn requires_reason_from_operator() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("confirmed").await;
-    purchase
-        .post_as_operator("cancellation", json!({}))
-        .await
-        .expect_invalid_field("reason");
-    purchase
-        .post_as_operator("cancellation", json!({ "reason": "Recall" }))
-        .await
-        .expect_success();
+    let response = purchase.post_as_operator("cancellation", json!({})).await;
+    response.expect_invalid_field("reason");
+}
+
+#[tokio::test]
+async fn shows_customer_reason_of_operator() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("confirmed").await;
+    let request = json!({ "reason": "Recall" });
+    let response = purchase.post_as_operator("cancellation", request).await;
+    response.expect_success();
     assert_eq!(purchase.get_order().await["cancelledReason"], "Recall");
 }
 
@@ -63,9 +65,7 @@ async fn requires_reason_from_operator() {
 async fn fails_pending_payment_and_opens_refunds_for_money_received() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("balance_due").await;
-    purchase
-        .record_transfer(&purchase.start_transfer("balance").await, 2_000_000)
-        .await;
+    purchase.pay_by_transfer("balance", 2_000_000).await;
     let order = purchase.cancel_order().await.expect_success();
     assert_eq!(
         select_column(&order["payments"], "status"),
@@ -95,10 +95,7 @@ async fn opens_refund_for_transfer_that_arrives_after_cancellation() {
 async fn cancels_pending_card_charge_at_provider() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    purchase.start_card_payment("deposit").await;
     purchase.cancel_order().await.expect_success();
     server.run_scheduled_tasks().await;
     server.clock.advance_by(TimeDelta::minutes(1));
@@ -109,16 +106,9 @@ async fn cancels_pending_card_charge_at_provider() {
 async fn charges_nothing_for_confirmation_after_cancellation() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let payment = purchase
-        .create_payment("deposit", "key-1")
-        .await
-        .expect_success();
+    let payment = purchase.open_payment("deposit").await;
     purchase.cancel_order().await.expect_success();
-    let request = json!({ "method": "card", "paymentToken": "test_succeeded" });
-    let response = server
-        .buyer
-        .post(&get_payment_path(&payment, "/confirm"), request)
-        .await;
+    let response = confirm_card(&server.buyer, &payment, "test_succeeded").await;
     assert_eq!(
         response.expect_success()["failureReason"],
         "order_cancelled"
@@ -152,10 +142,7 @@ async fn cancels_order_whose_deposit_is_unconfirmed_seven_days_after_signing() {
     let purchase = server.create_purchase("awaiting_signature").await;
     server.clock.advance_by(TimeDelta::days(3));
     purchase.advance_to("awaiting_deposit").await;
-    purchase
-        .create_payment("deposit", "key-1")
-        .await
-        .expect_success();
+    purchase.open_payment("deposit").await;
     assert_eq!(
         purchase.get_order().await["expiresAt"],
         "2027-04-11T03:00:00Z"
@@ -171,14 +158,27 @@ async fn allows_one_day_for_new_deposit_after_late_abandonment() {
     let purchase = server.create_purchase("awaiting_deposit").await;
     let payment = purchase.start_transfer("deposit").await;
     server.clock.advance_by(TimeDelta::days(10));
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
+    abandon_payment(&server.buyer, &payment)
         .await
         .expect_success();
     server.run_scheduled_tasks().await;
     assert_eq!(
         select_fields(&purchase.get_order().await, &["status", "expiresAt"]),
         json!(["awaiting_deposit", "2027-04-12T03:00:00Z"])
+    );
+}
+
+#[tokio::test]
+async fn keeps_expiry_when_unconfirmed_deposit_is_abandoned() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
+    server.clock.advance_by(TimeDelta::hours(167));
+    let payment = purchase.open_payment("deposit").await;
+    abandon_payment(&server.buyer, &payment)
+        .await
+        .expect_success();
+    assert_eq!(
+        purchase.get_order().await["expiresAt"],
+        "2027-04-08T03:00:00Z"
     );
 }

@@ -2,6 +2,7 @@ use chrono::TimeDelta;
 use futures::future::join_all;
 use ruri_dev::api_client::get_id;
 use ruri_dev::payments::PausePoint;
+use ruri_dev::seed::payments::{abandon_payment, confirm_transfer};
 use serde_json::json;
 
 use super::fixtures::{SalesServer, get_payment_path, get_totals, select_column, select_fields};
@@ -102,9 +103,7 @@ async fn returns_failed_payment_for_its_key() {
         .create_payment("deposit", "key-1")
         .await
         .expect_success();
-    let abandoned = server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
+    let abandoned = abandon_payment(&server.buyer, &payment)
         .await
         .expect_success();
     assert_eq!(
@@ -117,22 +116,28 @@ async fn returns_failed_payment_for_its_key() {
 }
 
 #[tokio::test]
-async fn refuses_same_key_with_different_parameters() {
+async fn refuses_same_key_with_different_kind() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
     purchase
         .create_payment("deposit", "key-1")
         .await
         .expect_success();
+    let response = purchase.create_payment("balance", "key-1").await;
+    response.expect_problem(409, "idempotency_key_reused");
+}
+
+#[tokio::test]
+async fn refuses_same_key_with_different_order() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
     purchase
-        .create_payment("balance", "key-1")
-        .await
-        .expect_problem(409, "idempotency_key_reused");
-    let other_purchase = server.create_purchase("awaiting_deposit").await;
-    other_purchase
         .create_payment("deposit", "key-1")
         .await
-        .expect_problem(409, "idempotency_key_reused");
+        .expect_success();
+    let other_purchase = server.create_purchase("awaiting_deposit").await;
+    let response = other_purchase.create_payment("deposit", "key-1").await;
+    response.expect_problem(409, "idempotency_key_reused");
 }
 
 #[tokio::test]
@@ -154,25 +159,20 @@ async fn refuses_payment_that_is_not_due() {
 async fn names_invalid_field_of_payment_request() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .create_payment("tip", "key-1")
-        .await
-        .expect_invalid_field("kind");
-    purchase
-        .create_payment("deposit", "")
-        .await
-        .expect_invalid_field("idempotencyKey");
-    let payment = purchase
-        .create_payment("deposit", "key-1")
-        .await
-        .expect_success();
+    for (kind, key, field) in [("tip", "key-1", "kind"), ("deposit", "", "idempotencyKey")] {
+        let response = purchase.create_payment(kind, key).await;
+        response.expect_invalid_field(field);
+    }
+}
+
+#[tokio::test]
+async fn names_invalid_field_of_confirmation() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
+    let path = get_payment_path(&purchase.open_payment("deposit").await, "/confirm");
     for (method, field) in [("cash", "method"), ("card", "paymentToken")] {
-        let request = json!({ "method": method });
-        server
-            .buyer
-            .post(&get_payment_path(&payment, "/confirm"), request)
-            .await
-            .expect_invalid_field(field);
+        let response = server.buyer.post(&path, json!({ "method": method })).await;
+        response.expect_invalid_field(field);
     }
 }
 
@@ -180,13 +180,7 @@ async fn names_invalid_field_of_payment_request() {
 async fn settles_pending_card_on_recheck_after_30_seconds() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let path = get_payment_path(
-        &purchase
-            .pay_by_card("deposit", "test_pending")
-            .await
-            .expect_success(),
-        "",
-    );
+    let path = get_payment_path(&purchase.start_card_payment("deposit").await, "");
     server.clock.advance_by(TimeDelta::seconds(29));
     assert_eq!(server.buyer.get(&path).await.body["status"], "pending");
     server.clock.advance_by(TimeDelta::seconds(1));
@@ -197,10 +191,7 @@ async fn settles_pending_card_on_recheck_after_30_seconds() {
 async fn settles_pending_card_by_scheduled_task_of_another_instance() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    purchase.start_card_payment("deposit").await;
     let instance = server.start_second_instance().await;
     instance.clock.advance_by(TimeDelta::seconds(30));
     ruri_server::jobs::run_scheduled_tasks(&instance.state)
@@ -216,10 +207,7 @@ async fn settles_pending_card_by_scheduled_task_of_another_instance() {
 async fn lists_only_confirmed_pending_payments() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let payment = purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    let payment = purchase.start_card_payment("deposit").await;
     let other_purchase = server.create_purchase("balance_due").await;
     other_purchase
         .create_payment("balance", "key-1")
@@ -230,24 +218,21 @@ async fn lists_only_confirmed_pending_payments() {
 }
 
 #[tokio::test]
-async fn refuses_to_replace_pending_card_payment() {
+async fn refuses_to_abandon_pending_card_payment() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let payment = purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
-        .await
-        .expect_problem(409, "payment_in_progress");
-    let request = json!({ "method": "bank_transfer" });
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/confirm"), request)
-        .await
-        .expect_problem(409, "payment_method_conflict");
+    let payment = purchase.start_card_payment("deposit").await;
+    let response = abandon_payment(&server.buyer, &payment).await;
+    response.expect_problem(409, "payment_in_progress");
+}
+
+#[tokio::test]
+async fn refuses_other_method_for_pending_card_payment() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
+    let payment = purchase.start_card_payment("deposit").await;
+    let response = confirm_transfer(&server.buyer, &payment).await;
+    response.expect_problem(409, "payment_method_conflict");
 }
 
 #[tokio::test]

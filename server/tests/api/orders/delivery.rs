@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use ruri_dev::api_client::ApiResponse;
 use ruri_dev::seed::orders::create_delivery_request;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::fixtures::{Purchase, SalesServer, select_fields};
 
@@ -15,14 +15,28 @@ async fn save_address(purchase: &Purchase<'_>, postcode: &str, prefecture: &str)
         .await
 }
 
+async fn save_as_operator(
+    server: &SalesServer,
+    purchase: &Purchase<'_>,
+    request: Value,
+) -> ApiResponse {
+    let path = format!("/operator{}", purchase.get_path("/delivery"));
+    let operator = server.sign_in_default_operator().await;
+    operator.put(&path, request).await
+}
+
 #[tokio::test]
-async fn saves_address_as_typed_once_order_is_confirmed() {
+async fn refuses_address_before_order_is_confirmed() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    save_address(&purchase, "1000001", "東京都")
-        .await
-        .expect_problem(409, "invalid_order_status");
-    purchase.advance_to("confirmed").await;
+    let response = save_address(&purchase, "1000001", "東京都").await;
+    response.expect_problem(409, "invalid_order_status");
+}
+
+#[tokio::test]
+async fn normalizes_address_as_typed() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("confirmed").await;
     let order = save_address(&purchase, "〒１００－０００１", "東京")
         .await
         .expect_success();
@@ -173,11 +187,7 @@ async fn lets_customer_keep_island_address_that_operator_set() {
     let purchase = server.create_purchase("confirmed").await;
     let mut request = create_delivery_request("1002101", "東京都");
     request["version"] = purchase.get_order().await["version"].clone();
-    let path = format!("/operator{}", purchase.get_path("/delivery"));
-    server
-        .sign_in_default_operator()
-        .await
-        .put(&path, request)
+    save_as_operator(&server, &purchase, request)
         .await
         .expect_success();
     let order = save_address(&purchase, "1002101", "東京都")
@@ -195,11 +205,7 @@ async fn refuses_operator_address_for_outdated_version() {
     save_address(&purchase, "1000001", "東京都")
         .await
         .expect_success();
-    let path = format!("/operator{}", purchase.get_path("/delivery"));
-    server
-        .sign_in_default_operator()
-        .await
-        .put(&path, request)
+    save_as_operator(&server, &purchase, request)
         .await
         .expect_problem(409, "version_conflict");
 }

@@ -25,6 +25,12 @@ async fn records_event_with_actor_for_each_step() {
             "customer", "customer", "customer", "operator", "customer", "operator", "operator"
         ])
     );
+}
+
+#[tokio::test]
+async fn charges_deposit_and_then_balance() {
+    let server = SalesServer::start().await;
+    server.create_purchase("delivered").await;
     assert_eq!(server.list_charges().await, [50_000, 4_750_000]);
 }
 
@@ -155,18 +161,20 @@ async fn refuses_schedule_after_customer_changed_date() {
 }
 
 #[tokio::test]
-async fn reschedules_only_with_reason_which_customer_sees() {
+async fn requires_reason_to_reschedule() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("delivery_scheduled").await;
+    let response = purchase.schedule_delivery(&json!("2027-04-20"), None).await;
+    response.expect_invalid_field("reason");
+}
+
+#[tokio::test]
+async fn shows_customer_new_date_and_reason_of_rescheduling() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("delivery_scheduled").await;
     let date = json!("2027-04-20");
-    purchase
-        .schedule_delivery(&date, None)
-        .await
-        .expect_invalid_field("reason");
-    purchase
-        .schedule_delivery(&date, Some("Typhoon"))
-        .await
-        .expect_success();
+    let response = purchase.schedule_delivery(&date, Some("Typhoon")).await;
+    response.expect_success();
     let order = purchase.get_order().await;
     assert_eq!(order["deliveryDate"], date);
     assert_eq!(order["events"][6]["reason"], "Typhoon");

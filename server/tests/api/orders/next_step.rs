@@ -58,10 +58,7 @@ async fn asks_to_complete_transfer_by_its_deadline() {
 async fn waits_for_ruri_while_card_is_pending() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    purchase.start_card_payment("deposit").await;
     assert_eq!(
         get_next_step(&purchase).await,
         json!(["verify_payment", "ruri", "2027-04-02"])

@@ -1,10 +1,8 @@
 use chrono::TimeDelta;
-use futures::{SinkExt, StreamExt};
-use serde_json::{Value, json};
-use std::time::Duration;
-use tokio_tungstenite::connect_async;
+use serde_json::json;
 
 use super::fixtures::SalesServer;
+use crate::accounts::fixtures::LiveSocket;
 
 #[tokio::test]
 async fn mails_each_step_in_language_of_customer() {
@@ -43,9 +41,7 @@ async fn mails_each_step_in_language_of_customer() {
 async fn sends_prepayment_notice_with_legal_items() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("balance_due").await;
-    purchase
-        .record_transfer(&purchase.start_transfer("balance").await, 2_000_000)
-        .await;
+    purchase.pay_by_transfer("balance", 2_000_000).await;
     let notices = server.list_buyer_mail("ご入金を確認しました").await;
     let text = notices
         .iter()
@@ -133,21 +129,10 @@ async fn reminds_of_delivery_once_at_nine_on_previous_day() {
 async fn announces_operator_change_on_websocket() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("confirmed").await;
-    let url = format!("{}/ws", server.buyer.base_url.replace("http", "ws"));
-    let (mut socket, _) = connect_async(url).await.unwrap();
-    socket
-        .send(json!({ "token": server.buyer.token }).to_string().into())
-        .await
-        .unwrap();
-    let mut receive_message = async || {
-        let message = tokio::time::timeout(Duration::from_secs(10), socket.next()).await;
-        let text = message.unwrap().unwrap().unwrap().into_text().unwrap();
-        text.parse::<Value>().unwrap()
-    };
-    assert_eq!(receive_message().await, json!({ "type": "ready" }));
+    let mut socket = LiveSocket::connect(&server.buyer).await;
     purchase.register_vehicle().await.expect_success();
     assert_eq!(
-        receive_message().await,
+        socket.receive_event().await,
         json!({ "type": "update", "topic": "orders" })
     );
 }

@@ -76,10 +76,7 @@ async fn charges_nothing_when_cancellation_reaches_provider_first() {
 async fn opens_refund_for_pending_charge_that_succeeded_before_cancellation() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    purchase.start_card_payment("deposit").await;
     server.clock.advance_by(TimeDelta::seconds(30));
     purchase.cancel_order().await.expect_success();
     server.run_scheduled_tasks().await;

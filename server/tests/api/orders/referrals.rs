@@ -30,6 +30,15 @@ async fn pay_reward(server: &SalesServer, reward: &Value) -> ApiResponse {
         .await
 }
 
+/// Returns the referrer and their reward for the buyer's order in `status`.
+async fn create_reward(server: &SalesServer, status: &str) -> (ApiClient, Value) {
+    let (referrer, code) = create_referrer(server).await;
+    let purchase = server.place_order(&server.buyer, Some(&code)).await;
+    purchase.advance_to(status).await;
+    let reward = list_referrals(&referrer).await[0].take();
+    (referrer, reward)
+}
+
 #[tokio::test]
 async fn acceptance_check_9_refuses_own_code() {
     let server = SalesServer::start().await;
@@ -87,24 +96,31 @@ async fn treats_blank_code_as_none() {
 }
 
 #[tokio::test]
-async fn counts_order_unless_cancelled_before_deposit() {
+async fn refuses_code_after_first_order() {
     let server = SalesServer::start().await;
-    let purchase = server.create_purchase("awaiting_deposit").await;
     let (_, code) = create_referrer(&server).await;
-    check_code(&server, &code)
-        .await
-        .expect_problem(422, "referral_not_first_order");
+    server.create_purchase("awaiting_signature").await;
+    let response = check_code(&server, &code).await;
+    response.expect_problem(422, "referral_not_first_order");
+}
+
+#[tokio::test]
+async fn accepts_code_after_order_cancelled_before_deposit() {
+    let server = SalesServer::start().await;
+    let (_, code) = create_referrer(&server).await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
     purchase.cancel_order().await.expect_success();
     check_code(&server, &code).await.expect_success();
-    server
-        .create_purchase("confirmed")
-        .await
-        .cancel_order()
-        .await
-        .expect_success();
-    check_code(&server, &code)
-        .await
-        .expect_problem(422, "referral_not_first_order");
+}
+
+#[tokio::test]
+async fn refuses_code_after_order_cancelled_after_deposit() {
+    let server = SalesServer::start().await;
+    let (_, code) = create_referrer(&server).await;
+    let purchase = server.create_purchase("confirmed").await;
+    purchase.cancel_order().await.expect_success();
+    let response = check_code(&server, &code).await;
+    response.expect_problem(422, "referral_not_first_order");
 }
 
 #[tokio::test]
@@ -188,26 +204,38 @@ async fn shows_referrer_nothing_of_referee_or_order() {
 }
 
 #[tokio::test]
-async fn pays_out_each_reward_only_when_earned_and_once() {
+async fn refuses_payout_of_pending_reward() {
     let server = SalesServer::start().await;
-    let (referrer, code) = create_referrer(&server).await;
-    let purchase = server.place_order(&server.buyer, Some(&code)).await;
-    let reward = &list_referrals(&referrer).await[0];
-    pay_reward(&server, reward)
-        .await
-        .expect_problem(409, "reward_not_payable");
-    purchase.advance_to("delivered").await;
-    pay_reward(&server, reward).await.expect_success();
-    pay_reward(&server, reward)
-        .await
-        .expect_problem(409, "reward_not_payable");
+    let (_, reward) = create_reward(&server, "delivery_scheduled").await;
+    let response = pay_reward(&server, &reward).await;
+    response.expect_problem(409, "reward_not_payable");
+}
+
+#[tokio::test]
+async fn refuses_second_payout_of_reward() {
+    let server = SalesServer::start().await;
+    let (_, reward) = create_reward(&server, "delivered").await;
+    pay_reward(&server, &reward).await.expect_success();
+    let response = pay_reward(&server, &reward).await;
+    response.expect_problem(409, "reward_not_payable");
+}
+
+#[tokio::test]
+async fn shows_payout_date_to_referrer() {
+    let server = SalesServer::start().await;
+    let (referrer, reward) = create_reward(&server, "delivered").await;
+    pay_reward(&server, &reward).await.expect_success();
     assert_eq!(list_referrals(&referrer).await[0]["paidDate"], "2027-04-01");
-    let unpaid_rewards = server
-        .get_as_operator("/rewards?isPaid=false")
-        .await
-        .expect_success();
+}
+
+#[tokio::test]
+async fn keeps_reward_of_other_party_unpaid() {
+    let server = SalesServer::start().await;
+    let (_, reward) = create_reward(&server, "delivered").await;
+    pay_reward(&server, &reward).await.expect_success();
+    let page = server.get_as_operator("/rewards?isPaid=false").await;
     assert_eq!(
-        select_column(&unpaid_rewards["items"], "email"),
+        select_column(&page.expect_success()["items"], "email"),
         json!([BUYER_EMAIL])
     );
 }

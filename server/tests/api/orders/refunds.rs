@@ -88,9 +88,7 @@ async fn refuses_second_decision() {
 async fn refuses_decision_on_amount_that_has_grown() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .record_transfer(&purchase.start_transfer("deposit").await, 60_000)
-        .await;
+    purchase.pay_by_transfer("deposit", 60_000).await;
     let refund = &purchase.get_order().await["refunds"][0];
     purchase.cancel_order().await.expect_success();
     let problem = server
@@ -104,9 +102,7 @@ async fn refuses_decision_on_amount_that_has_grown() {
 async fn opens_refund_for_rest_after_overpayment_was_returned() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .record_transfer(&purchase.start_transfer("deposit").await, 60_000)
-        .await;
+    purchase.pay_by_transfer("deposit", 60_000).await;
     let refund = &purchase.get_order().await["refunds"][0];
     server.decide_refund(refund, 10_000).await.expect_success();
     server.pay_refund(refund).await.expect_success();
@@ -122,14 +118,18 @@ async fn opens_refund_for_rest_after_overpayment_was_returned() {
 }
 
 #[tokio::test]
-async fn pays_refund_only_after_approval_and_once() {
+async fn refuses_payout_before_approval() {
+    let server = SalesServer::start().await;
+    let refund = cancel_for_refund(&server.create_purchase("confirmed").await).await;
+    let response = server.pay_refund(&refund).await;
+    response.expect_problem(409, "refund_not_approved");
+}
+
+#[tokio::test]
+async fn pays_refund_once_for_concurrent_requests() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("confirmed").await;
     let refund = cancel_for_refund(&purchase).await;
-    server
-        .pay_refund(&refund)
-        .await
-        .expect_problem(409, "refund_not_approved");
     server.decide_refund(&refund, 50_000).await.expect_success();
     let locks = server.hold_locks("SELECT FROM orders FOR UPDATE").await;
     let (first, second) = server

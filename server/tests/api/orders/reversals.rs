@@ -1,18 +1,12 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
-use super::fixtures::{Purchase, SalesServer, get_totals, list_refunds};
-
-async fn pay_by_transfer(purchase: &Purchase<'_>, kind: &str, amount_jpy: i64) -> Value {
-    purchase
-        .record_transfer(&purchase.start_transfer(kind).await, amount_jpy)
-        .await
-}
+use super::fixtures::{SalesServer, get_totals, list_refunds};
 
 #[tokio::test]
 async fn restores_balance_due_and_removes_preferred_date() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("balance_due").await;
-    let entry = pay_by_transfer(&purchase, "balance", 4_750_000).await;
+    let entry = purchase.pay_by_transfer("balance", 4_750_000).await;
     purchase
         .set_up_delivery(&json!("2027-04-15"))
         .await
@@ -32,14 +26,14 @@ async fn restores_balance_due_and_removes_preferred_date() {
 async fn returns_to_paid_in_full_when_reversed_deposit_arrives() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     purchase.advance_to("paid_in_full").await;
     server.reverse_receipt(&entry).await.expect_success();
     assert_eq!(
         get_totals(&purchase).await,
         json!(["awaiting_deposit", 4_750_000, 50_000])
     );
-    pay_by_transfer(&purchase, "deposit", 50_000).await;
+    purchase.pay_by_transfer("deposit", 50_000).await;
     assert_eq!(
         get_totals(&purchase).await,
         json!(["paid_in_full", 4_800_000, 0])
@@ -50,7 +44,7 @@ async fn returns_to_paid_in_full_when_reversed_deposit_arrives() {
 async fn shows_reason_to_operator_only() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     server.reverse_receipt(&entry).await.expect_success();
     let operator_order = server
         .get_as_operator(&purchase.get_path(""))
@@ -77,31 +71,32 @@ async fn shows_reason_to_operator_only() {
 }
 
 #[tokio::test]
-async fn reverses_receipt_once() {
+async fn lists_receipt_as_reversible_until_it_is_reversed() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     let path = purchase.get_path("");
-    assert_eq!(
-        server.get_as_operator(&path).await.body["reversibleEntryIds"],
-        json!([entry["id"]])
-    );
+    let list_ids = async || server.get_as_operator(&path).await.body["reversibleEntryIds"].take();
+    assert_eq!(list_ids().await, json!([entry["id"]]));
     server.reverse_receipt(&entry).await.expect_success();
-    assert_eq!(
-        server.get_as_operator(&path).await.body["reversibleEntryIds"],
-        json!([])
-    );
-    server
-        .reverse_receipt(&entry)
-        .await
-        .expect_problem(409, "receipt_already_reversed");
+    assert_eq!(list_ids().await, json!([]));
+}
+
+#[tokio::test]
+async fn refuses_second_reversal() {
+    let server = SalesServer::start().await;
+    let purchase = server.create_purchase("awaiting_deposit").await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
+    server.reverse_receipt(&entry).await.expect_success();
+    let response = server.reverse_receipt(&entry).await;
+    response.expect_problem(409, "receipt_already_reversed");
 }
 
 #[tokio::test]
 async fn refuses_reversal_once_delivery_is_scheduled() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("balance_due").await;
-    let entry = pay_by_transfer(&purchase, "balance", 4_750_000).await;
+    let entry = purchase.pay_by_transfer("balance", 4_750_000).await;
     purchase.advance_to("delivery_scheduled").await;
     server
         .reverse_receipt(&entry)
@@ -127,7 +122,7 @@ async fn refuses_reversal_of_card_charge() {
 async fn withdraws_unpaid_refund_of_reversed_receipt() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     let order = purchase.cancel_order().await.expect_success();
     server
         .decide_refund(&order["refunds"][0], 50_000)
@@ -142,7 +137,7 @@ async fn withdraws_unpaid_refund_of_reversed_receipt() {
 async fn refuses_reversal_of_money_already_refunded() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     let refund = &purchase.cancel_order().await.expect_success()["refunds"][0];
     server.decide_refund(refund, 50_000).await.expect_success();
     server.pay_refund(refund).await.expect_success();
@@ -173,10 +168,10 @@ async fn refuses_change_of_ledger_in_database() {
 async fn does_not_ask_again_for_balance_that_is_paid() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let entry = pay_by_transfer(&purchase, "deposit", 50_000).await;
+    let entry = purchase.pay_by_transfer("deposit", 50_000).await;
     purchase.advance_to("paid_in_full").await;
     server.reverse_receipt(&entry).await.expect_success();
-    pay_by_transfer(&purchase, "deposit", 50_000).await;
+    purchase.pay_by_transfer("deposit", 50_000).await;
     assert_eq!(
         server.list_buyer_mail("残金のお支払いのお願い").await.len(),
         1

@@ -71,6 +71,11 @@ async fn filters_by_status() {
         .await
         .expect_success();
     assert_eq!(select_column(&page["items"], "paidJpy"), json!([50_000]));
+}
+
+#[tokio::test]
+async fn names_unknown_status() {
+    let server = SalesServer::start().await;
     server
         .get_as_operator("/orders?status=lost")
         .await

@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use ruri_dev::seed::payments::abandon_payment;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -107,9 +108,7 @@ async fn names_invalid_field_of_receipt() {
 async fn opens_refund_for_overpayment_and_keeps_balance() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    purchase
-        .record_transfer(&purchase.start_transfer("deposit").await, 60_000)
-        .await;
+    purchase.pay_by_transfer("deposit", 60_000).await;
     assert_eq!(
         get_totals(&purchase).await,
         json!(["confirmed", 60_000, 4_750_000])
@@ -140,9 +139,7 @@ async fn credits_replacement_of_abandoned_transfer() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
     let payment = purchase.start_transfer("deposit").await;
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
+    abandon_payment(&server.buyer, &payment)
         .await
         .expect_success();
     purchase.start_transfer("deposit").await;
@@ -158,15 +155,10 @@ async fn opens_refund_for_abandoned_transfer_while_card_is_pending() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
     let payment = purchase.start_transfer("deposit").await;
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
+    abandon_payment(&server.buyer, &payment)
         .await
         .expect_success();
-    purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    purchase.start_card_payment("deposit").await;
     purchase.record_transfer(&payment, 50_000).await;
     assert_eq!(
         list_refunds(&purchase).await,
@@ -178,10 +170,7 @@ async fn opens_refund_for_abandoned_transfer_while_card_is_pending() {
 async fn refuses_receipt_for_pending_card_payment() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("awaiting_deposit").await;
-    let payment = purchase
-        .pay_by_card("deposit", "test_pending")
-        .await
-        .expect_success();
+    let payment = purchase.start_card_payment("deposit").await;
     server
         .post_as_operator(
             &get_payment_path(&payment, "/receipts"),
@@ -197,9 +186,7 @@ async fn refuses_to_abandon_partly_received_transfer() {
     let purchase = server.create_purchase("awaiting_deposit").await;
     let payment = purchase.start_transfer("deposit").await;
     purchase.record_transfer(&payment, 1).await;
-    server
-        .buyer
-        .post(&get_payment_path(&payment, "/abandon"), json!({}))
+    abandon_payment(&server.buyer, &payment)
         .await
         .expect_problem(409, "transfer_partly_received");
 }

@@ -87,6 +87,28 @@ async fn links_neither_of_two_equally_likely_rows() {
 }
 
 #[tokio::test]
+async fn links_row_to_neither_of_two_equally_likely_receipts() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "サトウ キョウコ").await;
+    record_deposit(&server, "スズキ ハナコ").await;
+    let row = import_deposit_row(&server, "ﾔﾏﾀﾞ ﾀﾛｳ").await;
+    assert_eq!(row["status"], "unmatched");
+}
+
+/// Comparing every row with every other would take hours.
+#[tokio::test]
+async fn previews_largest_file_whose_rows_all_fit_one_receipt() {
+    let server = SalesServer::start().await;
+    record_deposit(&server, "サトウ キョウコ").await;
+    let row = create_row("ｻﾄｳ ｷﾖｳｺ", 50_000, 50_000);
+    let report = upload_rows(&server, PREVIEW_PATH, &vec![row.as_str(); 19_999]).await;
+    assert_eq!(
+        report.expect_success()["rows"][19_998]["outcome"],
+        "unmatched"
+    );
+}
+
+#[tokio::test]
 async fn never_links_reversed_receipt() {
     let server = SalesServer::start().await;
     let deposit = start_deposit(&server, "ヤマダ タロウ").await;

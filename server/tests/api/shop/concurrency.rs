@@ -1,6 +1,7 @@
 use chrono::TimeDelta;
 use futures::future::join_all;
 use ruri_dev::api_client::{ApiClient, ApiResponse};
+use ruri_dev::seed::payments::confirm_card;
 use serde_json::{Value, json};
 
 use super::fixtures::{ShopPurchase, ShopServer, create_checkout_request, get_status};
@@ -33,10 +34,6 @@ async fn create_expiring_order(server: &ShopServer) -> (ShopPurchase<'_>, Value)
     let payment = purchase.create_payment().await.expect_success();
     server.clock.advance_by(TimeDelta::minutes(30));
     (purchase, payment)
-}
-
-fn create_card_confirmation() -> Value {
-    json!({ "method": "card", "paymentToken": "test_succeeded" })
 }
 
 #[tokio::test]
@@ -101,7 +98,7 @@ async fn keeps_order_when_expiry_waits_behind_payment() {
     let server = ShopServer::start().await;
     let (purchase, payment) = create_expiring_order(&server).await;
     let locks = server.hold_locks(LOCK_SHOP_ORDERS).await;
-    let confirmation = purchase.confirm_payment(&payment, create_card_confirmation());
+    let confirmation = confirm_card(&server.buyer, &payment, "test_succeeded");
     server
         .run_in_lock_order(locks, confirmation, server.run_scheduled_tasks())
         .await;
@@ -112,9 +109,9 @@ async fn keeps_order_when_expiry_waits_behind_payment() {
 #[tokio::test]
 async fn charges_nothing_when_payment_waits_behind_expiry() {
     let server = ShopServer::start().await;
-    let (purchase, payment) = create_expiring_order(&server).await;
+    let (_, payment) = create_expiring_order(&server).await;
     let locks = server.hold_locks(LOCK_SHOP_ORDERS).await;
-    let confirmation = purchase.confirm_payment(&payment, create_card_confirmation());
+    let confirmation = confirm_card(&server.buyer, &payment, "test_succeeded");
     let expiry = server.run_scheduled_tasks();
     let ((), response) = server.run_in_lock_order(locks, expiry, confirmation).await;
     assert_eq!(

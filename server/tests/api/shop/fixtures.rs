@@ -85,15 +85,6 @@ impl ShopServer {
         let mut products = page["items"].as_array().unwrap().iter();
         products.find(|item| item["id"] == product["id"]).unwrap()["stock"].clone()
     }
-
-    /// Returns the ledger entry.
-    pub async fn record_transfer(&self, payment: &Value, amount_jpy: i64) -> Value {
-        let path = format!("/payments/{}/receipts", get_id(payment));
-        let request = json!({
-            "idempotencyKey": uuid::Uuid::new_v4(), "amountJpy": amount_jpy, "receivedDate": "2027-04-01",
-        });
-        self.post_as_operator(&path, request).await.expect_success()
-    }
 }
 
 pub async fn get_status(purchase: &ShopPurchase<'_>) -> Value {

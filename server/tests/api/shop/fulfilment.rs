@@ -1,3 +1,4 @@
+use ruri_dev::seed::payments::record_transfer;
 use serde_json::{Value, json};
 
 use super::fixtures::ShopServer;
@@ -16,7 +17,7 @@ async fn shows_and_mails_normalized_tracking_number() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("paid").await;
     purchase
-        .ship_order("１２３４－５６７８ 9012")
+        .ship_order("１２３４－５６７８ ‐9012")
         .await
         .expect_success();
     assert_eq!(
@@ -84,12 +85,18 @@ async fn refuses_to_deliver_unshipped_order() {
 }
 
 #[tokio::test]
-async fn notifies_customer_of_delivery() {
+async fn publishes_live_update_for_delivery() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("shipped").await;
     let mut socket = LiveSocket::connect(&server.buyer).await;
     purchase.advance_to("delivered").await;
     assert_eq!(socket.receive_event().await["topic"], "shop_orders");
+}
+
+#[tokio::test]
+async fn mails_delivery() {
+    let server = ShopServer::start().await;
+    server.order_mugs("delivered").await;
     assert_eq!(server.list_buyer_mail("お届けしました").await.len(), 1);
 }
 
@@ -97,9 +104,7 @@ async fn notifies_customer_of_delivery() {
 async fn shows_reversible_ledger_entry_to_operator() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
-    let entry = server
-        .record_transfer(&purchase.start_transfer().await, 4660)
-        .await;
+    let entry = record_transfer(&server, &purchase.start_transfer().await, 4660).await;
     let order = server
         .get_as_operator(&purchase.get_path())
         .await

@@ -1,3 +1,4 @@
+use ruri_dev::seed::payments::record_transfer;
 use serde_json::json;
 
 use super::fixtures::{ShopServer, get_status};
@@ -41,9 +42,9 @@ async fn marks_order_paid_when_transfers_cover_total() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
     let payment = purchase.start_transfer().await;
-    server.record_transfer(&payment, 4000).await;
+    record_transfer(&server, &payment, 4000).await;
     assert_eq!(get_status(&purchase).await, "awaiting_payment");
-    server.record_transfer(&payment, 660).await;
+    record_transfer(&server, &payment, 660).await;
     assert_eq!(get_status(&purchase).await, "paid");
 }
 
@@ -68,9 +69,7 @@ async fn matches_statement_row_to_shop_transfer() {
 async fn returns_order_to_awaiting_payment_after_reversal() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
-    let entry = server
-        .record_transfer(&purchase.start_transfer().await, 4660)
-        .await;
+    let entry = record_transfer(&server, &purchase.start_transfer().await, 4660).await;
     server.reverse_receipt(&entry).await.expect_success();
     assert_eq!(
         select_fields(
@@ -85,9 +84,7 @@ async fn returns_order_to_awaiting_payment_after_reversal() {
 async fn refuses_reversal_after_shipping() {
     let server = ShopServer::start().await;
     let purchase = server.order_mugs("awaiting_payment").await;
-    let entry = server
-        .record_transfer(&purchase.start_transfer().await, 4660)
-        .await;
+    let entry = record_transfer(&server, &purchase.start_transfer().await, 4660).await;
     purchase.advance_to("shipped").await;
     let response = server.reverse_receipt(&entry).await;
     response.expect_problem(409, "receipt_not_reversible");

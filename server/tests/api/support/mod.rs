@@ -1,5 +1,6 @@
 mod database;
 mod inbox;
+mod locks;
 mod proxy;
 mod server;
 

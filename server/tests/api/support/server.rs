@@ -3,10 +3,18 @@ use std::time::Duration;
 
 use derive_more::Deref;
 use ruri_dev::api_client::ApiClient;
+use ruri_dev::identity::create_endpoints;
 use ruri_dev::local_server::{LocalServer, LocalServerOptions};
 use ruri_dev::seed::OPERATOR_EMAIL;
+use ruri_server::config::Config;
+use ruri_server::http::build_router;
+use ruri_server::payments::PaymentProviders;
+use ruri_server::server::serve_http;
+use ruri_server::state::{AppState, Dependencies};
 use sqlx::postgres::PgConnectOptions;
 use tempfile::TempDir;
+use tokio::net::TcpListener;
+use tokio_util::sync::CancellationToken;
 
 use super::DatabaseProxy;
 use super::database::TestDatabase;
@@ -59,6 +67,25 @@ impl TestServer {
     pub async fn start_instance_with_s3_proxy(&self, port: Option<u16>) -> LocalServer {
         let options = self.database.get_options();
         start_instance(options, &self.inbox, &self.data_directory, port).await
+    }
+
+    /// Starts an instance with `config` and production's payment providers. Returns a client
+    /// without a session.
+    pub async fn start_production_instance(&self, config: Config) -> ApiClient {
+        let dependencies = Dependencies {
+            clock: self.clock.clone(),
+            payment_providers: PaymentProviders::default(),
+            identity_endpoints: create_endpoints(&self.anonymous.base_url),
+        };
+        let state = AppState::new(config, self.state.pool.clone(), dependencies).unwrap();
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let client = ApiClient::new(format!("http://{}", listener.local_addr().unwrap()));
+        tokio::spawn(serve_http(
+            build_router(state),
+            listener,
+            CancellationToken::new(),
+        ));
+        client
     }
 
     pub async fn sign_in_default_operator(&self) -> ApiClient {

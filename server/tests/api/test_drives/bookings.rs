@@ -137,6 +137,22 @@ async fn repeated_request_returns_existing_booking() {
 }
 
 #[tokio::test]
+async fn concurrent_repeated_request_returns_same_booking() {
+    let server = StoreServer::start().await;
+    let slot_id = server.create_slot("2027-04-03", "10:00").await;
+    let locks = server
+        .hold_locks("SELECT FROM test_drive_slots FOR UPDATE")
+        .await;
+    let send_request = || book_slot(&server.customer, &slot_id);
+
+    let (first, second) = server
+        .run_in_lock_order(locks, send_request(), send_request())
+        .await;
+
+    assert_eq!(second.expect_success()["id"], first.expect_success()["id"]);
+}
+
+#[tokio::test]
 async fn rejects_slot_that_has_started() {
     let server = StoreServer::start().await;
     let slot_id = server.create_slot("2027-04-03", "10:00").await;
@@ -148,11 +164,16 @@ async fn rejects_slot_that_has_started() {
 }
 
 #[tokio::test]
-async fn rejects_unknown_and_malformed_slot_id() {
+async fn rejects_unknown_slot_id() {
     let server = StoreServer::start().await;
     book_slot(&server.customer, &Uuid::new_v4().to_string())
         .await
         .expect_problem(404, "not_found");
+}
+
+#[tokio::test]
+async fn names_malformed_slot_id() {
+    let server = StoreServer::start().await;
     book_slot(&server.customer, "10:00")
         .await
         .expect_invalid_field("slotId");

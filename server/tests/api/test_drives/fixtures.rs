@@ -1,5 +1,6 @@
 use derive_more::Deref;
 use ruri_dev::api_client::{ApiClient, ApiResponse, get_id};
+use ruri_dev::seed::catalogue::merge_fields;
 use ruri_dev::seed::test_drives::create_schedule;
 use serde_json::{Value, json};
 
@@ -50,7 +51,7 @@ impl StoreServer {
         self.operator
             .post(
                 &format!("/operator/stores/{}/slots", self.store_id),
-                merge_fields(schedule, overrides),
+                merge_fields(&schedule, overrides),
             )
             .await
     }
@@ -75,7 +76,7 @@ impl StoreServer {
     }
 
     pub async fn update_store(&self, version: i32, overrides: Value) -> ApiResponse {
-        let details = merge_fields(create_store_details(&self.model_id), overrides);
+        let details = merge_fields(&create_store_details(&self.model_id), overrides);
         self.operator
             .put(
                 &format!("/operator/stores/{}", self.store_id),
@@ -107,13 +108,6 @@ pub fn create_store_details(model_id: &str) -> Value {
         "address": { "ja": "港区南青山5丁目", "en": "Minami-Aoyama 5" }, "lat": 35.66, "lng": 139.71,
         "openFromDate": "2027-04-01", "openToDate": "2027-04-30", "modelIds": [model_id],
     })
-}
-
-pub fn merge_fields(mut base: Value, overrides: Value) -> Value {
-    base.as_object_mut()
-        .unwrap()
-        .extend(overrides.as_object().unwrap().clone());
-    base
 }
 
 pub async fn list_items(client: &ApiClient, path: &str) -> Vec<Value> {

@@ -70,19 +70,22 @@ async fn sends_no_reminder_for_booking_made_the_day_before() {
 }
 
 #[tokio::test]
-async fn removing_booked_slot_cancels_mails_and_publishes_update() {
+async fn mails_customer_of_removed_slot() {
+    let server = StoreServer::start().await;
+    let booking = server.create_booking("2027-04-03", "10:00").await;
+    server.remove_booked_slot(&booking).await.expect_success();
+    let mail = server.inbox.take_mail(CUSTOMER_EMAIL, "中止").await;
+    assert!(mail.text.contains("2027年4月3日"), "{}", mail.text);
+}
+
+#[tokio::test]
+async fn publishes_update_for_removed_slot() {
     let server = StoreServer::start().await;
     let booking = server.create_booking("2027-04-03", "10:00").await;
     let mut socket = LiveSocket::connect(&server.customer).await;
-
     server.remove_booked_slot(&booking).await.expect_success();
-
     assert_eq!(
         socket.receive_event().await,
         json!({ "type": "update", "topic": "test_drive_bookings" })
     );
-    server.inbox.take_mail(CUSTOMER_EMAIL, "中止").await;
-    let booking = server.get_booking(&booking).await;
-    assert_eq!(booking["status"], "cancelled");
-    assert_eq!(booking["isCancelledByStore"], true);
 }

@@ -170,3 +170,13 @@ async fn started_slot_cannot_be_removed() {
         .await
         .expect_problem(409, "slot_unavailable");
 }
+
+#[tokio::test]
+async fn removing_slot_cancels_its_booking() {
+    let server = StoreServer::start().await;
+    let booking = server.create_booking("2027-04-03", "10:00").await;
+    server.remove_booked_slot(&booking).await.expect_success();
+    let booking = server.get_booking(&booking).await;
+    assert_eq!(booking["status"], "cancelled");
+    assert_eq!(booking["isCancelledByStore"], true);
+}

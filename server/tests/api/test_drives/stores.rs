@@ -1,3 +1,4 @@
+use ruri_dev::seed::catalogue::merge_fields;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -15,7 +16,7 @@ async fn lists_stores_north_to_south_without_closed_ones() {
         create_record(
             &server.operator,
             "stores",
-            merge_fields(create_store_details(&server.model_id), overrides),
+            merge_fields(&create_store_details(&server.model_id), overrides),
         )
         .await;
     }

@@ -1,5 +1,4 @@
 use reqwest::Method;
-use ruri_server::clock::to_business_date;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -7,6 +6,7 @@ use super::signature::{SignatureForm, draw_signature};
 use crate::api_client::{ApiClient, ApiResponse, get_id, send_request};
 use crate::local_server::LocalServer;
 use crate::seed::OPERATOR_EMAIL;
+use crate::seed::payments::{confirm_card, confirm_transfer, record_transfer};
 
 /// Takes one order through the API, as its customer and an operator do.
 pub struct Purchase<'a> {
@@ -98,31 +98,42 @@ impl<'a> Purchase<'a> {
         self.customer.post("/payments", request).await
     }
 
+    /// Returns a payment that is not yet confirmed.
+    pub async fn open_payment(&self, kind: &str) -> Value {
+        let response = self.create_payment(kind, &Uuid::new_v4().to_string()).await;
+        response.expect_success()
+    }
+
     pub async fn pay_by_card(&self, kind: &str, payment_token: &str) -> ApiResponse {
-        let confirmation = json!({ "method": "card", "paymentToken": payment_token });
-        self.create_and_confirm(kind, confirmation).await
+        confirm_card(
+            &self.customer,
+            &self.open_payment(kind).await,
+            payment_token,
+        )
+        .await
+    }
+
+    /// Returns a card payment that succeeds after 30 seconds.
+    pub async fn start_card_payment(&self, kind: &str) -> Value {
+        let response = self.pay_by_card(kind, "test_pending").await;
+        response.expect_success()
     }
 
     /// Returns the pending payment.
     pub async fn start_transfer(&self, kind: &str) -> Value {
-        let confirmation = json!({ "method": "bank_transfer" });
-        let response = self.create_and_confirm(kind, confirmation).await;
+        let response = confirm_transfer(&self.customer, &self.open_payment(kind).await).await;
         response.expect_success()
     }
 
-    async fn create_and_confirm(&self, kind: &str, confirmation: Value) -> ApiResponse {
-        let payment = self.create_payment(kind, &Uuid::new_v4().to_string()).await;
-        let path = format!("/payments/{}/confirm", get_id(&payment.expect_success()));
-        self.customer.post(&path, confirmation).await
+    /// Returns the ledger entry of a transfer of `amount_jpy` for a new payment.
+    pub async fn pay_by_transfer(&self, kind: &str, amount_jpy: i64) -> Value {
+        let payment = self.start_transfer(kind).await;
+        self.record_transfer(&payment, amount_jpy).await
     }
 
     /// Records a transfer that arrived today, and returns its ledger entry.
     pub async fn record_transfer(&self, payment: &Value, amount_jpy: i64) -> Value {
-        let path = format!("/operator/payments/{}/receipts", get_id(payment));
-        let today = to_business_date(self.server.state.now());
-        let request = json!({ "idempotencyKey": Uuid::new_v4(), "amountJpy": amount_jpy, "receivedDate": today });
-        let operator = self.sign_in_operator().await;
-        operator.post(&path, request).await.expect_success()
+        record_transfer(self.server, payment, amount_jpy).await
     }
 
     pub async fn cancel_order(&self) -> ApiResponse {

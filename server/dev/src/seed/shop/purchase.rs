@@ -5,6 +5,7 @@ use crate::api_client::{ApiClient, ApiResponse, get_id};
 use crate::local_server::LocalServer;
 use crate::seed::OPERATOR_EMAIL;
 use crate::seed::orders::get_text;
+use crate::seed::payments::{confirm_card, confirm_transfer};
 
 pub const SHIPPING_JPY: i64 = 660;
 
@@ -77,22 +78,15 @@ impl<'a> ShopPurchase<'a> {
         self.customer.post("/payments", request).await
     }
 
-    pub async fn confirm_payment(&self, payment: &Value, confirmation: Value) -> ApiResponse {
-        let path = format!("/payments/{}/confirm", get_id(payment));
-        self.customer.post(&path, confirmation).await
-    }
-
     pub async fn pay_by_card(&self, payment_token: &str) -> ApiResponse {
         let payment = self.create_payment().await.expect_success();
-        let confirmation = json!({ "method": "card", "paymentToken": payment_token });
-        self.confirm_payment(&payment, confirmation).await
+        confirm_card(&self.customer, &payment, payment_token).await
     }
 
     /// Returns the pending payment.
     pub async fn start_transfer(&self) -> Value {
         let payment = self.create_payment().await.expect_success();
-        let confirmation = json!({ "method": "bank_transfer" });
-        self.confirm_payment(&payment, confirmation)
+        confirm_transfer(&self.customer, &payment)
             .await
             .expect_success()
     }
