@@ -30,7 +30,7 @@ async function expectStoreOrder(page: Page, cities: string[]): Promise<void> {
 test.describe('on a device in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('a customer books in Japan time and receives a calendar file', async ({
+  test('a customer books in Japan time', async ({
     page,
     customer,
     operator,
@@ -44,9 +44,39 @@ test.describe('on a device in Los Angeles', () => {
 
     await expect(page.getByText('You’re booked')).toBeVisible();
     await expect(page.getByText('10:00–10:45', { exact: true })).toBeVisible();
-    const mail = await waitForMail(customer.email, new RegExp(slot.storeName));
-    expect(mail.attachments?.[0]?.filename).toBe('test-drive.ics');
   });
+});
+
+test('the confirmation mail has a calendar file', async ({
+  customer,
+  operator,
+}) => {
+  const slot = await createSlot(operator, getFutureInstant('10:00'));
+
+  await bookSlot(customer, slot);
+
+  const mail = await waitForMail(customer.email, new RegExp(slot.storeName));
+  expect(mail.attachments?.[0]?.filename).toBe('test-drive.ics');
+});
+
+test('after cancelling the day’s booking, the sheet offers that day again', async ({
+  page,
+  customer,
+  operator,
+}) => {
+  const slot = await createSlot(operator, getFutureInstant('10:00'));
+  await bookSlot(customer, slot);
+  await openTestDrive(page, customer);
+  await openBookingSheet(page, slot);
+
+  await page.getByRole('button', { name: 'View booking' }).click();
+  await page.getByRole('button', { name: 'Cancel booking' }).click();
+  await page.getByRole('button', { name: 'Cancel test drive' }).click();
+  await page.getByRole('button', { name: 'Book another test drive' }).click();
+
+  await expect(
+    page.getByRole('radio', { name: '10:00, 2 left' }),
+  ).toBeEnabled();
 });
 
 test('a new customer signs in and the same booking completes', async ({

@@ -4,9 +4,9 @@ import { useSession } from '../context/SessionContext';
 import { useAppNavigation } from '../navigation/rootNavigation';
 import { requestSignIn } from '../navigation/signInFlow';
 import { hasErrorCode } from '../services/ApiError';
-import { useCreateBookingMutation } from './useBookings';
+import { useBookingsQuery, useCreateBookingMutation } from './useBookings';
 
-export interface BookingDraft {
+interface BookingDraft {
   storeId: string;
   modelId?: string;
   date?: string;
@@ -36,6 +36,17 @@ export function useBookingFlow(
     pendingBooking ?? null,
   );
 
+  // A request whose response was lost may have created the booking.
+  const listedBooking = useBookingsQuery().data?.find(
+    ({ slotId, isUpcoming }) => isUpcoming && slotId === mutation.variables,
+  );
+  const bookingId = (mutation.data ?? listedBooking)?.id;
+  useEffect(() => {
+    if (bookingId) {
+      navigation.replace('BookingDetail', { bookingId, isNew: true });
+    }
+  }, [bookingId, navigation]);
+
   function changeDraft(nextDraft: BookingDraft | null): void {
     if (!mutation.isPending) {
       mutation.reset();
@@ -52,8 +63,6 @@ export function useBookingFlow(
       return;
     }
     mutation.mutate(booking.slotId, {
-      onSuccess: ({ id }) =>
-        navigation.replace('BookingDetail', { bookingId: id, isNew: true }),
       onError: error => {
         if (hasErrorCode(error, 'profile_incomplete')) {
           mutation.reset();
@@ -77,7 +86,7 @@ export function useBookingFlow(
     draft,
     changeDraft,
     submitBooking,
-    isSubmitting: mutation.isPending,
+    isSubmitting: mutation.isPending || bookingId !== undefined,
     error: mutation.error,
   };
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from '../services/api';
 import { createText } from './catalogueFixture';
+import { mockApi } from './mockApi';
 
 export function createStore(
   overrides: Partial<Schemas['Store']> = {},
@@ -55,4 +56,8 @@ export function createBooking(
     modelImageKey: null,
     ...overrides,
   };
+}
+
+export function mockBookings(...items: Schemas['TestDriveBooking'][]): void {
+  mockApi.onGet('/test-drive-bookings').reply(200, { items, nextCursor: null });
 }

@@ -27,7 +27,7 @@ export function BookingCard({
       <Row gap="sm">
         <Column fill gap="xxs" align="flex-start">
           <BookingBadge booking={booking} />
-          <Column gap="none">
+          <Column>
             <Text variant="heading">
               {formatDate(
                 startsAt,

@@ -4,29 +4,30 @@ import type { ReactNode } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import type { BookingFlow } from '../../hooks/useBookingFlow';
+import { useBookingsQuery } from '../../hooks/useBookings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSlotsQuery } from '../../hooks/useStores';
 import { useI18n } from '../../i18n';
+import { getTokyoDate } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
-import { radii, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { countSeatsLeft, groupSlotsByDay } from '../../utils/slots';
+import type { SlotDay } from '../../utils/slots';
 import {
   Button,
   ChipGroup,
   Column,
   ErrorNotice,
-  IconButton,
   Notice,
   OfflineHint,
   QueryState,
-  Row,
   Sheet,
-  Skeleton,
-  SkeletonGroup,
-  Text,
 } from '../ui';
 import { DateStrip } from './DateStrip';
+import { DayHeading } from './DayHeading';
 import { SlotGrid } from './SlotGrid';
+import { SlotsSkeleton } from './TestDriveSkeletons';
 
 interface BookingSheetProps {
   store: Schemas['Store'];
@@ -39,7 +40,8 @@ export function BookingSheet({
   models,
   flow,
 }: BookingSheetProps): ReactNode {
-  const { t, language, localize, formatDate } = useI18n();
+  const { t, language, localize } = useI18n();
+  const navigation = useAppNavigation();
   const { DatePicker } = useDependencies();
   const { colorScheme } = useTheme();
   const { isSignedIn } = useSession();
@@ -63,6 +65,13 @@ export function BookingSheet({
     candidate =>
       candidate.id === draft?.slotId && countSeatsLeft(candidate) > 0,
   );
+  // A customer has one booking a day. The one being submitted gets its own confirmation.
+  const bookingOnDay = useBookingsQuery().data?.find(
+    ({ status, startsAt }) =>
+      !flow.isSubmitting &&
+      status !== 'cancelled' &&
+      getTokyoDate(startsAt) === day?.date,
+  );
 
   function selectDate(date: string): void {
     setIsPickerOpen(false);
@@ -73,6 +82,72 @@ export function BookingSheet({
     if (modelId && day && slot) {
       flow.submitBooking({ storeId, modelId, date: day.date, slotId: slot.id });
     }
+  }
+
+  function openBooking(bookingId: string): void {
+    // Clears `flow.error`, which is obsolete if the customer cancels that booking.
+    changeDraft(draft);
+    navigation.navigate('BookingDetail', { bookingId });
+  }
+
+  function renderTimes({ date, slots }: SlotDay): ReactNode {
+    return (
+      <>
+        <Column gap="xxs">
+          <DayHeading
+            date={date}
+            slot={slot}
+            onOpenCalendar={() => setIsPickerOpen(true)}
+          />
+          <SlotGrid
+            slots={slots}
+            selectedSlotId={slot?.id}
+            onSelect={slotId => changeDraft({ storeId, modelId, date, slotId })}
+          />
+        </Column>
+        <ErrorNotice error={flow.error} />
+        <Column gap="xs">
+          <OfflineHint />
+          <Button
+            label={t(
+              isSignedIn
+                ? 'testDrive.sheet.confirm'
+                : 'testDrive.sheet.signInAndConfirm',
+            )}
+            disabled={!slot || !isOnline}
+            isLoading={flow.isSubmitting}
+            onPress={submitSelection}
+          />
+        </Column>
+      </>
+    );
+  }
+
+  function renderDays(): ReactNode {
+    if (!day) {
+      return <Notice tone="neutral" message={t('testDrive.sheet.noSlots')} />;
+    }
+    return (
+      <>
+        <DateStrip days={days} selectedDate={day.date} onSelect={selectDate} />
+        {bookingOnDay ? (
+          <Notice
+            icon="ticket"
+            title={t('testDrive.sheet.alreadyBooked')}
+            message={t('testDrive.sheet.alreadyBookedMessage', {
+              startsAt: bookingOnDay.startsAt,
+              storeName: localize(bookingOnDay.storeName),
+            })}
+            action={{
+              label: t('testDrive.sheet.viewBooking'),
+              onPress: () => openBooking(bookingOnDay.id),
+            }}
+          />
+        ) : (
+          renderTimes(day)
+        )}
+      </>
+    );
   }
 
   return (
@@ -95,65 +170,8 @@ export function BookingSheet({
           }
         />
         <QueryState query={slotsQuery} skeleton={<SlotsSkeleton />}>
-          {() =>
-            day ? (
-              <>
-                <DateStrip
-                  days={days}
-                  selectedDate={day.date}
-                  onSelect={selectDate}
-                />
-                <Column gap="xxs">
-                  <Row gap="xs">
-                    <Column fill gap="none">
-                      <Text variant="label">
-                        {slot
-                          ? t('testDrive.sheet.summary', {
-                              startsAt: slot.startsAt,
-                              endsAt: slot.endsAt,
-                            })
-                          : formatDate(day.date, 'monthDayWithWeekday')}
-                      </Text>
-                      <Text variant="caption" color="textSecondary">
-                        {t('testDrive.booking.japanTime')}
-                      </Text>
-                    </Column>
-                    <IconButton
-                      icon="calendar-outline"
-                      label={t('testDrive.sheet.openCalendar')}
-                      onPress={() => setIsPickerOpen(true)}
-                    />
-                  </Row>
-                  <SlotGrid
-                    slots={day.slots}
-                    selectedSlotId={slot?.id}
-                    onSelect={slotId =>
-                      changeDraft({ storeId, modelId, date: day.date, slotId })
-                    }
-                  />
-                </Column>
-              </>
-            ) : (
-              <Notice tone="neutral" message={t('testDrive.sheet.noSlots')} />
-            )
-          }
+          {renderDays}
         </QueryState>
-        <ErrorNotice error={flow.error} />
-        {day && (
-          <Column gap="xs">
-            <Button
-              label={t(
-                isSignedIn
-                  ? 'testDrive.sheet.confirm'
-                  : 'testDrive.sheet.signInAndConfirm',
-              )}
-              disabled={!slot || !isOnline}
-              isLoading={flow.isSubmitting}
-              onPress={submitSelection}
-            />
-            <OfflineHint />
-          </Column>
-        )}
       </Sheet>
       {isPickerOpen && day && (
         <DatePicker
@@ -169,17 +187,5 @@ export function BookingSheet({
         />
       )}
     </>
-  );
-}
-
-/** As tall as a day with two rows of slots, so that the sheet keeps its height. */
-function SlotsSkeleton(): ReactNode {
-  return (
-    <SkeletonGroup>
-      <Skeleton height={80} radius={radii.button} />
-      <Skeleton width={160} height={32} />
-      <Skeleton height={130} radius={radii.button} />
-      <Skeleton height={56} radius={radii.button} />
-    </SkeletonGroup>
   );
 }

@@ -8,6 +8,8 @@ import { CarImage } from '../showroom/CarImage';
 import { Card, Column, Row, Text } from '../ui';
 import { BookingBadge } from './BookingBadge';
 
+/** Flatter than other car images, so that the date is visible on a small screen. */
+export const TICKET_IMAGE_ASPECT_RATIO = 2;
 const NOTCH_SIZE = 24;
 const DASH_INDEXES = [...Array(22).keys()];
 
@@ -21,19 +23,14 @@ export function BookingTicket({
   const { startsAt, endsAt } = booking;
   return (
     <Card isFlush>
-      <CarImage imageKey={booking.modelImageKey} />
+      <CarImage imageKey={booking.modelImageKey} style={styles.image} />
       <Row gap="xs" justify="space-between" wrap style={styles.heading}>
         <Text variant="title">{localize(booking.modelName)}</Text>
         <View>
           <BookingBadge booking={booking} />
         </View>
       </Row>
-      <Row
-        aria-hidden
-        gap="none"
-        justify="space-between"
-        style={styles.perforation}
-      >
+      <Row aria-hidden justify="space-between" style={styles.perforation}>
         <View style={styles.notch} />
         {DASH_INDEXES.map(index => (
           <View key={index} style={styles.dash} />
@@ -44,7 +41,10 @@ export function BookingTicket({
         <Row gap="md" justify="space-between" align="flex-start" wrap>
           <TicketField
             label={t('testDrive.sheet.date')}
-            value={formatDate(startsAt, 'dateWithWeekday')}
+            value={formatDate(
+              startsAt,
+              booking.isUpcoming ? 'monthDayWithWeekday' : 'date',
+            )}
           />
           <TicketField
             label={t('testDrive.booking.japanTime')}
@@ -73,7 +73,7 @@ function TicketField({
   description,
 }: TicketFieldProps): ReactNode {
   return (
-    <Column accessible gap="none">
+    <Column accessible>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -88,6 +88,7 @@ function TicketField({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  image: { aspectRatio: TICKET_IMAGE_ASPECT_RATIO },
   heading: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   perforation: {
     marginVertical: spacing.xxs,

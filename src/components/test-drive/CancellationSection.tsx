@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useCancelBookingMutation } from '../../hooks/useBookings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useI18n } from '../../i18n';
+import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
 import {
   Button,
@@ -21,6 +22,7 @@ export function CancellationSection({
   booking: Schemas['TestDriveBooking'];
 }): ReactNode {
   const { t, localize } = useI18n();
+  const navigation = useAppNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const mutation = useCancelBookingMutation();
@@ -61,6 +63,10 @@ export function CancellationSection({
               tone="warning"
               icon="time-outline"
               message={t('testDrive.errors.cancellation_closed')}
+              action={{
+                label: t('account.support.title'),
+                onPress: () => navigation.navigate('Support'),
+              }}
             />
           )}
           <Button
@@ -73,7 +79,8 @@ export function CancellationSection({
         </Column>
       )}
       <ConfirmSheet
-        isOpen={isConfirming}
+        // A request whose response was lost may have cancelled the booking.
+        isOpen={isConfirming && booking.status !== 'cancelled'}
         isDestructive
         title={t('testDrive.booking.cancelTitle')}
         message={t('testDrive.booking.cancelMessage', {
@@ -87,7 +94,9 @@ export function CancellationSection({
         error={mutation.error}
         onConfirm={cancelBooking}
         onClose={closeConfirmation}
-      />
+      >
+        <OfflineHint />
+      </ConfirmSheet>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { calculateDistanceKm } from '../../utils/distance';
 import {
   ChipGroup,
   Column,
-  Text,
+  Notice,
   useBottomPadding,
   useRefreshControl,
 } from '../ui';
@@ -21,7 +21,7 @@ import { StoreMap } from './StoreMap';
 const ALL_MODELS = 'all';
 
 /** A store with those of its models that are on sale. */
-export interface StoreOffer {
+interface StoreOffer {
   store: Schemas['Store'];
   models: Schemas['Model'][];
 }
@@ -104,20 +104,20 @@ export function StoreBrowser({
               value={modelId ?? ALL_MODELS}
               onChange={setFilter}
             />
-            <IconLine
-              icon="swap-vertical"
-              text={t(
-                origin
-                  ? 'testDrive.stores.byDistance'
-                  : 'testDrive.stores.byPrefecture',
-              )}
-            />
+            {rows.length > 0 && (
+              <IconLine
+                icon="swap-vertical"
+                text={t(
+                  origin
+                    ? 'testDrive.stores.byDistance'
+                    : 'testDrive.stores.byPrefecture',
+                )}
+              />
+            )}
           </Column>
         }
         ListEmptyComponent={
-          <Text color="textSecondary">
-            {t('testDrive.stores.noneForModel')}
-          </Text>
+          <Notice tone="neutral" message={t('testDrive.stores.noneForModel')} />
         }
         renderItem={({ item }) => (
           <StoreCard

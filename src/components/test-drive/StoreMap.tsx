@@ -11,6 +11,10 @@ import { Notice } from '../ui';
 
 const WINDOW_HEIGHT_FRACTION = 0.28;
 
+export function useMapHeight(): number {
+  return useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+}
+
 interface StoreMapProps {
   stores: readonly Schemas['Store'][];
   selectedStoreId: string | null;
@@ -28,7 +32,7 @@ export function StoreMap({
   const { MapView } = useDependencies();
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const height = useMapHeight();
   const [hasTileError, setHasTileError] = useState(false);
 
   return (
@@ -58,7 +62,7 @@ export function StoreMap({
             userCoordinate={userCoordinate}
             onMarkerPress={onSelect}
             onTileError={() => setHasTileError(true)}
-            style={{ height: height * WINDOW_HEIGHT_FRACTION }}
+            style={{ height }}
           />
         </View>
       )}
@@ -74,6 +78,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   frame: {
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.banner,
     backgroundColor: colors.surfaceMuted,
   },

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './CheckboxRow';
 export * from './Chip';
+export * from './ChipGroupSkeleton';
 export * from './ConfirmSheet';
 export * from './CopyableRow';
 export * from './DetailRow';

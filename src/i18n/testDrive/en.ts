@@ -18,7 +18,7 @@ export const en = {
     openDates: 'Open {{fromDate, monthDay}} – {{toDate, monthDay}}',
     noneForModel: 'No store has this model at the moment. Choose another.',
     empty: 'No pop-up stores are open',
-    emptyMessage: 'New stores appear here as soon as their dates are set.',
+    emptyMessage: 'New dates will be announced here.',
   },
   sheet: {
     date: 'Date',
@@ -31,6 +31,10 @@ export const en = {
     noSlotsOnDate: 'There are no test drives on this date. Choose another.',
     summary:
       '{{startsAt, monthDayWithWeekday}}, {{startsAt, time}}–{{endsAt, time}}',
+    alreadyBooked: 'You are booked on this date',
+    alreadyBookedMessage:
+      '{{storeName}} at {{startsAt, time}}. You can book one test drive a day.',
+    viewBooking: 'View booking',
     confirm: 'Confirm booking',
     signInAndConfirm: 'Sign in and book',
   },
@@ -53,7 +57,7 @@ export const en = {
     cancellableUntil:
       'Cancel before {{cancellationClosesAt, monthDay}}, {{cancellationClosesAt, time}}',
     cancellationDeadline:
-      'You can cancel until 2 hours before the start ({{cancellationClosesAt, monthDay}}, {{cancellationClosesAt, time}}).',
+      'You can cancel until {{cancellationClosesAt, monthDay}}, {{cancellationClosesAt, time}} (2 hours before the start).',
     cancellationRule: 'Cancellation closes 2 hours before the start',
     cancel: 'Cancel booking',
     cancelTitle: 'Cancel this test drive?',
@@ -71,7 +75,7 @@ export const en = {
     slot_unavailable:
       'This time is no longer available. Please choose another.',
     booking_exists_on_date:
-      'You already have a test drive on {{date, monthDay}}. You can book one a day, so choose another date or cancel that one first.',
+      'You already have a test drive on {{date, monthDay}}. You can book one a day.',
     cancellation_closed:
       'Cancellation closes 2 hours before the start, so this booking can no longer be cancelled.',
   },

@@ -22,31 +22,35 @@ export const ja: typeof en = {
       '現在、このモデルに試乗できる店舗はありません。ほかのモデルをお選びください。',
     empty: '開催中の店舗はありません',
     emptyMessage:
-      'ポップアップストアの日程が決まりしだい、こちらでご案内します。',
+      'ポップアップストアの日程が\n決まり次第、こちらでご案内します。',
   },
   sheet: {
     date: '日付',
     openCalendar: 'カレンダーから選ぶ',
     time: '時間（日本時間）',
     seatsLeft: '残り{{seatCount}}枠',
-    full: '満席',
+    full: '満枠',
     noSlots:
       '現在、このモデルの試乗枠はありません。ほかのモデルか店舗をお選びください。',
     noSlotsOnDate: 'この日の試乗枠はありません。ほかの日をお選びください。',
     summary:
       '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}〜{{endsAt, time}}',
+    alreadyBooked: 'この日はご予約があります',
+    alreadyBookedMessage:
+      '{{startsAt, time}}　{{storeName}}\n試乗は1日1回までです。',
+    viewBooking: 'ご予約内容を見る',
     confirm: '予約を確定',
     signInAndConfirm: 'ログインして予約する',
   },
   bookings: {
-    title: '試乗の予約',
+    title: '予約一覧',
     upcoming: '今後の予約',
     past: '過去の予約・キャンセル',
     book: '試乗を予約する',
-    empty: '試乗の予約はありません',
+    empty: '試乗のご予約はありません',
     emptyMessage:
       'お近くのポップアップストアで、\nRuriの走りをお試しください。',
-    signedOut: 'ログインすると予約を確認できます',
+    signedOut: 'ログインすると、\nご予約を確認できます',
   },
   booking: {
     title: 'ご予約内容',
@@ -65,19 +69,19 @@ export const ja: typeof en = {
     cancelTitle: 'キャンセルしますか？',
     cancelMessage:
       '{{startsAt, monthDayWithWeekday}} {{startsAt, time}}、{{storeName}}でのご予約をキャンセルします。',
-    cancelConfirm: 'キャンセルする',
-    keep: '予約を残す',
-    cancelled: '予約をキャンセルしました',
+    cancelConfirm: '予約をキャンセルする',
+    keep: 'キャンセルしない',
+    cancelled: 'ご予約をキャンセルしました',
     cancelledByStore:
-      '申し訳ございません。店舗の都合により中止となりました。別の日時をお選びください。',
+      '申し訳ございません。店舗の都合により中止となりました。ほかの日時をお選びください。',
     bookAgain: 'もう一度予約する',
   },
   errors: {
-    slot_full: 'この時間は満席になりました。ほかの時間をお選びください。',
+    slot_full: 'この時間は満枠になりました。ほかの時間をお選びください。',
     slot_unavailable:
       'この時間の受付は終了しました。ほかの時間をお選びください。',
     booking_exists_on_date:
-      '{{date, monthDay}}はすでにご予約があります。試乗は1日1回までです。別の日をお選びいただくか、その日のご予約をキャンセルしてください。',
+      '{{date, monthDay}}はすでにご予約があります。試乗は1日1回までです。',
     cancellation_closed:
       'キャンセルは開始の2時間前までのため、このご予約はキャンセルできません。',
   },

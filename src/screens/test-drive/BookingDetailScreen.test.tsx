@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { en } from '../../i18n/resources';
 import {
   createProblem,
+  getCurrentRoute,
   mockApi,
   pressButton,
   renderApp,
@@ -30,7 +32,7 @@ test('shows the cancellation deadline in Japan time', async () => {
 
   expect(
     screen.getByText(
-      'You can cancel until 2 hours before the start (3 Apr, 08:00).',
+      'You can cancel until 3 Apr, 08:00 (2 hours before the start).',
     ),
   ).toBeOnTheScreen();
 });
@@ -44,6 +46,40 @@ test('cancels after a confirmation', async () => {
   await pressButton('Cancel test drive');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('closes the confirmation when a cancellation’s response was lost', async () => {
+  await renderBooking();
+  mockApi.onPost(`${BOOKING_URL}/cancel`).networkError();
+  mockApi.onGet(BOOKING_URL).reply(200, cancelledBooking);
+
+  await pressButton('Cancel booking');
+  await pressButton('Cancel test drive');
+
+  await screen.findByText('Cancelled', { includeHiddenElements: true });
+  await waitFor(() =>
+    expect(screen.queryByText('Cancel this test drive?')).toBeNull(),
+  );
+});
+
+test('offline, the confirmation says when cancelling works again', async () => {
+  await renderBooking();
+  await pressButton('Cancel booking');
+
+  await setOnline(false);
+
+  const sheet = within(screen.getByLabelText('Cancel this test drive?'));
+  expect(
+    await sheet.findByText(en.common.offline.actionUnavailable),
+  ).toBeOnTheScreen();
+});
+
+test('after the deadline, leads to Support', async () => {
+  await renderBooking(createBooking({ canCancel: false }));
+
+  await pressButton(en.account.support.title);
+
+  expect(getCurrentRoute().name).toBe('Support');
 });
 
 test('shows the 2-hour rule when the deadline passes while the screen is open', async () => {

@@ -2,22 +2,20 @@ import type { ReactNode } from 'react';
 
 import { BookingTicket } from '../../components/test-drive/BookingTicket';
 import { CancellationSection } from '../../components/test-drive/CancellationSection';
+import { SignedOutBookings } from '../../components/test-drive/SignedOutBookings';
+import { TicketSkeleton } from '../../components/test-drive/TestDriveSkeletons';
 import {
   Button,
   FadeUp,
   Notice,
   QueryState,
   Screen,
-  SignedOutState,
-  Skeleton,
-  SkeletonGroup,
   useAnnouncement,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useBookingQuery } from '../../hooks/useBookings';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { radii } from '../../theme';
 
 export function BookingDetailScreen({
   navigation,
@@ -41,7 +39,7 @@ export function BookingDetailScreen({
         <Button
           label={t('testDrive.booking.bookAgain')}
           onPress={() =>
-            navigation.replace('TestDrive', { modelId: booking.modelId })
+            navigation.popTo('TestDrive', { modelId: booking.modelId })
           }
         />
       )
@@ -49,25 +47,11 @@ export function BookingDetailScreen({
   }
 
   if (!isSignedIn) {
-    return (
-      <Screen title={title}>
-        <SignedOutState
-          icon="ticket-outline"
-          title={t('testDrive.bookings.signedOut')}
-        />
-      </Screen>
-    );
+    return <SignedOutBookings title={title} />;
   }
   return (
     <Screen title={title} footer={renderFooter()} onRefresh={query.refetch}>
-      <QueryState
-        query={query}
-        skeleton={
-          <SkeletonGroup>
-            <Skeleton height={440} radius={radii.card} />
-          </SkeletonGroup>
-        }
-      >
+      <QueryState query={query} skeleton={<TicketSkeleton />}>
         {booking => (
           <>
             {isConfirmation && (

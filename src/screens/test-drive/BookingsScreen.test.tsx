@@ -7,11 +7,7 @@ import {
   pressButton,
   renderApp,
 } from '../../testing';
-import { createBooking } from '../../testing/testDriveFixture';
-
-function mockBookings(...items: object[]) {
-  mockApi.onGet('/test-drive-bookings').reply(200, { items, nextCursor: null });
-}
+import { createBooking, mockBookings } from '../../testing/testDriveFixture';
 
 function renderBookings(isSignedIn = true) {
   return renderApp({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { BookingCard } from '../../components/test-drive/BookingCard';
+import { SignedOutBookings } from '../../components/test-drive/SignedOutBookings';
+import { BookingsSkeleton } from '../../components/test-drive/TestDriveSkeletons';
 import {
   Button,
   Column,
   EmptyState,
   ListScreen,
-  Screen,
-  SignedOutState,
   Text,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -28,19 +28,13 @@ export function BookingsScreen({
   };
 
   if (!isSignedIn) {
-    return (
-      <Screen title={title}>
-        <SignedOutState
-          icon="ticket-outline"
-          title={t('testDrive.bookings.signedOut')}
-        />
-      </Screen>
-    );
+    return <SignedOutBookings title={title} />;
   }
   return (
     <ListScreen
       title={title}
       query={query}
+      skeleton={<BookingsSkeleton />}
       footer={query.data?.length ? <Button {...bookAction} /> : undefined}
       empty={
         <EmptyState

@@ -16,6 +16,7 @@ import {
   createBooking,
   createSlot,
   createStore,
+  mockBookings,
 } from '../../testing/testDriveFixture';
 
 const sapporo = createStore({
@@ -34,6 +35,7 @@ const slots = [
 
 beforeEach(() => {
   mockCatalogue();
+  mockBookings();
   mockApi.onGet('/stores').reply(200, { items: [sapporo, createStore()] });
   mockApi.onGet('/stores/tokyo/slots').reply(200, { items: slots });
   mockApi.onPost('/test-drive-bookings').reply(201, createBooking());
@@ -113,6 +115,14 @@ describe('stores', () => {
     expect(await listStoreNames()).toEqual(['Ruri Tokyo']);
   });
 
+  test('says when no store has the model', async () => {
+    mockApi.onGet('/stores').reply(200, { items: [sapporo] });
+
+    await renderTestDrive({}, { modelId: 'minamo' });
+
+    expect(await screen.findByText(/No store has this model/)).toBeVisible();
+  });
+
   test('a marker selects its card', async () => {
     await renderTestDrive();
 
@@ -155,6 +165,55 @@ describe('booking sheet', () => {
     expect(getRequestBodies('post', '/test-drive-bookings')).toEqual([
       { slotId: '2027-04-03T10:00' },
     ]);
+  });
+
+  test('shows the confirmation of a booking whose response was lost', async () => {
+    mockApi.onPost('/test-drive-bookings').networkError();
+    await selectFirstSlot();
+    mockBookings(createBooking());
+
+    await pressButton('Confirm booking');
+
+    expect(await screen.findByText('You’re booked')).toBeOnTheScreen();
+  });
+
+  test('keeps the slot selected after a request that did not arrive', async () => {
+    mockApi.onPost('/test-drive-bookings').networkError();
+    await selectFirstSlot();
+
+    await pressButton('Confirm booking');
+
+    await screen.findByText(/Could not reach Ruri/);
+    expect(screen.getByRole('radio', { name: '10:00, 1 left' })).toBeChecked();
+  });
+
+  test('a date with the customer’s booking leads to that booking', async () => {
+    mockBookings(createBooking());
+    await renderTestDrive();
+    await pressButton(/Ruri Tokyo/);
+
+    await pressButton('View booking');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'BookingDetail',
+      params: { bookingId: 'booking-1' },
+    });
+  });
+
+  test('a slot whose booking was cancelled can be booked again', async () => {
+    mockBookings(
+      createBooking({
+        id: 'cancelled',
+        status: 'cancelled',
+        isUpcoming: false,
+      }),
+    );
+    await selectFirstSlot();
+
+    await pressButton('Confirm booking');
+
+    await screen.findByText('You’re booked');
+    expect(getCurrentRoute().params).toMatchObject({ bookingId: 'booking-1' });
   });
 
   test('disables a full slot', async () => {

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { BookingSheet } from '../../components/test-drive/BookingSheet';
 import { StoreBrowser } from '../../components/test-drive/StoreBrowser';
+import { StoresSkeleton } from '../../components/test-drive/TestDriveSkeletons';
 import {
   EmptyState,
   IconButton,
-  ListSkeleton,
   QueryState,
   Screen,
-  Skeleton,
 } from '../../components/ui';
 import { useBookingFlow } from '../../hooks/useBookingFlow';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
@@ -16,7 +15,6 @@ import { useStoresQuery } from '../../hooks/useStores';
 import { useI18n } from '../../i18n';
 import { openTab } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
-import { radii } from '../../theme';
 
 export function TestDriveScreen({
   navigation,
@@ -61,12 +59,7 @@ export function TestDriveScreen({
       ) : (
         <QueryState<unknown>
           query={storesQuery.data ? catalogueQuery : storesQuery}
-          skeleton={
-            <>
-              <Skeleton aspectRatio={3 / 2} radius={radii.banner} />
-              <ListSkeleton />
-            </>
-          }
+          skeleton={<StoresSkeleton />}
         >
           {() => (
             <EmptyState
