@@ -13,6 +13,7 @@ import { getButton, payByCard } from './support/order';
 import {
   createProduct,
   findProduct,
+  listShopOrders,
   payShopOrder,
   placeShopOrder,
   SHIPPING_ADDRESS,
@@ -56,26 +57,49 @@ test('acceptance check 11: with stock 1, a quantity of 2 is capped at 1 with a n
   );
 });
 
-test('a signed-out cart survives a restart and sign-in, and ships to a new address', async ({
+test('a signed-out cart survives a restart and sign-in', async ({
   page,
   operator,
 }) => {
-  await openCartWith(page, await createProduct(operator, 5));
+  const product = await createProduct(operator, 5);
+  await openCartWith(page, product);
+
   await page.reload();
   await getButton(page, 'Check out').click();
   await signInByEmail(page, createUniqueEmail());
   await completeProfile(page);
 
-  await page.getByRole('textbox', { name: /postcode/i }).fill('100-2101');
-  await expect(page.getByLabel('City')).toHaveValue('小笠原村');
-  await page.getByLabel('Street').fill('父島0-1');
-  await getButton(page, 'Place order').click();
-  await payByCard(page, 'Succeeded card');
+  await expect(getButton(page, 'Place order')).toBeVisible();
+  await expect(page.getByText(product.name.en).last()).toBeVisible();
+});
 
-  await expect(page.getByText('Thank you for your order')).toBeVisible();
-  await expect(page.getByText('東京都小笠原村父島0-1')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Cart, 0 items')).toBeVisible();
+test.describe('an order to a new address on a remote island', () => {
+  test.beforeEach(async ({ page, customer, operator }) => {
+    await openCartWith(page, await createProduct(operator, 1), customer);
+    await getButton(page, 'Check out').click();
+    await page.getByRole('textbox', { name: /postcode/i }).fill('100-2101');
+    await expect(page.getByLabel('City')).toHaveValue('小笠原村');
+    await page.getByLabel('Street').fill('父島0-1');
+    await getButton(page, 'Place order').click();
+    await payByCard(page, 'Succeeded card');
+    await page.getByText('Thank you for your order').waitFor();
+  });
+
+  test('ships to that address', async ({ page }) => {
+    await expect(page.getByText('東京都小笠原村父島0-1')).toBeVisible();
+  });
+
+  test('saves the address', async ({ customer }) => {
+    const { items } = await (await customer.api.get('/addresses')).json();
+
+    expect(items).toMatchObject([{ street: '父島0-1' }]);
+  });
+
+  test('empties the cart', async ({ page }) => {
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Cart, 0 items')).toBeVisible();
+  });
 });
 
 test('a declined card can be followed by a successful one', async ({
@@ -108,9 +132,7 @@ test('a shortfall at checkout removes the item and orders nothing', async ({
   await expect(page.getByRole('alert')).toContainText(
     `we removed ${product.name.en} from your cart`,
   );
-  expect((await (await customer.api.get('/shop-orders')).json()).items).toEqual(
-    [],
-  );
+  expect(await listShopOrders(customer)).toEqual([]);
 });
 
 test('a lost checkout response ends in one order', async ({
@@ -133,9 +155,7 @@ test('a lost checkout response ends in one order', async ({
   await getButton(page, 'Place order').click();
 
   await expect(page.getByText('Your items are reserved')).toBeVisible();
-  expect(
-    (await (await customer.api.get('/shop-orders')).json()).items,
-  ).toHaveLength(1);
+  expect(await listShopOrders(customer)).toHaveLength(1);
 });
 
 test('cancelling an unpaid order returns its stock', async ({

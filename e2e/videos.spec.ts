@@ -14,12 +14,18 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Play / })).toHaveCount(3);
 });
 
-test('a video streams by range requests, plays and seeks', async ({ page }) => {
+test('a video plays from range requests', async ({ page }) => {
   const partialResponse = page.waitForResponse(
     response => response.status() === 206,
   );
   await page.getByRole('button', { name: 'Play The Ruri vision' }).click();
+
   await partialResponse;
+  await expect.poll(() => getPosition(page)).toBeGreaterThan(0);
+});
+
+test('a playing video seeks', async ({ page }) => {
+  await page.getByRole('button', { name: 'Play The Ruri vision' }).click();
   await expect.poll(() => getPosition(page)).toBeGreaterThan(0);
 
   const positionAfterSeek = await page

@@ -13,8 +13,8 @@ interface Cart {
   lines: CartLine[];
   /** False until the stored cart has been read. */
   isLoaded: boolean;
-  /** Replaces the line of the same product, or appends `line`. */
-  saveLine(line: CartLine): void;
+  /** Replaces the line of the same product, or inserts `line` at `index`, by default last. */
+  saveLine(line: CartLine, index?: number): void;
   removeProducts(productIds: readonly string[]): void;
   replaceLines(lines: CartLine[]): void;
 }
@@ -50,13 +50,13 @@ export function CartProvider({ children }: PropsWithChildren): ReactNode {
     () => ({
       lines: lines ?? [],
       isLoaded: lines !== undefined,
-      saveLine: line =>
+      saveLine: (line, index = Infinity) =>
         setLines((current = []) =>
           current.some(({ productId }) => productId === line.productId)
             ? current.map(other =>
                 other.productId === line.productId ? line : other,
               )
-            : [...current, line],
+            : [...current.slice(0, index), line, ...current.slice(index)],
         ),
       removeProducts: productIds =>
         setLines(current =>

@@ -71,8 +71,8 @@ async function placeShopOrder(request: CheckoutRequest): Promise<ShopOrder> {
     body: { ...request, idempotencyKey },
   });
   await deleteIdempotencyKey(scope);
-  // Only a repeated key returns a cancelled order: the earlier attempt has expired.
-  return order.status === 'cancelled' ? placeShopOrder(request) : order;
+  // Only a repeated key returns a paid or cancelled order. That attempt has ended, so this request is a new order.
+  return order.status === 'awaiting_payment' ? order : placeShopOrder(request);
 }
 
 export function listShortProductIds(error: unknown): string[] {

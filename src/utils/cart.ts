@@ -56,6 +56,20 @@ export function updatePrices(
   }));
 }
 
+export function hasSameItems(
+  lines: readonly CartLine[],
+  otherLines: readonly CartLine[],
+): boolean {
+  return (
+    lines.length === otherLines.length &&
+    lines.every(({ productId, quantity }) =>
+      otherLines.some(
+        other => other.productId === productId && other.quantity === quantity,
+      ),
+    )
+  );
+}
+
 export function countUnits(lines: readonly CartLine[]): number {
   return lines.reduce((count, line) => count + line.quantity, 0);
 }

@@ -17,6 +17,8 @@ import {
 } from '../ui';
 import { ProductThumbnail } from './ProductThumbnail';
 import { QuantityStepper } from './QuantityStepper';
+import { StockBadge } from './StockBadge';
+import { UnitPrice } from './UnitPrice';
 
 export function CartLineCard({
   storedLine,
@@ -31,45 +33,53 @@ export function CartLineCard({
   const productName = localize(line.name);
 
   function removeLine(): void {
+    const index = cart.lines.indexOf(storedLine);
     cart.removeProducts([productId]);
     showToast({
       message: t('shop.cart.removed', { productName }),
       action: {
         label: t('common.undo'),
-        onPress: () => cart.saveLine(storedLine),
+        onPress: () => cart.saveLine(storedLine, index),
       },
     });
   }
 
+  const removeButton = (
+    <IconButton
+      icon="trash-outline"
+      label={t('shop.cart.remove', { productName })}
+      onPress={removeLine}
+    />
+  );
+
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
-        <PressableScale
-          aria-label={productName}
-          onPress={() => navigation.navigate('ProductDetail', { productId })}
-        >
-          <ProductThumbnail imageKey={line.imageKey} size={72} />
-        </PressableScale>
-        <Column fill gap="xxs">
-          <Text variant="label">{productName}</Text>
-          <Price
-            amountJpy={priceJpy}
-            variant="bodySmall"
-            color="textSecondary"
-          />
-        </Column>
-        <IconButton
-          icon="trash-outline"
-          label={t('shop.cart.remove', { productName })}
-          onPress={removeLine}
-        />
-      </Row>
+      <PressableScale
+        pressedScale={0.98}
+        onPress={() => navigation.navigate('ProductDetail', { productId })}
+      >
+        <Row gap="sm">
+          <ProductThumbnail imageKey={line.imageKey} />
+          <Column fill gap="xxs">
+            <Text variant="label">{productName}</Text>
+            {quantity === 0 ? (
+              <StockBadge stock={0} />
+            ) : (
+              <Row gap="xs" align="baseline" wrap>
+                <Price amountJpy={priceJpy * quantity} variant="heading" />
+                {quantity > 1 && <UnitPrice {...line} />}
+              </Row>
+            )}
+          </Column>
+        </Row>
+      </PressableScale>
       {quantity === 0 ? (
-        <Notice
-          tone="warning"
-          title={t('shop.soldOut')}
-          message={t('shop.cart.unavailable')}
-        />
+        <Row gap="xs" justify="space-between" wrap>
+          {removeButton}
+          <Text variant="bodySmall" color="warning">
+            {t('shop.cart.unavailable')}
+          </Text>
+        </Row>
       ) : (
         <>
           <QuantityStepper
@@ -80,7 +90,7 @@ export function CartLineCard({
               cart.saveLine({ ...line, quantity: newQuantity })
             }
           >
-            <Price amountJpy={priceJpy * quantity} variant="heading" />
+            {removeButton}
           </QuantityStepper>
           {quantity < storedLine.quantity && (
             <Notice

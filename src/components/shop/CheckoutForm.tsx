@@ -22,7 +22,6 @@ import { SaleTermsSection } from '../order/SaleTermsSection';
 import {
   DiscardChangesGuard,
   FormError,
-  Notice,
   OfflineHint,
   PriceFooter,
   Screen,
@@ -30,6 +29,10 @@ import {
   useFormErrorHandler,
   useToast,
 } from '../ui';
+import {
+  CheckoutRefusalNotice,
+  isCheckoutRefusal,
+} from './CheckoutRefusalNotice';
 import { DestinationFields, NEW_ADDRESS_ID } from './DestinationFields';
 import type { DestinationValues } from './DestinationFields';
 import { EmptyCart } from './EmptyCart';
@@ -75,10 +78,10 @@ export function CheckoutForm({
     }
   }, [navigation, shopOrderId]);
 
-  function handleRefusal(error: Error): void {
+  function handleFailure(error: Error): void {
     const shortIds = listShortProductIds(error);
     setRemovedLines(lines.filter(line => shortIds.includes(line.productId)));
-    if (shortIds.length === 0) {
+    if (!isCheckoutRefusal(error)) {
       showError(error);
     }
     if (hasErrorCode(error, 'profile_incomplete')) {
@@ -106,7 +109,6 @@ export function CheckoutForm({
       }
     }
 
-    setRemovedLines([]);
     checkout.mutate(
       {
         items: lines.map(({ productId, quantity }) => ({
@@ -118,14 +120,22 @@ export function CheckoutForm({
         address,
         expectedTotalJpy: totalJpy,
       },
-      { onSuccess: saveNewAddress, onError: handleRefusal },
+      { onSuccess: saveNewAddress, onError: handleFailure },
     );
   }
+
+  const refusalNotice = (
+    <CheckoutRefusalNotice
+      error={checkout.error}
+      removedLines={removedLines}
+      onDismiss={checkout.reset}
+    />
+  );
 
   if (lines.length === 0) {
     return (
       <Screen title={t('shop.checkout.title')}>
-        <ShortfallNotice removedLines={removedLines} />
+        {refusalNotice}
         {!checkout.isPending && !checkout.isSuccess && <EmptyCart />}
       </Screen>
     );
@@ -135,7 +145,7 @@ export function CheckoutForm({
       title={t('shop.checkout.title')}
       footer={
         <>
-          <ShortfallNotice removedLines={removedLines} />
+          {refusalNotice}
           <FormError form={form} />
           <OfflineHint />
           <PriceFooter
@@ -166,24 +176,5 @@ export function CheckoutForm({
         hasChanges={form.formState.isDirty && !checkout.isSuccess}
       />
     </Screen>
-  );
-}
-
-function ShortfallNotice({
-  removedLines,
-}: {
-  removedLines: CartLine[];
-}): ReactNode {
-  const { t, localize } = useI18n();
-  const productNames = removedLines
-    .map(line => localize(line.name))
-    .join(t('shop.listSeparator'));
-  return (
-    removedLines.length > 0 && (
-      <Notice
-        tone="warning"
-        message={t('shop.checkout.shortfall', { productNames })}
-      />
-    )
   );
 }

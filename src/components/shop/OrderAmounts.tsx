@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatYen, useI18n } from '../../i18n';
+import { useI18n } from '../../i18n';
 import { calculateSubtotal, countUnits } from '../../utils/cart';
 import type { CartLine } from '../../utils/cart';
 import {
@@ -14,6 +14,7 @@ import {
   Text,
 } from '../ui';
 import { ProductThumbnail } from './ProductThumbnail';
+import { UnitPrice } from './UnitPrice';
 
 interface OrderAmountsProps {
   items: readonly CartLine[];
@@ -61,9 +62,7 @@ export function OrderItemsSection({
             <Column fill>
               <Text variant="label">{localize(name)}</Text>
               <Row gap="xxs" justify="space-between" wrap>
-                <Text variant="caption" color="textSecondary">
-                  {`${formatYen(priceJpy)} × ${quantity}`}
-                </Text>
+                <UnitPrice priceJpy={priceJpy} quantity={quantity} />
                 <Price amountJpy={priceJpy * quantity} variant="label" />
               </Row>
             </Column>

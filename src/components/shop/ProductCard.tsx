@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/rootNavigation';
 import { radii, spacing } from '../../theme';
 import {
   Card,
+  ChipGroupSkeleton,
   Column,
   Price,
   RemoteImage,
@@ -19,6 +20,7 @@ import {
 import { StockBadge } from './StockBadge';
 
 export const GRID_COLUMN_COUNT = 2;
+const SKELETON_CARD_COUNT = 6;
 
 /** An explicit width keeps the last card of an odd row from stretching. */
 function useCardWidth(): number {
@@ -66,14 +68,16 @@ export function ProductGridSkeleton(): ReactNode {
   const width = useCardWidth();
   return (
     <SkeletonGroup>
+      <ChipGroupSkeleton />
       <Row gap="sm" wrap>
-        {Array.from({ length: 6 }, (_, index) => (
-          <Skeleton
-            key={index}
-            width={width}
-            height={width + 72}
-            radius={radii.card}
-          />
+        {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <Card key={index} isFlush style={{ width }}>
+            <Skeleton height={width} radius={0} />
+            <Column gap="sm" style={styles.content}>
+              <Skeleton width="80%" />
+              <Skeleton width="50%" height={20} />
+            </Column>
+          </Card>
         ))}
       </Row>
     </SkeletonGroup>
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   soldOut: { opacity: 0.45 },
   badge: { margin: spacing.xs, alignSelf: 'flex-start' },
-  content: { flexGrow: 1, padding: spacing.sm },
+  // Eight full-width characters fit in one line on a 320-point screen.
+  content: { flexGrow: 1, padding: spacing.sm, paddingRight: spacing.xs },
 });

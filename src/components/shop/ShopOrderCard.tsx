@@ -24,12 +24,15 @@ export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
           tone={STATE_APPEARANCES[state].tone}
         />
         <Text variant="caption" color="textSecondary">
-          {`${formatDate(order.createdAt)} · ${order.orderNumber}`}
+          {formatDate(order.createdAt)}
         </Text>
       </Row>
       <Row gap="sm">
         <ProductThumbnail imageKey={order.items[0]!.imageKey} size={72} />
-        <Column fill gap="xxs">
+        <Column fill>
+          <Text variant="caption" color="textSecondary">
+            {order.orderNumber}
+          </Text>
           <Text variant="label" numberOfLines={2}>
             {productNames.join(t('shop.listSeparator'))}
           </Text>

@@ -35,9 +35,8 @@ export function TrackingCard({
   return (
     shipment && (
       <RowGroup>
-        <ListRow title={t('shop.orders.carrier')} value={shipment.carrier} />
         <CopyableRow
-          label={t('shop.orders.trackingNumber')}
+          label={t('shop.orders.trackingNumber', { carrier: shipment.carrier })}
           value={shipment.trackingNumber}
         />
       </RowGroup>

@@ -14,10 +14,7 @@ export function UnpaidOrderNotice(): ReactNode {
     order && (
       <Notice
         icon="time"
-        message={t('shop.orders.unpaid', {
-          orderNumber: order.orderNumber,
-          expiresAt: order.expiresAt,
-        })}
+        message={t('shop.orders.unpaid', { expiresAt: order.expiresAt })}
         action={{
           label: t('shop.orders.view'),
           onPress: () =>

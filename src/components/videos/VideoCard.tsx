@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Card, Column, Icon, RemoteImage, Row, Text } from '../ui';
+import {
+  Card,
+  Column,
+  Icon,
+  RemoteImage,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '../ui';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
 
@@ -69,6 +78,23 @@ export function VideoCard({
         </Row>
       </Layout>
     </Card>
+  );
+}
+
+export function VideoListSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map(index => (
+        <Card key={index} isFlush>
+          <Skeleton aspectRatio={VIDEO_ASPECT_RATIO} radius={0} />
+          <Column gap="sm" style={styles.caption}>
+            <Skeleton width="55%" height={20} />
+            <Skeleton width="15%" height={12} />
+          </Column>
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }
 

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Shop',
-  introduction: 'Things for the drive, and for the days between drives.',
+  introduction: 'For the drive, and the days between.',
   browse: 'Browse the Shop',
   empty: 'Nothing is on sale right now',
   category: 'Category',
@@ -49,7 +49,7 @@ export const en = {
     checkOut: 'Check out',
     remove: 'Remove {{productName}}',
     removed: 'Removed {{productName}}',
-    unavailable: 'This item will be left out of your order.',
+    unavailable: 'Left out of your order',
     quantityReduced: 'Only {{quantity}} left, so we lowered the quantity.',
     priceChanged:
       'The price changed from {{previousPriceJpy, yen}} to {{priceJpy, yen}}.',
@@ -62,6 +62,7 @@ export const en = {
     addressNotSaved:
       'Your order is placed, but its address was not added to your list. {{cause}}',
     recipientName: 'Recipient’s name',
+    viewOrders: 'View shop orders',
     placeOrder: 'Place order',
     agreement:
       'By placing the order, you accept the terms above. You choose how to pay next.',
@@ -74,11 +75,11 @@ export const en = {
     empty: 'No shop orders yet',
     signedOut: 'Sign in to see your shop orders',
     unpaid:
-      'Order {{orderNumber}} is held for you until {{expiresAt, time}} (Japan time).',
+      'You have an unpaid order. We hold it until {{expiresAt, time}} (Japan time).',
     view: 'View the order',
-    pay: 'Continue to payment',
-    carrier: 'Carrier',
-    trackingNumber: 'Tracking number',
+    pay: 'Pay now',
+    reorder: 'Add to cart again',
+    trackingNumber: '{{carrier}} tracking number',
     cancelledReason: 'Reason: {{reason}}',
     information: 'Order information',
     number: 'Order number',
@@ -101,13 +102,13 @@ export const en = {
     },
     payment_declined: {
       label: 'Card declined',
-      title: 'Your payment did not go through',
+      title: 'Payment not completed',
       message:
-        'You have not been charged. Your items are reserved until {{expiresAt, time}} (Japan time).',
+        'You have not been charged. We hold your items until {{expiresAt, time}} (Japan time).',
     },
     card_pending: {
       label: 'Confirming payment',
-      title: 'We are confirming your payment',
+      title: 'Confirming your payment',
       message: 'There is no need to pay again. Your items stay reserved.',
       action: 'Check payment',
     },
@@ -142,8 +143,7 @@ export const en = {
     expired: {
       label: 'Expired',
       title: 'This order has expired',
-      message:
-        'Its payment was not made in time. You can order again in the Shop.',
+      message: 'It was not paid in time. You are welcome to order again.',
     },
   },
   cancel: {
@@ -160,7 +160,7 @@ export const en = {
     shop_total_changed:
       'The total has changed to {{totalJpy, yen}}. Please check it and place the order again.',
     too_many_unpaid_shop_orders:
-      'You have {{maxCount}} unpaid orders. Pay or cancel one in Shop orders first.',
+      'You have {{maxCount}} unpaid orders. Pay or cancel one first.',
     invalid_shop_order_status:
       'This order has already shipped, so it cannot be cancelled.',
   },

@@ -4,7 +4,7 @@ export const ja: typeof en = {
   title: 'ショップ',
   introduction: 'ドライブにも、毎日の暮らしにも。',
   browse: 'ショップを見る',
-  empty: '現在、販売中の商品はありません',
+  empty: '販売中の商品はありません',
   category: 'カテゴリー',
   categories: {
     all: 'すべて',
@@ -28,8 +28,7 @@ export const ja: typeof en = {
     value: '数量：{{quantity}}',
     increase: '{{productName}}の数量を増やす',
     decrease: '{{productName}}の数量を減らす',
-    stockCap:
-      '在庫が残り{{maxQuantity}}点のため、数量は{{maxQuantity}}点までとなります。',
+    stockCap: '在庫の都合により、ご注文は{{maxQuantity}}点までとなります。',
     orderCap: '同じ商品は{{maxQuantity}}点までご注文いただけます。',
   },
   product: {
@@ -51,7 +50,7 @@ export const ja: typeof en = {
     checkOut: 'レジに進む',
     remove: '{{productName}}を削除',
     removed: '{{productName}}を削除しました',
-    unavailable: 'この商品はご注文に含まれません。',
+    unavailable: 'ご注文には含まれません',
     quantityReduced: '在庫が残り{{quantity}}点のため、数量を変更しました。',
     priceChanged:
       '価格が{{previousPriceJpy, yen}}から{{priceJpy, yen}}に変わりました。',
@@ -64,6 +63,7 @@ export const ja: typeof en = {
     addressNotSaved:
       'ご注文は承りましたが、住所を登録できませんでした。{{cause}}',
     recipientName: 'お受取人のお名前',
+    viewOrders: 'ショップの注文を見る',
     placeOrder: '注文を確定',
     agreement:
       '注文を確定すると、上記の条件に同意したものとみなされます。お支払い方法は次の画面でお選びいただけます。',
@@ -73,14 +73,14 @@ export const ja: typeof en = {
   orders: {
     title: 'ショップの注文',
     detailTitle: 'ご注文の詳細',
-    empty: 'ショップでのご注文はまだありません',
-    signedOut: 'ログインすると、ショップのご注文を確認できます',
+    empty: 'ご注文はまだありません',
+    signedOut: 'ログインすると、\nご注文を確認できます',
     unpaid:
-      'ご注文{{orderNumber}}の商品を、{{expiresAt, time}}までお取り置きしています。',
+      'お支払い前のご注文があります。\nお取り置きは{{expiresAt, time}}までです。',
     view: 'ご注文を見る',
     pay: 'お支払いに進む',
-    carrier: '配送業者',
-    trackingNumber: 'お問い合わせ番号',
+    reorder: 'もう一度カートに入れる',
+    trackingNumber: '{{carrier}}のお問い合わせ番号',
     cancelledReason: '理由：{{reason}}',
     information: 'ご注文情報',
     number: '注文番号',
@@ -91,7 +91,7 @@ export const ja: typeof en = {
       deliveredAt: 'お届け',
       cancelledAt: 'キャンセル',
     },
-    support: 'このご注文について問い合わせる',
+    support: 'ご注文のお問い合わせ',
   },
   steps: { awaiting_payment: 'お支払い', paid: '発送準備', shipped: 'お届け' },
   states: {
@@ -99,43 +99,42 @@ export const ja: typeof en = {
       label: 'お支払い待ち',
       title: '商品をお取り置きしています',
       message:
-        '{{expiresAt, time}}までにお支払いのお手続きがない場合、ご注文はキャンセルされます。',
+        'お支払い手続きは{{expiresAt, time}}までです。\n期限後はキャンセルとなります。',
     },
     payment_declined: {
       label: 'お支払い未完了',
       title: 'お支払いが完了していません',
       message:
-        'ご請求は発生していません。商品は{{expiresAt, time}}までお取り置きします。',
+        'ご請求は発生していません。\nお取り置きは{{expiresAt, time}}までです。',
     },
     card_pending: {
       label: 'お支払い確認中',
       title: 'お支払いを確認しています',
-      message: '再度のお支払いは不要です。商品はお取り置きしています。',
+      message: '再度のお支払いは不要です。\n商品はお取り置きしています。',
       action: 'お支払い状況を確認する',
     },
     transfer_pending: {
       label: 'お振り込み待ち',
-      title: 'お振り込みをお待ちしています',
+      title: 'お振り込みのお願い',
       message:
-        '{{dueAt, dateTime}}までに{{remainingJpy, yen}}をお振り込みください。ご入金の確認後に発送します。',
+        '{{dueAt, dateTime}}までに\n{{remainingJpy, yen}}をお振り込みください。\nご入金の確認後に発送します。',
       action: 'お振込先を見る',
     },
     paid: {
       label: '発送準備中',
       title: 'ご注文ありがとうございます',
-      message:
-        'お支払いを確認しました。発送しましたら、お問い合わせ番号をメールでお知らせします。',
+      message: 'お支払いを確認しました。\n発送時にメールでお知らせします。',
     },
     shipped: {
       label: '発送済み',
       title: '商品を発送しました',
-      message: '配送状況は、お問い合わせ番号で配送業者にご確認いただけます。',
+      message: '配送状況は、お問い合わせ番号で\n配送業者にご確認いただけます。',
     },
     delivered: {
       label: 'お届け済み',
       title: '商品をお届けしました',
       message:
-        'お買い上げありがとうございました。万一不具合がございましたら、ご連絡ください。',
+        'お買い上げありがとうございます。\n不具合があればご連絡ください。',
     },
     cancelled: {
       label: 'キャンセル済み',
@@ -145,17 +144,16 @@ export const ja: typeof en = {
     expired: {
       label: '期限切れ',
       title: 'お支払いの期限が過ぎました',
-      message:
-        'ご注文はキャンセルされました。ショップからあらためてご注文いただけます。',
+      message: 'ご注文はキャンセルされました。\nあらためてご注文いただけます。',
     },
   },
   cancel: {
     open: 'この注文をキャンセル',
-    title: 'ご注文をキャンセルしますか？',
+    title: 'キャンセルしますか？',
     refund:
       'お支払い済みの{{paidJpy, yen}}について、ご登録の口座へのご返金手続きを進めます。',
     nothingPaid:
-      'ご入金はまだありません。商品のお取り置きを解除します。行き違いでご入金があった場合は、ご返金いたします。',
+      '商品のお取り置きを解除します。ご入金が行き違いになった場合は、ご返金いたします。',
     confirm: '注文をキャンセルする',
     keep: 'キャンセルしない',
   },
@@ -163,7 +161,7 @@ export const ja: typeof en = {
     shop_total_changed:
       '合計金額が{{totalJpy, yen}}に変わりました。ご確認のうえ、もう一度注文を確定してください。',
     too_many_unpaid_shop_orders:
-      'お支払い前のご注文が{{maxCount}}件あります。「ショップの注文」で、お支払いまたはキャンセルをお願いします。',
+      'お支払い前のご注文が{{maxCount}}件あります。先にお支払い、またはキャンセルをお願いします。',
     invalid_shop_order_status:
       'このご注文は発送済みのため、キャンセルできません。',
   },

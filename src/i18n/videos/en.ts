@@ -4,7 +4,6 @@ export const en = {
   nowPlaying: 'Now playing',
   closePlayer: 'Close the player',
   empty: 'No videos yet',
-  emptyAction: 'Browse the cars',
   offline: 'Videos need a connection',
   playbackFailed: 'This video could not be played.',
   errors: {},

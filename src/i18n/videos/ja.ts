@@ -6,8 +6,7 @@ export const ja: typeof en = {
   nowPlaying: '再生中',
   closePlayer: 'プレーヤーを閉じる',
   empty: '動画はまだありません',
-  emptyAction: 'クルマを見る',
-  offline: '再生にはインターネット接続が必要です',
+  offline: '動画の再生には接続が必要です',
   playbackFailed: '動画を再生できませんでした。',
   errors: {},
 };

@@ -54,6 +54,16 @@ test('Undo restores a removed line', async () => {
   await waitForTotal('¥7,660');
 });
 
+test('Undo restores a line at its previous index', async () => {
+  await renderApp({ route });
+  await pressButton('Remove Mug');
+
+  await pressButton('Undo');
+
+  const names = screen.getAllByText(/^(Mug|Cap)$/);
+  expect(names.map(name => name.props.children)).toEqual(['Mug', 'Cap']);
+});
+
 test('shows a changed price', async () => {
   mockShop([{ ...mug, priceJpy: 2500 }, cap]);
 
@@ -81,9 +91,7 @@ test('leaves a withdrawn product out of the total', async () => {
 
   await renderApp({ route });
 
-  expect(
-    await screen.findByText('This item will be left out of your order.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Left out of your order')).toBeOnTheScreen();
   await waitForTotal('¥4,660');
 });
 

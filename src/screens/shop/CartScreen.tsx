@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CartLineCard } from '../../components/shop/CartLineCard';
 import { EmptyCart } from '../../components/shop/EmptyCart';
 import { OrderAmounts } from '../../components/shop/OrderAmounts';
+import { OrderAmountsSkeleton } from '../../components/shop/OrderSkeletons';
 import { UnpaidOrderNotice } from '../../components/shop/UnpaidOrderNotice';
 import {
   Card,
@@ -101,6 +102,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
             <OrderAmounts items={items} shippingJpy={terms.shippingJpy} />
           </Card>
         )}
+        {termsQuery.isLoading && <OrderAmountsSkeleton />}
       </Column>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CheckoutForm } from '../../components/shop/CheckoutForm';
+import { CheckoutSkeleton } from '../../components/shop/OrderSkeletons';
 import { QueryState, Screen, SignedOutState } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useAddressesQuery } from '../../hooks/useAddresses';
@@ -11,19 +12,19 @@ import { useI18n } from '../../i18n';
 export function CheckoutScreen(): ReactNode {
   const { t } = useI18n();
   const { isSignedIn } = useSession();
-  const queries = [
-    useUserQuery(),
-    useAddressesQuery(),
-    useShopTermsQuery(),
-  ] as const;
-  const [user, addresses, terms] = [
-    queries[0].data,
-    queries[1].data,
-    queries[2].data,
-  ];
+  const user = useUserQuery();
+  const addresses = useAddressesQuery();
+  const terms = useShopTermsQuery();
+  const queries = [user, addresses, terms];
 
-  if (isSignedIn && user && addresses && terms) {
-    return <CheckoutForm user={user} addresses={addresses} terms={terms} />;
+  if (isSignedIn && user.data && addresses.data && terms.data) {
+    return (
+      <CheckoutForm
+        user={user.data}
+        addresses={addresses.data}
+        terms={terms.data}
+      />
+    );
   }
   return (
     <Screen title={t('shop.checkout.title')}>
@@ -36,6 +37,7 @@ export function CheckoutScreen(): ReactNode {
             isFetching: queries.some(query => query.isFetching),
             refetch: () => queries.map(query => query.refetch()),
           }}
+          skeleton={<CheckoutSkeleton />}
         />
       ) : (
         <SignedOutState

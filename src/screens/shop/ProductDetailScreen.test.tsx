@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../../testing';
+import {
+  createDeferredResponse,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 import { mockShop, mug, storeCart } from '../../testing/shopFixture';
 
 function renderProduct(productId: string) {
@@ -66,4 +71,23 @@ test('explains a product that is no longer on sale', async () => {
   expect(
     await screen.findByText('This item is no longer on sale'),
   ).toBeOnTheScreen();
+});
+
+test('shows a skeleton while loading', async () => {
+  mockApi.onGet('/products').reply(createDeferredResponse().reply);
+
+  await renderProduct('mug');
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('Retry loads the product after a failure', async () => {
+  mockApi.onGet('/products').networkError();
+  await renderProduct('mug');
+  await screen.findByText('Could not load this');
+  mockShop();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Made of porcelain.')).toBeOnTheScreen();
 });

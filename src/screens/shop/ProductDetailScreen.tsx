@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CartButton } from '../../components/shop/CartButton';
 import {
@@ -35,14 +36,6 @@ import { createCartLine, getMaxQuantity } from '../../utils/cart';
 
 const GALLERY_ASPECT_RATIO = 8 / 7;
 
-const skeleton = (
-  <SkeletonGroup>
-    <Skeleton aspectRatio={GALLERY_ASPECT_RATIO} radius={radii.card} />
-    <Skeleton width="60%" height={32} />
-    <Skeleton height={96} />
-  </SkeletonGroup>
-);
-
 export function ProductDetailScreen({
   route,
 }: ScreenProps<'ProductDetail'>): ReactNode {
@@ -56,9 +49,12 @@ export function ProductDetailScreen({
   if (product) {
     return <ProductDetail key={product.id} product={product} terms={terms} />;
   }
+  if (productsQuery.isLoading) {
+    return <ProductSkeleton />;
+  }
   return (
     <Screen title={t('shop.title')}>
-      <QueryState query={productsQuery} skeleton={skeleton}>
+      <QueryState query={productsQuery}>
         {() => (
           <EmptyState
             icon="bag-handle-outline"
@@ -68,6 +64,24 @@ export function ProductDetailScreen({
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function ProductSkeleton(): ReactNode {
+  const { t } = useI18n();
+  return (
+    <HeroScreen
+      title={t('shop.title')}
+      hero={<View style={{ aspectRatio: GALLERY_ASPECT_RATIO }} />}
+    >
+      <SkeletonGroup>
+        <Skeleton width="25%" />
+        <Skeleton width="65%" height={28} />
+        <Skeleton height={76} radius={radii.card} />
+        <Skeleton />
+        <Skeleton width="70%" />
+      </SkeletonGroup>
+    </HeroScreen>
   );
 }
 
@@ -178,9 +192,7 @@ function ShippingFacts({
             terms.shippingJpy === 0
               ? 'shop.product.freeShipping'
               : 'shop.product.shippingFee',
-            {
-              shippingJpy: terms.shippingJpy,
-            },
+            { shippingJpy: terms.shippingJpy },
           )}
           description={localize(terms.deliveryTiming)}
         />

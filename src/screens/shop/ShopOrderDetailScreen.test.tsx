@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CART_STORAGE_KEY } from '../../context/CartContext';
 import type { ShopOrder } from '../../hooks/useShopOrders';
 import {
   createPayment,
@@ -9,7 +10,15 @@ import {
   pressButton,
   renderApp,
 } from '../../testing';
-import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
+import {
+  cap,
+  createShopOrder,
+  mockShop,
+  mockShopOrders,
+  mug,
+  storeCart,
+} from '../../testing/shopFixture';
+import { readStoredJson } from '../../utils/storage';
 
 const CANCEL_PATH = '/shop-orders/shop-order-1/cancel';
 
@@ -37,7 +46,7 @@ test.each<[string, Partial<ShopOrder>, RegExp]>([
   [
     'declined',
     { payments: [declinedPayment, createPayment()] },
-    /did not go through/,
+    /Payment not completed/,
   ],
   [
     'card pending',
@@ -63,13 +72,19 @@ test.each<[string, Partial<ShopOrder>, RegExp]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a shipped order shows its tracking number and cannot be cancelled', async () => {
+test('a shipped order shows its tracking number', async () => {
   await renderOrder({
     status: 'shipped',
     shipment: { carrier: '見本運輸', trackingNumber: '123456789012' },
   });
 
   expect(await screen.findByText('123456789012')).toBeOnTheScreen();
+});
+
+test('a shipped order cannot be cancelled', async () => {
+  await renderOrder({ status: 'shipped' });
+
+  await screen.findByText('Your order is on its way');
   expect(screen.queryByText('Cancel this order')).toBeNull();
 });
 
@@ -80,7 +95,7 @@ test('resumes the payment of an unpaid order', async () => {
   });
   await renderOrder();
 
-  await pressButton('Continue to payment');
+  await pressButton('Pay now');
 
   expect(await screen.findByText('Thank you for your order')).toBeOnTheScreen();
   expect(getRequestBodies('post', '/payments')).toMatchObject([
@@ -88,20 +103,63 @@ test('resumes the payment of an unpaid order', async () => {
   ]);
 });
 
-test('cancels a paid order after stating its refund', async () => {
+describe('resuming the payment of an order of two mugs', () => {
+  async function resumePayment() {
+    mockApi.onPost('/payments').reply(200, createPayment({ kind: 'shop' }));
+    await renderOrder();
+    await pressButton('Pay now');
+  }
+
+  test('empties a cart with exactly those items', async () => {
+    await storeCart([mug, 2]);
+
+    await resumePayment();
+
+    expect(await readStoredJson(CART_STORAGE_KEY)).toEqual([]);
+  });
+
+  test.each<[string, Parameters<typeof storeCart>]>([
+    ['quantity', [[mug, 1]]],
+    ['product', [[cap, 1]]],
+  ])('keeps a cart with another %s', async (_, lines) => {
+    await storeCart(...lines);
+
+    await resumePayment();
+
+    expect(await readStoredJson(CART_STORAGE_KEY)).toHaveLength(1);
+  });
+});
+
+test('a cancelled order’s items can be added to the cart again', async () => {
+  mockShop();
+  await renderOrder({ status: 'cancelled' });
+
+  await pressButton('Add to cart again');
+
+  expect(await screen.findByLabelText('Quantity: 2')).toBeOnTheScreen();
+});
+
+test('states the refund before cancelling a paid order', async () => {
+  await renderOrder({ status: 'paid', paidJpy: 4660 });
+
+  await pressButton('Cancel this order');
+
+  expect(await screen.findByText(/refund of the ¥4,660/)).toBeOnTheScreen();
+});
+
+test('cancels after a confirmation', async () => {
   mockApi
     .onPost(CANCEL_PATH)
     .reply(200, createShopOrder({ status: 'cancelled' }));
   await renderOrder({ status: 'paid', paidJpy: 4660 });
 
   await pressButton('Cancel this order');
-  await screen.findByText(/refund of the ¥4,660/);
   await pressButton('Cancel order');
 
   expect(await screen.findByText('This order is cancelled')).toBeOnTheScreen();
 });
 
-test('explains a cancellation that shipping has overtaken', async () => {
+test('explains a refused cancellation of an order that has just shipped', async () => {
   mockApi.onPost(CANCEL_PATH).reply(() => {
     mockShopOrders(createShopOrder({ status: 'shipped' }));
     return createProblem(409, 'invalid_shop_order_status');

@@ -6,23 +6,20 @@ import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
 import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { RefundSection } from '../../components/payment/RefundSection';
 import { OrderItemsSection } from '../../components/shop/OrderAmounts';
+import { ShopOrderSkeleton } from '../../components/shop/OrderSkeletons';
+import {
+  PaymentFooter,
+  ReorderButton,
+} from '../../components/shop/ShopOrderActions';
 import { ShopOrderCancellation } from '../../components/shop/ShopOrderCancellation';
 import {
   DestinationSection,
   InformationSection,
   TrackingCard,
 } from '../../components/shop/ShopOrderSections';
-import { getShopOrderState } from '../../components/shop/shopOrderState';
 import { ShopOrderStatusCard } from '../../components/shop/ShopOrderStatusCard';
-import {
-  Button,
-  Column,
-  ListSkeleton,
-  OfflineHint,
-  Screen,
-} from '../../components/ui';
+import { Column, Screen } from '../../components/ui';
 import type { ScreenScrollRef } from '../../components/ui';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDocumentsQuery } from '../../hooks/useDocuments';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { shopOrderKeys, useShopOrderQuery } from '../../hooks/useShopOrders';
@@ -52,12 +49,24 @@ export function ShopOrderDetailScreen({
     navigation.setParams({ isPaying: false });
   }
 
+  function renderFooter(order: ShopOrder): ReactNode {
+    if (order.status === 'awaiting_payment') {
+      return (
+        <PaymentFooter
+          order={order}
+          onPay={() => navigation.setParams({ isPaying: true })}
+        />
+      );
+    }
+    return order.status === 'cancelled' && <ReorderButton order={order} />;
+  }
+
   return (
     <OrderQueryScreen
       title={t('shop.orders.detailTitle')}
       route={route}
       query={orderQuery}
-      skeleton={<ListSkeleton />}
+      skeleton={<ShopOrderSkeleton />}
     >
       {order => (
         <>
@@ -65,14 +74,7 @@ export function ShopOrderDetailScreen({
             title={t('shop.orders.detailTitle')}
             scrollRef={scrollRef}
             onRefresh={() => orderQuery.refetch()}
-            footer={
-              status === 'awaiting_payment' && (
-                <PaymentButton
-                  order={order}
-                  onPress={() => navigation.setParams({ isPaying: true })}
-                />
-              )
-            }
+            footer={renderFooter(order)}
           >
             <Column gap="md">
               <ShopOrderStatusCard order={order} />
@@ -106,27 +108,5 @@ export function ShopOrderDetailScreen({
         </>
       )}
     </OrderQueryScreen>
-  );
-}
-
-interface PaymentButtonProps {
-  order: ShopOrder;
-  onPress: () => void;
-}
-
-function PaymentButton({ order, onPress }: PaymentButtonProps): ReactNode {
-  const { t } = useI18n();
-  const isOnline = useIsOnline();
-  const state = getShopOrderState(order);
-  const isPending = state === 'card_pending' || state === 'transfer_pending';
-  return (
-    <>
-      <OfflineHint />
-      <Button
-        label={t(isPending ? `shop.states.${state}.action` : 'shop.orders.pay')}
-        disabled={!isOnline}
-        onPress={onPress}
-      />
-    </>
   );
 }

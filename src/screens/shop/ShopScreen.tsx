@@ -66,21 +66,23 @@ export function ShopScreen(): ReactNode {
       columnCount={GRID_COLUMN_COUNT}
       skeleton={<ProductGridSkeleton />}
       listHeader={
-        <Column gap="sm">
-          <UnpaidOrderNotice />
-          {categories.length > 1 && (
-            <ChipGroup<CategoryFilter>
-              isScrollable
-              label={t('shop.category')}
-              options={(['all', ...categories] as const).map(value => ({
-                value,
-                label: t(`shop.categories.${value}`),
-              }))}
-              value={filter}
-              onChange={setChosenFilter}
-            />
-          )}
-        </Column>
+        products && (
+          <Column gap="sm">
+            <UnpaidOrderNotice />
+            {categories.length > 1 && (
+              <ChipGroup<CategoryFilter>
+                isScrollable
+                label={t('shop.category')}
+                options={(['all', ...categories] as const).map(value => ({
+                  value,
+                  label: t(`shop.categories.${value}`),
+                }))}
+                value={filter}
+                onChange={setChosenFilter}
+              />
+            )}
+          </Column>
+        )
       }
       empty={
         <EmptyState

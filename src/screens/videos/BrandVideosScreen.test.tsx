@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/rootNavigation';
-import { createProblem, mockApi, renderApp, setOnline } from '../../testing';
+import {
+  createDeferredResponse,
+  createProblem,
+  mockApi,
+  renderApp,
+  setOnline,
+} from '../../testing';
 
 jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
 
@@ -82,6 +88,12 @@ test('a failure while offline is reported as a missing connection', async () => 
   fireEvent(getPlayer(), 'error');
   expect(screen.getByText('Videos need a connection')).toBeOnTheScreen();
   expect(screen.queryByText('This video could not be played.')).toBeNull();
+});
+
+test('shows a skeleton while loading', async () => {
+  mockApi.onGet('/videos').reply(createDeferredResponse().reply);
+  await renderApp({ route });
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 });
 
 test('shows the empty state when there are no videos', async () => {

@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { EmptyState, IconButton, ListScreen } from '../../components/ui';
 import {
-  EmptyState,
-  IconButton,
-  ListScreen,
-  Skeleton,
-  SkeletonGroup,
-} from '../../components/ui';
-import { VideoCard } from '../../components/videos/VideoCard';
+  VideoCard,
+  VideoListSkeleton,
+} from '../../components/videos/VideoCard';
 import { VideoPlayer } from '../../components/videos/VideoPlayer';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVideosQuery } from '../../hooks/useVideos';
 import { useI18n } from '../../i18n';
 import { openTab } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
-import { radii } from '../../theme';
 
 export function BrandVideosScreen(): ReactNode {
   const { t } = useI18n();
@@ -52,19 +48,14 @@ export function BrandVideosScreen(): ReactNode {
           onPress={() => setPlayingVideo(item)}
         />
       )}
-      skeleton={
-        <SkeletonGroup>
-          <Skeleton aspectRatio={1.3} radius={radii.card} />
-          <Skeleton aspectRatio={1.3} radius={radii.card} />
-        </SkeletonGroup>
-      }
+      skeleton={<VideoListSkeleton />}
       empty={
         isOnline ? (
           <EmptyState
             icon="film-outline"
             title={t('videos.empty')}
             action={{
-              label: t('videos.emptyAction'),
+              label: t('showroom.open'),
               onPress: () => openTab('Showroom'),
             }}
           />
@@ -73,6 +64,7 @@ export function BrandVideosScreen(): ReactNode {
             icon="cloud-offline-outline"
             tone="neutral"
             title={t('videos.offline')}
+            message={t('common.offline.message')}
           />
         )
       }
