@@ -1,7 +1,7 @@
 import { openApp, setOffline } from './support/app';
 import { captureLoadStates } from './support/loadStates';
 import { getButton } from './support/order';
-import { rewriteResponses } from './support/requests';
+import { rewriteItems } from './support/requests';
 import { defineScreenshots } from './support/screenshots';
 
 const STREAM_PATTERN = '/media/*/*.mp4';
@@ -29,10 +29,7 @@ defineScreenshots('brand videos', async context => {
   await capture('videos-offline');
 
   await setOffline(page, false);
-  await rewriteResponses(page, '/videos', () => ({
-    items: [],
-    nextCursor: null,
-  }));
+  await rewriteItems(page, '/videos', () => []);
   await page.reload();
   await page.getByText(text.videos.empty).waitFor();
   await capture('videos-empty');

@@ -74,3 +74,15 @@ export function rewriteResponses<Body>(
     await route.fulfill({ response, json: rewriteBody(await response.json()) });
   });
 }
+
+/** Like `rewriteResponses`, for the `items` of a list. */
+export function rewriteItems<Item>(
+  page: Page,
+  pattern: RequestPattern,
+  rewriteList: (items: Item[]) => Item[],
+): Promise<RestoreRequests> {
+  return rewriteResponses<{ items: Item[] }>(page, pattern, body => ({
+    ...body,
+    items: rewriteList(body.items),
+  }));
+}

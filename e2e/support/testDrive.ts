@@ -9,6 +9,7 @@ import { openApp } from './app';
 import { fetchModel } from './configurator';
 
 export type Store = components['schemas']['Store'];
+export type Slot = components['schemas']['TestDriveSlot'];
 export type Booking = components['schemas']['TestDriveBooking'];
 
 const HOUR_MS = 60 * 60 * 1000;
