@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Product } from '../../hooks/useProducts';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import {
   Card,
   ChipGroupSkeleton,
