@@ -139,7 +139,7 @@ const takaneModel: Schemas['Model'] = {
   ],
 };
 
-export const catalogue: Schemas['Catalogue'] = {
+const catalogue: Schemas['Catalogue'] = {
   models: [minamoModel, takaneModel],
   priceTableVersion: 1,
   consumptionTaxPercent: 10,

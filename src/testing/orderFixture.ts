@@ -168,3 +168,19 @@ export function createPayment(
     ...overrides,
   };
 }
+
+/** A ¥50,000 deposit that waits for its bank transfer. */
+export function createTransfer(): PaymentDetail {
+  return createPayment({
+    method: 'bank_transfer',
+    referenceNumber: '1234567897',
+    dueAt: '2027-01-18T03:00:00Z',
+    bankAccount: {
+      bankName: 'サンプル銀行',
+      branchName: '本店',
+      accountType: 'ordinary',
+      accountNumber: '7654321',
+      holderName: 'ルリ(カ',
+    },
+  });
+}

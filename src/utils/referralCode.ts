@@ -9,7 +9,7 @@ export function parseReferralCode(text: string): string | null {
   return /^[A-Z\d]{8}$/.test(code) ? code : null;
 }
 
-/** The code of the last invitation link that was opened, which Order Review fills in. */
+/** The code that was last typed or opened as an invitation link, which Order Review fills in. */
 export function readInvitedReferralCode(): Promise<string | null> {
   return readStoredJson<string>(STORAGE_KEY);
 }

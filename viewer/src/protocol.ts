@@ -31,7 +31,7 @@ export interface Selection {
 export type ExteriorView = 'front' | 'side' | 'rear';
 export type InteriorView = 'driver' | 'rearSeat';
 export type View = ExteriorView | InteriorView;
-export type Theme = 'light' | 'dark';
+type Theme = 'light' | 'dark';
 
 /** Everything that the host controls. The viewer stores nothing between loads. */
 export interface ViewerState {

@@ -8,19 +8,20 @@ import { Screen } from '../ui';
 
 /** Replaces a step that the order has passed, whether on this screen, another device or the console. */
 export function CheckoutRedirect({
-  order: { id: orderId, canPayDeposit },
+  order: { id: orderId, nextStep },
 }: {
   order: Order;
 }): ReactNode {
   const navigation = useAppNavigation();
+  const isDepositNext = nextStep?.action === 'pay_deposit';
   useFocusEffect(
     useCallback(() => {
-      if (canPayDeposit) {
+      if (isDepositNext) {
         navigation.replace('DepositPayment', { orderId });
       } else {
         navigation.popTo('OrderDetail', { orderId });
       }
-    }, [navigation, orderId, canPayDeposit]),
+    }, [navigation, orderId, isDepositNext]),
   );
   return <Screen title="" />;
 }

@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Order } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
 import { Button, OfflineHint, PriceFooter } from '../ui';
-import type { Action } from '../ui';
+import type { ButtonProps } from '../ui';
 
 export function NextStepFooter({
   order,
   action,
 }: {
   order: Order;
-  action: Action;
+  action: ButtonProps;
 }): ReactNode {
   const { t } = useI18n();
-  const buttonProps = { ...action, disabled: !useIsOnline() };
   return (
     <>
       <OfflineHint />
@@ -22,10 +20,10 @@ export function NextStepFooter({
         <PriceFooter
           label={t('order.paymentKinds.balance')}
           amountJpy={order.dueJpy}
-          action={buttonProps}
+          action={action}
         />
       ) : (
-        <Button {...buttonProps} />
+        <Button {...action} />
       )}
     </>
   );

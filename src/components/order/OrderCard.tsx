@@ -12,6 +12,7 @@ import {
   Card,
   Column,
   Divider,
+  OfflineHint,
   PressableScale,
   Price,
   Row,
@@ -66,7 +67,12 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
           )}
         </Column>
       </PressableScale>
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Column gap="xs" style={styles.action}>
+          <OfflineHint />
+          <Button {...action} />
+        </Column>
+      )}
     </Card>
   );
 }

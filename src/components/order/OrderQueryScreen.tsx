@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useSession } from '../../context/SessionContext';
 import { useI18n } from '../../i18n';
+import { openTab } from '../../navigation/rootNavigation';
 import { requestSignIn } from '../../navigation/signInFlow';
 import type { Destination } from '../../navigation/types';
-import { radii } from '../../theme';
-import { CAR_IMAGE_ASPECT_RATIO } from '../showroom/CarImage';
-import { EmptyState, QueryState, Screen, Skeleton, SkeletonGroup } from '../ui';
+import { hasErrorCode } from '../../services/ApiError';
+import { EmptyState, QueryState, Screen } from '../ui';
 import type { QueryStatus } from '../ui';
+import { OrderSkeleton } from './OrderSkeletons';
 
 interface OrderQueryScreenProps<Data> {
   title: string;
@@ -20,22 +21,13 @@ interface OrderQueryScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-const carSkeleton = (
-  <SkeletonGroup>
-    <Skeleton aspectRatio={CAR_IMAGE_ASPECT_RATIO} radius={radii.card} />
-    <Skeleton width="50%" height={24} />
-    <Skeleton height={132} radius={radii.card} />
-    <Skeleton height={132} radius={radii.card} />
-  </SkeletonGroup>
-);
-
-/** The signed-out, loading, offline and error states of a screen about one order. */
+/** The signed-out, loading, offline, not-found and error states of a screen about one order. */
 export function OrderQueryScreen<Data>({
   title,
   query,
   route,
   top,
-  skeleton = carSkeleton,
+  skeleton = <OrderSkeleton />,
   children,
 }: OrderQueryScreenProps<Data>): ReactNode {
   const { t } = useI18n();
@@ -44,11 +36,10 @@ export function OrderQueryScreen<Data>({
   if (isSignedIn && query.data !== undefined) {
     return children(query.data);
   }
-  return (
-    <Screen title={title} top={top}>
-      {isSignedIn ? (
-        <QueryState query={query} skeleton={skeleton} />
-      ) : (
+
+  function renderState(): ReactNode {
+    if (!isSignedIn) {
+      return (
         <EmptyState
           icon="receipt-outline"
           title={t('order.signInToSeeOrder')}
@@ -57,7 +48,28 @@ export function OrderQueryScreen<Data>({
             onPress: () => requestSignIn(route),
           }}
         />
-      )}
+      );
+    }
+    if (hasErrorCode(query.error, 'not_found')) {
+      return (
+        <EmptyState
+          icon="receipt-outline"
+          tone="neutral"
+          title={t('order.notFound.title')}
+          message={t('order.notFound.message')}
+          action={{
+            label: t('order.notFound.action'),
+            onPress: () => openTab('Orders'),
+          }}
+        />
+      );
+    }
+    return <QueryState query={query} skeleton={skeleton} />;
+  }
+
+  return (
+    <Screen title={title} top={top}>
+      {renderState()}
     </Screen>
   );
 }

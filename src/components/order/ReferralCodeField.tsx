@@ -7,7 +7,10 @@ import { useReferralCheckQuery } from '../../hooks/useOrders';
 import type { OrderPreview } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
 import { useTheme } from '../../theme';
-import { parseReferralCode } from '../../utils/referralCode';
+import {
+  parseReferralCode,
+  writeInvitedReferralCode,
+} from '../../utils/referralCode';
 import { FormTextField, Icon } from '../ui';
 
 export interface ReferralFormValues {
@@ -19,7 +22,7 @@ interface ReferralCodeFieldProps {
   preview: OrderPreview;
 }
 
-/** Checks a code as soon as it is complete. */
+/** Checks a code as soon as it is complete, and stores it for the next visit to Order Review. */
 export function ReferralCodeField({
   form,
   preview,
@@ -48,6 +51,8 @@ export function ReferralCodeField({
           value.trim() === '' ||
           parseReferralCode(value) !== null ||
           t('order.referral.invalid'),
+        onChange: ({ target }) =>
+          void writeInvitedReferralCode(parseReferralCode(target.value)),
       }}
       hint={
         preview.canUseReferralCode

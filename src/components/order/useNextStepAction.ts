@@ -1,16 +1,18 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { OrderSummary } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
-import type { Action } from '../ui';
+import type { ButtonProps } from '../ui';
 
 /** The one button for an order's next step, or `null` when Ruri acts next. */
 export function useNextStepAction({
   id: orderId,
   status,
   nextStep,
-}: OrderSummary): Action | null {
+}: OrderSummary): ButtonProps | null {
   const { t } = useI18n();
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
 
   function openPaymentSheet(): void {
     navigation.navigate('OrderDetail', {
@@ -38,5 +40,9 @@ export function useNextStepAction({
     return null;
   }
   const action = nextStep.action as keyof typeof handlers;
-  return { label: t(`order.actions.${action}`), onPress: handlers[action] };
+  return {
+    label: t(`order.actions.${action}`),
+    disabled: !isOnline,
+    onPress: handlers[action],
+  };
 }

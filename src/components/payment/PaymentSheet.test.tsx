@@ -6,6 +6,7 @@ import {
   createDeferredResponse,
   createPayment,
   createProblem,
+  createTransfer,
   getRequestBodies,
   mockApi,
   pressButton,
@@ -22,18 +23,7 @@ jest.mock('expo-crypto', () => ({
 const PAYMENT_URL = '/payments/payment-1';
 const CONFIRM_URL = '/payments/payment-1/confirm';
 
-const transfer = createPayment({
-  method: 'bank_transfer',
-  referenceNumber: '1234567897',
-  dueAt: '2027-01-18T03:00:00Z',
-  bankAccount: {
-    bankName: 'サンプル銀行',
-    branchName: '本店',
-    accountType: 'ordinary',
-    accountNumber: '7654321',
-    holderName: 'ルリ(カ',
-  },
-});
+const transfer = createTransfer();
 const pendingCard = createPayment({ method: 'card' });
 const declined = createPayment({ status: 'failed', failureReason: 'declined' });
 const onSucceeded = jest.fn();
@@ -117,6 +107,18 @@ test('a restart reuses the idempotency key', async () => {
 
   await waitFor(() => expect(getIdempotencyKeys()).toHaveLength(2));
   expect(new Set(getIdempotencyKeys()).size).toBe(1);
+});
+
+test('a reused idempotency key is explained', async () => {
+  mockApi
+    .onPost('/payments')
+    .reply(...createProblem(409, 'idempotency_key_reused'));
+
+  await renderSheet();
+
+  expect(
+    await screen.findByText(/^This request was already sent/),
+  ).toBeVisible();
 });
 
 test('signing out discards the idempotency key', async () => {

@@ -35,7 +35,8 @@ export function QueryState<Data>({
       <EmptyState
         icon="cloud-offline-outline"
         tone="neutral"
-        title={t('common.offline.message')}
+        title={t('common.offline.stateTitle')}
+        message={t('common.offline.message')}
       />
     );
   }

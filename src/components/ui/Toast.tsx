@@ -17,7 +17,7 @@ import { useAnnouncement } from './useAnnouncement';
 const DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: Tone;
   /** Such as Undo. Pressing it closes the toast. */

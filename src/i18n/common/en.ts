@@ -36,6 +36,7 @@ export const en = {
   loadFailed: 'Could not load this',
   offline: {
     title: 'No connection',
+    stateTitle: 'You are offline',
     message: 'This will load when you are back online.',
     actionUnavailable: 'Available when you are back online',
   },

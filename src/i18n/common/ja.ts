@@ -38,12 +38,13 @@ export const ja: typeof en = {
   loadFailed: '読み込めませんでした',
   offline: {
     title: 'インターネットに接続されていません',
+    stateTitle: 'オフラインです',
     message: '接続が戻ると自動で読み込みます。',
     actionUnavailable: '接続が戻るとご利用いただけます',
   },
   discard: {
     title: '入力内容を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    message: '入力内容は保存されていません。',
     confirm: '破棄する',
     cancel: '入力を続ける',
   },

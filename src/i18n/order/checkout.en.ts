@@ -52,6 +52,5 @@ export const checkoutEn = {
   deposit: {
     title: 'Pay the deposit',
     signed: 'Signed',
-    viewOrder: 'View your order',
   },
 };

@@ -54,6 +54,5 @@ export const checkoutJa: typeof checkoutEn = {
   deposit: {
     title: '申込金のお支払い',
     signed: 'ご署名済み',
-    viewOrder: 'ご注文の詳細を見る',
   },
 };

@@ -8,6 +8,11 @@ export const en = {
   ...progressEn,
   detailTitle: 'Your order',
   signInToSeeOrder: 'Sign in to see this order',
+  notFound: {
+    title: 'We could not find this order',
+    message: 'It may belong to another account.',
+    action: 'See your orders',
+  },
   finalPrice: 'Final price',
   priceDetails: 'Price details',
   paymentKinds: { deposit: 'Deposit', balance: 'Balance' },

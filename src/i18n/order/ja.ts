@@ -8,7 +8,12 @@ export const ja: typeof en = {
   ...checkoutJa,
   ...progressJa,
   detailTitle: 'ご注文の詳細',
-  signInToSeeOrder: 'ご注文を確認するにはログインしてください',
+  signInToSeeOrder: 'ご注文を確認するには\nログインしてください',
+  notFound: {
+    title: 'ご注文が見つかりません',
+    message: 'ご注文時のアカウントかご確認ください。',
+    action: 'ご注文の一覧へ',
+  },
   finalPrice: 'お支払い総額',
   priceDetails: '金額の内訳',
   paymentKinds: { deposit: '申込金', balance: '残金' },

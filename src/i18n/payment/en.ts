@@ -86,6 +86,8 @@ export const en = {
       'This payment method is unavailable. Please choose another.',
     payment_method_conflict:
       'This payment has already been started with another method.',
+    idempotency_key_reused:
+      'This request was already sent. Please check your orders before trying again.',
     payment_not_pending: 'This payment has already finished.',
     payment_in_progress:
       'A payment is still being confirmed. Please try again shortly.',

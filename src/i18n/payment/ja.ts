@@ -90,6 +90,8 @@ export const ja: typeof en = {
     payment_method_unavailable:
       'このお支払い方法はご利用いただけません。別の方法をお選びください。',
     payment_method_conflict: 'このお支払いは、別の方法でお手続き中です。',
+    idempotency_key_reused:
+      'このお手続きはすでに受け付けています。ご注文の状況をご確認ください。',
     payment_not_pending: 'このお支払いはすでに終了しています。',
     payment_in_progress:
       'お支払いを確認中です。しばらくしてからお試しください。',

@@ -215,7 +215,7 @@ describe('2D fallback', () => {
     expect(screen.getByTestId('viewer')).toBeOnTheScreen();
   });
 
-  test('offline, the notice names the connection, and Retry follows a reconnection', async () => {
+  test('offline, the notice names the connection', async () => {
     await openConfigurator();
     await setOnline(false);
     failViewer('loadError');
@@ -223,7 +223,12 @@ describe('2D fallback', () => {
     expect(
       screen.getByText('The 3D view needs a connection.'),
     ).toBeOnTheScreen();
-    await setOnline(true);
+  });
+
+  test('Retry opens the viewer again', async () => {
+    await openConfigurator();
+    failViewer('loadError');
+    failViewer('loadError');
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     expect(screen.getByTestId('viewer')).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import {
 } from '../../components/order/deliveryForm';
 import { DeliveryMap } from '../../components/order/DeliveryMap';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
+import { DeliverySetupSkeleton } from '../../components/order/OrderSkeletons';
 import { SavedAddressPicker } from '../../components/order/SavedAddressPicker';
 import {
   EmptyState,
@@ -41,6 +42,7 @@ export function DeliverySetupScreen({
   return (
     <OrderQueryScreen
       title={title}
+      skeleton={<DeliverySetupSkeleton />}
       route={route}
       query={useOrderQuery(route.params.orderId)}
     >

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createOrder,
   createPayment,
+  createTransfer,
   getCurrentRoute,
   mockApi,
   mockOrders,
@@ -60,6 +61,28 @@ test('a deposit that is being confirmed cannot be paid again', async () => {
 
   expect(await screen.findByText('Confirming your payment')).toBeVisible();
   expect(screen.queryByText('Pay deposit')).toBeNull();
+});
+
+test('closing the transfer details leads to Order Detail', async () => {
+  mockApi.onPost('/payments').reply(() => {
+    mockOrders(
+      createOrder('awaiting_deposit', {
+        nextStep: {
+          action: 'complete_transfer',
+          actor: 'customer',
+          dueDate: '2099-01-01',
+        },
+      }),
+    );
+    return [200, createTransfer()];
+  });
+  await renderDeposit();
+  await pressButton('Pay deposit');
+  await screen.findByText('Reference number');
+
+  await pressButton('Done');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('OrderDetail'));
 });
 
 test('an order whose deposit is already paid opens Order Detail', async () => {

@@ -5,12 +5,12 @@ import { CheckoutRedirect } from '../../components/order/CheckoutRedirect';
 import { CheckoutSteps } from '../../components/order/CheckoutSteps';
 import { NextStepCard } from '../../components/order/NextStep';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
+import { DepositSkeleton } from '../../components/order/OrderSkeletons';
 import { PaymentPlan } from '../../components/order/PaymentPlan';
 import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { CarRow } from '../../components/quote/CarSummary';
 import {
   Badge,
-  Button,
   Card,
   OfflineHint,
   PriceFooter,
@@ -31,16 +31,11 @@ export function DepositPaymentScreen({
     <OrderQueryScreen
       title={t('order.deposit.title')}
       top={<CheckoutSteps step="deposit" />}
+      skeleton={<DepositSkeleton />}
       route={route}
       query={useOrderQuery(route.params.orderId)}
     >
-      {order =>
-        order.canPayDeposit ? (
-          <DepositPayment order={order} />
-        ) : (
-          <CheckoutRedirect order={order} />
-        )
-      }
+      {order => <DepositPayment order={order} />}
     </OrderQueryScreen>
   );
 }
@@ -50,35 +45,28 @@ function DepositPayment({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const action = order.nextStep?.action;
 
-  function openOrder(): void {
-    navigation.popTo('OrderDetail', { orderId: order.id });
+  // A transfer or a pending card ends the checkout too, once the user closes its sheet.
+  if (!isSheetOpen && order.nextStep?.action !== 'pay_deposit') {
+    return <CheckoutRedirect order={order} />;
   }
-
   return (
     <Screen
       title={t('order.deposit.title')}
       top={<CheckoutSteps step="deposit" />}
       footer={
-        action === 'verify_payment' ? (
-          <Button label={t('order.deposit.viewOrder')} onPress={openOrder} />
-        ) : (
-          <>
-            <OfflineHint />
-            <PriceFooter
-              label={t('order.paymentKinds.deposit')}
-              amountJpy={order.depositJpy}
-              action={{
-                label: t(
-                  `order.actions.${action === 'complete_transfer' ? action : 'pay_deposit'}`,
-                ),
-                disabled: !isOnline,
-                onPress: () => setIsSheetOpen(true),
-              }}
-            />
-          </>
-        )
+        <>
+          <OfflineHint />
+          <PriceFooter
+            label={t('order.paymentKinds.deposit')}
+            amountJpy={order.depositJpy}
+            action={{
+              label: t('order.actions.pay_deposit'),
+              disabled: !isOnline,
+              onPress: () => setIsSheetOpen(true),
+            }}
+          />
+        </>
       }
     >
       <Card>
@@ -98,7 +86,9 @@ function DepositPayment({ order }: { order: Order }): ReactNode {
           kind="deposit"
           title={t('order.paymentKinds.deposit')}
           onClose={() => setIsSheetOpen(false)}
-          onSucceeded={openOrder}
+          onSucceeded={() =>
+            navigation.popTo('OrderDetail', { orderId: order.id })
+          }
         />
       )}
     </Screen>

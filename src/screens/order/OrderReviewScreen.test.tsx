@@ -101,6 +101,18 @@ test('the code of an invitation link is filled in and sent', async () => {
   ]);
 });
 
+test('a typed referral code is filled in on the next visit', async () => {
+  mockApi.onPost('/referrals/check').reply(200, { rewardJpy: 30_000 });
+  await renderReview();
+  await enterCode('abcd2345');
+  await screen.findByText(/^Code accepted/);
+  screen.unmount();
+
+  await renderReview();
+
+  expect(await screen.findByDisplayValue('ABCD2345')).toBeVisible();
+});
+
 test('a changed price shows the difference and the new total', async () => {
   mockApi.onPost('/orders').reply(() => {
     mockApi

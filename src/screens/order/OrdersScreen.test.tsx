@@ -8,6 +8,7 @@ import {
   mockOrders,
   pressButton,
   renderApp,
+  setOnline,
 } from '../../testing';
 
 function renderOrders() {
@@ -59,6 +60,16 @@ test.each([
   await pressButton(label);
 
   expect(getCurrentRoute().name).toBe(routeName);
+});
+
+test('an order’s action is disabled offline', async () => {
+  mockOrders(createOrder('balance_due'));
+  await renderOrders();
+  const button = await screen.findByRole('button', { name: 'Pay Balance' });
+
+  await setOnline(false);
+
+  expect(button).toBeDisabled();
 });
 
 test('the tab’s badge counts the orders that wait for the customer', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OrderCard } from '../../components/order/OrderCard';
+import { OrderCardSkeleton } from '../../components/order/OrderSkeletons';
 import {
   EmptyState,
   FadeUp,
@@ -35,6 +36,7 @@ export function OrdersScreen(): ReactNode {
     <ListScreen
       title={t('order.list.title')}
       query={ordersQuery}
+      skeleton={<OrderCardSkeleton />}
       empty={
         <EmptyState
           icon="receipt-outline"

@@ -9,10 +9,7 @@ import {
   SpecificationGrid,
 } from '../../components/showroom/GradeDetails';
 import { KeyFigures } from '../../components/showroom/KeyFigures';
-import {
-  ModelCardSkeleton,
-  useModelCategory,
-} from '../../components/showroom/ModelCard';
+import { useModelCategory } from '../../components/showroom/ModelCard';
 import { PurchaseFacts } from '../../components/showroom/PurchaseFacts';
 import { UnavailableModel } from '../../components/showroom/UnavailableModel';
 import {
@@ -25,6 +22,7 @@ import {
   Screen,
   Section,
   SegmentedControl,
+  Skeleton,
   SkeletonGroup,
   Text,
 } from '../../components/ui';
@@ -33,7 +31,7 @@ import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
-import { sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { listGalleryImageKeys } from '../../utils/catalogue';
 
 export function ModelDetailScreen({
@@ -52,17 +50,26 @@ export function ModelDetailScreen({
   }
   return (
     <Screen title="">
-      <QueryState
-        query={modelQuery}
-        skeleton={
-          <SkeletonGroup>
-            <ModelCardSkeleton />
-          </SkeletonGroup>
-        }
-      >
+      <QueryState query={modelQuery} skeleton={<ModelDetailSkeleton />}>
         {() => <UnavailableModel />}
       </QueryState>
     </Screen>
+  );
+}
+
+function ModelDetailSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Column align="center" gap="xs">
+        <Skeleton width="40%" height={32} />
+        <Skeleton width="60%" />
+      </Column>
+      <Skeleton aspectRatio={CAR_IMAGE_ASPECT_RATIO} radius={radii.card} />
+      <Skeleton height={48} />
+      <Skeleton width="35%" />
+      <Skeleton />
+      <Skeleton width="80%" />
+    </SkeletonGroup>
   );
 }
 

@@ -79,6 +79,19 @@ test('pull to refresh loads the catalogue again', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a failed pull to refresh shows its cause', async () => {
+  mockCatalogue();
+  await renderApp();
+  await screen.findByText('Minamo');
+
+  mockApi.onGet('/catalogue').timeout();
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(
+    await screen.findByText('This is taking too long. Please try again.'),
+  ).toBeOnTheScreen();
+});
+
 test('loads by itself when a first launch comes online', async () => {
   mockCatalogue();
   await renderApp({ isOnline: false });
