@@ -1,11 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
+import { openApp, setOffline } from './support/app';
 import {
   getOption,
   openConfigurator,
   waitForViewer,
 } from './support/configurator';
+import { captureLoadStates } from './support/loadStates';
 import { defineScreenshots } from './support/screenshots';
 
-defineScreenshots('configurator', async ({ page, capture }) => {
+const GLB_URL = /\/media\/.*\.glb/;
+
+defineScreenshots('configurator in 3D', async ({ page, capture }) => {
   await openConfigurator(page, 'Minamo');
   await waitForViewer(page);
   await getOption(page, /Red|レッド/).click();
@@ -13,9 +19,36 @@ defineScreenshots('configurator', async ({ page, capture }) => {
 
   await getOption(page, /^(Tan|タン),/).click();
   await capture('configurator-interior');
+});
 
-  await page.route(/\/media\/.*\.glb/, route => route.abort());
+defineScreenshots('configurator without 3D', async context => {
+  const { page, text, capture } = context;
+  const { viewer } = text.configurator;
+  // The 3D model never arrives, so the still stays.
+  await page.route(GLB_URL, () => undefined);
+  await captureLoadStates(context, 'configurator', '/catalogue', () =>
+    openConfigurator(page, 'Takane'),
+  );
+  await page.getByTestId('price-footer').waitFor();
+  await capture('configurator-still');
+
+  await page.route(GLB_URL, route => route.abort());
   await openConfigurator(page, 'Takane');
-  await page.getByRole('alert').waitFor();
-  await capture('configurator-2d');
+  await page.getByText(viewer.download_failed).waitFor();
+  await capture('configurator-download-failed');
+  await setOffline(page, true);
+  await capture('configurator-offline');
+  await setOffline(page, false);
+
+  await page.addInitScript(
+    'HTMLCanvasElement.prototype.getContext = () => null',
+  );
+  await openConfigurator(page, 'Nagi');
+  await page.getByText(viewer.unsupported).waitFor();
+  await getOption(page, text.configurator.interior).click();
+  await capture('configurator-unsupported');
+
+  await openApp(page, { path: `/build?modelId=${randomUUID()}` });
+  await page.getByText(text.showroom.unavailable).waitFor();
+  await capture('configurator-unavailable');
 });

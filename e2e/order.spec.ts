@@ -5,7 +5,12 @@ import { openApp } from './support/app';
 import { registerVehicle } from './support/consoleOrders';
 import { expect, test } from './support/fixtures';
 import { acceptContract, getButton, payByCard } from './support/order';
-import { createOrder, getOrder, startTransfer } from './support/purchase';
+import {
+  createOrder,
+  getOrder,
+  getReferralCode,
+  startTransfer,
+} from './support/purchase';
 import { saveDemoQuote } from './support/quotes';
 
 const CONFIRM_URL = '**/payments/*/confirm';
@@ -75,7 +80,7 @@ test('acceptance check 9: the customer’s own referral code is refused', async 
   page,
   customer,
 }) => {
-  const { referralCode } = await (await customer.api.get('/me')).json();
+  const referralCode = await getReferralCode(customer);
   const quote = await saveDemoQuote(customer);
   await openApp(page, { path: `/quotes/${quote.id}`, account: customer });
   await getButton(page, 'Order').click();

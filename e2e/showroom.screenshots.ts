@@ -1,61 +1,70 @@
-import { openApp, setOffline } from './support/app';
-import { findDemoBuild } from './support/quotes';
-import { defineScreenshots } from './support/screenshots';
+import { randomUUID } from 'node:crypto';
 
-defineScreenshots('showroom', async ({ page, capture }) => {
-  await openApp(page);
-  await page.getByRole('button', { name: /Minamo/ }).waitFor();
+import { openApp, setOffline } from './support/app';
+import { captureLoadStates } from './support/loadStates';
+import { getButton } from './support/order';
+import { findDemoBuild } from './support/quotes';
+import { rewriteResponses } from './support/requests';
+import { defineScreenshots, scrollToHeading } from './support/screenshots';
+
+defineScreenshots('showroom', async context => {
+  const { page, text, capture } = context;
+  await captureLoadStates(context, 'showroom', '/catalogue', () =>
+    openApp(page),
+  );
+  await getButton(page, /^Minamo/).waitFor();
   await capture('showroom');
 
-  await page
-    .getByRole('button', { name: /Compare grades|グレードを比較/ })
-    .scrollIntoViewIfNeeded();
+  await page.getByText(text.showroom.compare.entry).scrollIntoViewIfNeeded();
   await setOffline(page, true);
   await capture('showroom-end-offline');
 });
 
-defineScreenshots('showroom states', async ({ page, capture }) => {
-  let failRequest = (): void => {};
-  await page.route('**/catalogue', route => {
-    failRequest = () => void route.abort();
-  });
+defineScreenshots('showroom without models', async context => {
+  const { page, text, capture } = context;
+  await rewriteResponses<object>(page, '/catalogue', catalogue => ({
+    ...catalogue,
+    models: [],
+  }));
   await openApp(page);
-  await page.getByRole('progressbar').waitFor();
-  await capture('showroom-loading');
-
-  failRequest();
-  await page.getByRole('button', { name: /Retry|再試行/ }).waitFor();
-  await capture('showroom-error');
+  await page.getByText(text.showroom.empty).waitFor();
+  await capture('showroom-empty');
 });
 
-defineScreenshots('model detail', async ({ page, capture }) => {
+defineScreenshots('showroom first launch offline', async context => {
+  const { page, text, capture } = context;
+  // NetInfo reads this property, so the preview loads but starts offline.
+  await page.addInitScript(
+    "Object.defineProperty(navigator, 'onLine', { value: false })",
+  );
+  await openApp(page);
+  await page.getByText(text.common.offline.message).waitFor();
+  await capture('showroom-offline');
+});
+
+defineScreenshots('model detail', async context => {
+  const { page, text, capture } = context;
   const { modelId } = await findDemoBuild();
-  await openApp(page, { path: `/models/${modelId}` });
+  await captureLoadStates(context, 'model-detail', '/catalogue', () =>
+    openApp(page, { path: `/models/${modelId}` }),
+  );
   await page.getByTestId('price-footer').waitFor();
   await capture('model-detail');
 
-  await page
-    .getByRole('heading', { name: /^(Grade|グレード)$/ })
-    .evaluate(heading => heading.scrollIntoView());
+  await scrollToHeading(page, text.showroom.grade);
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, -80);
   await capture('model-detail-specifications');
 
-  await page
-    .getByRole('button', { name: /Compare grades|グレードを比較/ })
-    .scrollIntoViewIfNeeded();
-  await capture('model-detail-equipment');
+  await page.getByText(text.showroom.compare.entry).scrollIntoViewIfNeeded();
+  await setOffline(page, true);
+  await capture('model-detail-equipment-offline');
+  await setOffline(page, false);
 
   await page.getByRole('button', { name: /image 1 of|画像 1／/ }).click();
   await capture('model-detail-gallery');
-});
 
-defineScreenshots('compare', async ({ page, capture }) => {
-  await openApp(page, { path: '/compare' });
-  await page.getByRole('switch').click();
-  await capture('compare');
-
-  await page.getByRole('button', { name: /Second car|2台目/ }).click();
-  await page.getByRole('dialog').waitFor();
-  await capture('compare-choices');
+  await openApp(page, { path: `/models/${randomUUID()}` });
+  await page.getByText(text.showroom.unavailable).waitFor();
+  await capture('model-detail-unavailable');
 });

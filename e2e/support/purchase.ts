@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
+import { getTokyoDate } from '../../src/i18n/format';
 import type { components } from '../../src/services/generated/api';
 import type { Account } from './accounts';
 import { saveDemoQuote } from './quotes';
@@ -28,6 +29,10 @@ export async function getOrder(customer: Account, id: string): Promise<Order> {
   return (await customer.api.get(`/orders/${id}`)).json();
 }
 
+export async function getReferralCode(customer: Account): Promise<string> {
+  return (await (await customer.api.get('/me')).json()).referralCode;
+}
+
 export function createChassisNumber(): string {
   return `RM1-${randomUUID().slice(0, 8).toUpperCase()}`;
 }
@@ -51,6 +56,21 @@ export function startTransfer(
   kind: Payment['kind'],
 ): Promise<Payment> {
   return confirmPayment(customer, orderId, kind, { method: 'bank_transfer' });
+}
+
+/** Records money that arrived today for `transfer`. */
+export async function recordReceipt(
+  operator: Account,
+  transfer: Payment,
+  amountJpy: number,
+): Promise<void> {
+  await operator.api.post(`/operator/payments/${transfer.id}/receipts`, {
+    data: {
+      idempotencyKey: randomUUID(),
+      amountJpy,
+      receivedDate: getTokyoDate(new Date()),
+    },
+  });
 }
 
 export async function signContract(
@@ -79,7 +99,8 @@ export async function setUpDelivery(
   ).json();
 }
 
-async function advanceOrder(
+/** Takes the order to its next status. */
+export async function advanceOrder(
   customer: Account,
   operator: Account,
   order: Order,

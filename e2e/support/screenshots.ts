@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { en, ja } from '../../src/i18n/resources';
@@ -96,4 +96,12 @@ export function defineScreenshots(
       });
     });
   }
+}
+
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate(element => element.scrollIntoView());
+}
+
+export function scrollToHeading(page: Page, name: string): Promise<void> {
+  return scrollToTop(page.getByRole('heading', { name, exact: true }));
 }
