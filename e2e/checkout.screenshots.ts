@@ -20,6 +20,7 @@ import {
   defineScreenshots,
   scrollToHeading,
   scrollToTop,
+  SMALL_VIEWPORT,
 } from './support/screenshots';
 
 /** The positions of the test cards among the payment methods. */
@@ -114,6 +115,8 @@ defineScreenshots('signature', async context => {
   await capture('signature-blank');
 
   await page.getByLabel(signature.name).fill(order.buyer.nameKanji);
+  // The pad keeps the height that it has at the first stroke.
+  await page.setViewportSize(SMALL_VIEWPORT);
   await drawSignature(page, page.getByLabel(signature.padLabel));
   await capture('signature');
 

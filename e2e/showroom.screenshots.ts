@@ -15,7 +15,9 @@ defineScreenshots('showroom', async context => {
   await getButton(page, /^Minamo/).waitFor();
   await capture('showroom');
 
-  await page.getByText(text.showroom.compare.entry).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: text.showroom.compare.entry })
+    .scrollIntoViewIfNeeded();
   await setOffline(page, true);
   await capture('showroom-end-offline');
 });
@@ -56,7 +58,9 @@ defineScreenshots('model detail', async context => {
   await page.mouse.wheel(0, -80);
   await capture('model-detail-specifications');
 
-  await page.getByText(text.showroom.compare.entry).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: text.showroom.compare.entry })
+    .scrollIntoViewIfNeeded();
   await setOffline(page, true);
   await capture('model-detail-equipment-offline');
   await setOffline(page, false);

@@ -8,10 +8,8 @@ import { en, ja } from '../../src/i18n/resources';
 import { test } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-] as const;
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
+const VIEWPORTS = [{ width: 390, height: 844 }, SMALL_VIEWPORT] as const;
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LOCALES = { ja: 'ja-JP', en: 'en-US' };
 const TEXTS = { ja, en };

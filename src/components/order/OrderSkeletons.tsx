@@ -21,7 +21,7 @@ function CarCardSkeleton({ children }: { children?: ReactNode }): ReactNode {
 function NextStepSkeleton(): ReactNode {
   return (
     <Row gap="sm">
-      <Skeleton width={48} height={48} radius={radii.button} />
+      <Skeleton width={48} height={48} radius={radii.full} />
       <Column fill gap="xs">
         <Skeleton width="40%" height={12} />
         <Skeleton width="70%" />

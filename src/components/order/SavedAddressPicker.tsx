@@ -47,6 +47,7 @@ export function SavedAddressPicker({
               value: address.id,
               label: lines.join(' '),
               description: postcodeLine,
+              icon: 'location-outline',
             };
           })}
           value={null}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +10,8 @@ import { Column, Text, useAnnouncement } from '../ui';
 
 /** The screen cannot scroll, so larger text would leave no height for the pad. */
 export const MAX_FONT_SCALE = 1.3;
+
+const BORDER_WIDTH = 1.5;
 
 interface SignatureFieldProps {
   padRef: Ref<SignaturePadHandle>;
@@ -27,19 +30,29 @@ export function SignatureField({
   const { t } = useI18n();
   const styles = useStyles();
   const { SignaturePad } = useDependencies();
+  // A message or the offline banner can shrink the frame, which must not crop the signature.
+  const [blankPadHeight, setBlankPadHeight] = useState<number>();
   useAnnouncement(error);
   return (
     <Column fill gap="xs" style={styles.field}>
       <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t('order.signature.pad')}
       </Text>
-      <View style={[styles.frame, Boolean(error) && styles.invalid]}>
+      <View
+        style={[styles.frame, Boolean(error) && styles.invalid]}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (!hasStrokes) {
+            setBlankPadHeight(layout.height - 2 * BORDER_WIDTH);
+          }
+        }}
+      >
         <SignaturePad
           ref={padRef}
           accessibilityLabel={t('order.signature.padLabel')}
           penColor={lightColors.text}
           backgroundColor={lightColors.surface}
           onStrokeStart={onStrokeStart}
+          style={hasStrokes && { minHeight: blankPadHeight }}
         />
         <View aria-hidden style={styles.baseline}>
           {!hasStrokes && (
@@ -49,7 +62,6 @@ export function SignatureField({
           )}
         </View>
       </View>
-      {/* The line is always reserved: resizing the pad would distort its strokes. */}
       <Text
         role={error ? 'alert' : undefined}
         variant="caption"
@@ -67,7 +79,7 @@ const useStyles = createThemedStyles(colors => ({
   frame: {
     flex: 1,
     overflow: 'hidden',
-    borderWidth: 1.5,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: lightColors.surface,

@@ -19,14 +19,13 @@ import {
   Column,
   DiscardChangesGuard,
   DocumentText,
-  FormError,
   FormTextField,
   IconButton,
   OfflineHint,
   Row,
   Screen,
   Sheet,
-  useFormErrorHandler,
+  useToast,
 } from '../ui';
 import { CheckoutSteps } from './CheckoutSteps';
 import { MAX_FONT_SCALE, SignatureField } from './SignatureField';
@@ -46,7 +45,7 @@ export function SignatureForm({
   const signing = useSignOrderMutation(order.id);
   const form = useForm({ defaultValues: { signedName: '' } });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const showError = useFormErrorHandler(form);
+  const showToast = useToast();
   const validators = useTextValidators(MAX_NAME_LENGTH);
   const padRef = useRef<SignaturePadHandle>(null);
   const [hasStrokes, setHasStrokes] = useState(false);
@@ -65,10 +64,15 @@ export function SignatureForm({
   }
 
   function handleError(error: Error): void {
-    if (error instanceof ApiError && error.field === 'signature') {
-      setPadError(getErrorMessage(error));
+    const field = error instanceof ApiError && error.field;
+    const message = getErrorMessage(error);
+    if (field === 'signature') {
+      setPadError(message);
+    } else if (field === 'signedName') {
+      form.setError('signedName', { message }, { shouldFocus: true });
     } else {
-      showError(error);
+      // A notice in the footer would take the pad's height.
+      showToast({ tone: 'error', message });
     }
   }
 
@@ -100,7 +104,6 @@ export function SignatureForm({
       }
       footer={
         <>
-          <FormError form={form} />
           <OfflineHint />
           <Row gap="sm">
             <Button

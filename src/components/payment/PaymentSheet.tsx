@@ -10,7 +10,7 @@ import {
 import type { PaymentTarget } from '../../hooks/usePayments';
 import { useI18n } from '../../i18n';
 import { radii, sizes } from '../../theme';
-import { ErrorNotice, Sheet, Skeleton, SkeletonGroup } from '../ui';
+import { Button, ErrorNotice, Sheet, Skeleton, SkeletonGroup } from '../ui';
 import { PaymentMethodForm } from './PaymentMethodForm';
 import { PaymentStatusMessage } from './PaymentStatusMessage';
 import { TransferInstructions } from './TransferInstructions';
@@ -56,7 +56,12 @@ export function PaymentSheet({
 
   function renderContent(): ReactNode {
     if (creation.error) {
-      return <ErrorNotice error={creation.error} onRetry={restartPayment} />;
+      return (
+        <>
+          <ErrorNotice error={creation.error} />
+          <Button label={t('common.retry')} onPress={restartPayment} />
+        </>
+      );
     }
     if (!payment) {
       return (

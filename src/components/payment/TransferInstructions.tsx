@@ -67,12 +67,11 @@ export function TransferInstructions({
           />
         )}
       </RowGroup>
-      <Notice
-        message={t('payment.transfer.payerName', {
-          referenceNumber,
-          payerNameKana: payment.payerNameKana,
-        })}
-      />
+      <Notice message={t('payment.transfer.payerName')}>
+        <Text variant="bodyStrong" selectable>
+          {`${referenceNumber} ${payment.payerNameKana}`}
+        </Text>
+      </Notice>
       <RowGroup title={t('payment.transfer.account')}>
         <CopyableRow
           label={t('account.payout.bankName')}

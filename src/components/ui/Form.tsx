@@ -108,7 +108,7 @@ export function FormSelectField<Values extends FieldValues>({
     name,
     rules:
       rules?.required === true
-        ? { ...rules, required: t('common.select') }
+        ? { ...rules, required: t('common.selectionRequired') }
         : rules,
   });
   return (

@@ -56,7 +56,7 @@ export function StepIndicator({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  container: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   bar: { height: 4, borderRadius: radii.full, backgroundColor: colors.border },
   reachedBar: { backgroundColor: colors.primaryText },
   label: { flexShrink: 1, fontWeight: '600' },

@@ -7,24 +7,24 @@ export const checkoutJa: typeof checkoutEn = {
   review: {
     title: 'ご注文内容の確認',
     buyer: 'ご契約者',
-    buyerHint: '契約書と車両登録には、このお名前を使用します。',
+    buyerHint: '契約書と車両登録に使用するお名前です。',
     correctBuyer: '修正',
     saleTerms: '販売条件',
     agreement:
       '「注文を確定」を押すと、上記の条件でのお申し込みとなり、価格が確定します。続いて契約書にご署名いただきます。内容を変更する場合は、お見積もりにお戻りください。',
     placeOrder: '注文を確定',
     priceChanged:
-      '総額が変わりました（{{difference}}）。ご確認のうえご注文ください。',
-    blocked: 'このままではご注文いただけません',
+      '総額が変わりました（{{difference}}）。\nご確認のうえご注文ください。',
+    blocked: 'ご注文の前にご確認ください',
     backToQuote: 'お見積もりに戻る',
     completeProfile: 'お客様情報を入力',
   },
   referral: {
     label: '紹介コード',
     placeholder: '英数字8文字',
-    hint: 'お友達のコードで、納車後お二人に{{rewardJpy, yen}}ずつ進呈します。',
+    hint: '納車後、お客様とご紹介者に{{rewardJpy, yen}}ずつ進呈します。',
     accepted:
-      'コードを確認しました。納車後、お二人に{{rewardJpy, yen}}ずつ進呈します。',
+      'コードを確認しました。\n納車後、お二人に{{rewardJpy, yen}}ずつ進呈します。',
     firstOrderOnly: '初めてのご注文が対象です',
     invalid: '紹介コードは英数字8文字です',
     reward: '紹介特典',

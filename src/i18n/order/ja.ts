@@ -11,7 +11,7 @@ export const ja: typeof en = {
   signInToSeeOrder: 'ご注文を確認するには\nログインしてください',
   notFound: {
     title: 'ご注文が見つかりません',
-    message: 'ご注文時のアカウントかご確認ください。',
+    message: 'ご注文時のアカウントで\nログインしているかご確認ください。',
     action: 'ご注文の一覧へ',
   },
   finalPrice: 'お支払い総額',
@@ -21,9 +21,9 @@ export const ja: typeof en = {
     title: 'ご注文',
     empty: 'ご注文はまだありません',
     signedOut: 'ログインしてご注文を確認',
-    introduction: 'ご署名から納車まで、進み具合をここでご確認いただけます。',
+    introduction: 'ご署名から納車までの状況を\nこちらでご確認いただけます。',
   },
-  payments: { title: 'お支払い', paid: 'お支払い済み', due: '残額' },
+  payments: { title: 'お支払い', paid: 'お支払い済み', due: '未払い額' },
   information: {
     title: 'ご注文情報',
     orderNumber: '注文番号',
@@ -36,14 +36,13 @@ export const ja: typeof en = {
   cancel: {
     open: 'この注文をキャンセル',
     title: 'キャンセルしますか？',
-    message:
-      'この操作は取り消せません。再注文の際は、その時点の価格が適用されます。',
+    message: 'この操作は取り消せません。再注文は、その時点の価格になります。',
     refund:
       'お支払い済みの{{paidJpy, yen}}は、規約に基づきご返金額を決定します。全額をご返金できない場合があります。',
     nothingPaid: 'ご入金はまだないため、ご返金は発生しません。',
     payment:
       'お手続き中のお支払いは中止されます。行き違いのご入金は、確認のうえご返金額を決定します。',
-    referral: 'お客様とご紹介者の紹介特典は無効になります。',
+    referral: 'お二人の紹介特典は無効になります。',
     reason: 'キャンセルの理由',
     confirm: 'キャンセルを確定する',
     keep: '注文を続ける',
@@ -60,7 +59,7 @@ export const ja: typeof en = {
     title: '納車',
     setupTitle: '納車の設定',
     choose: '場所と日時を選ぶ',
-    chooseHint: 'ご希望の場所までお届けします',
+    chooseHint: 'ご希望の場所へお届け',
     edit: '納車の設定を変更',
     when: '日時',
     where: '場所',
@@ -83,12 +82,12 @@ export const ja: typeof en = {
     phone: '当日のご連絡先',
     phoneHint: '当日、ドライバーからこの番号にお電話します。',
     saved: '納車のご希望を保存しました',
-    locked: '現在、納車の設定は変更できません',
-    lockedMessage: '日時や場所の変更は、サポートまでご連絡ください。',
+    locked: '納車の設定は変更できません',
+    lockedMessage: '日時や場所の変更は、\nサポートまでご連絡ください。',
     map: {
       label: '納車場所の地図',
-      pin: 'お受け取り場所',
-      hint: '地図をタップして、お受け取り場所を指定できます（任意）。',
+      pin: '納車場所',
+      hint: '地図のタップで場所を指定できます（任意）',
       pinned: '場所を指定しました。地図をタップすると変更できます。',
       removePin: 'ピンを削除',
       locationDenied: '位置情報がオフです。住所をご入力ください。',

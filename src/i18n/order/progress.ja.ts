@@ -14,7 +14,7 @@ export const progressJa: typeof progressEn = {
   actors: { customer: 'お客様のお手続き', ruri: 'Ruriが対応中' },
   dueDates: {
     deadline: '{{dueDate, dateWithWeekday}}まで',
-    estimate: '{{dueDate, dateWithWeekday}}までに完了予定',
+    estimate: '{{dueDate, dateWithWeekday}}完了予定',
     exact: '{{dueDate, dateWithWeekday}}',
     past: '{{dueDate, dateWithWeekday}}を過ぎています',
   },
@@ -37,7 +37,7 @@ export const progressJa: typeof progressEn = {
     complete_transfer: {
       title: '銀行でのお振り込み',
       message:
-        'お振り込み済みの場合は、ご入金を確認しだいメールでお知らせします。',
+        '期限までにお振り込みください。ご入金を確認しだい、メールでお知らせします。',
     },
     verify_payment: {
       title: 'お支払いの確認',
@@ -55,7 +55,7 @@ export const progressJa: typeof progressEn = {
     },
     check_documents: {
       title: '登録書類の確認',
-      message: 'すべてそろいましたら、メールでお知らせします。',
+      message: 'すべての書類を確認しましたら、メールでお知らせします。',
     },
     register_vehicle: {
       title: '車両の手配と登録',
@@ -63,7 +63,7 @@ export const progressJa: typeof progressEn = {
     },
     set_up_delivery: {
       title: '納車の場所と日時の指定',
-      message: 'お受け取りをご希望の場所と日時をお知らせください。',
+      message: '納車をご希望の場所と日時をお選びください。',
     },
     schedule_delivery: {
       title: '納車日の調整',
@@ -71,7 +71,7 @@ export const progressJa: typeof progressEn = {
     },
     deliver_vehicle: {
       title: 'お車のお届け',
-      message: '当日は、お電話と運転免許証をお手元にご用意ください。',
+      message: '当日はドライバーからお電話します。運転免許証をご用意ください。',
     },
     inspect_vehicle: {
       title: 'お車の点検',
@@ -83,8 +83,8 @@ export const progressJa: typeof progressEn = {
       message: '対応の日程について、担当者よりご連絡します。',
     },
     add_payout_account: {
-      title: 'ご返金先の登録',
-      message: 'ご返金は、ご本人名義の口座へお振り込みします。',
+      title: '受取口座のご登録',
+      message: 'ご返金のお振り込み先として、ご本人名義の口座をご登録ください。',
     },
     decide_refund: {
       title: 'ご返金額の確認',
@@ -107,7 +107,7 @@ export const progressJa: typeof progressEn = {
     add_payout_account: '受取口座を登録',
   },
   timeline: {
-    title: '進み具合',
+    title: 'ご注文の状況',
     current: '次のステップ',
     steps: {
       awaiting_signature: 'ご注文',
@@ -116,7 +116,7 @@ export const progressJa: typeof progressEn = {
       balance_due: '車両登録',
       paid_in_full: '残金',
       delivery_scheduled: '納車日の確定',
-      delivered: 'お引き渡し',
+      delivered: '納車',
       cancelled: 'キャンセル',
     },
   },
@@ -127,7 +127,7 @@ export const progressJa: typeof progressEn = {
     },
     delivered: {
       title: '{{modelName, localized}}のご納車\nおめでとうございます',
-      message: '新しい毎日を、どうぞお楽しみください。',
+      message: '新しい毎日をお楽しみください。',
     },
   },
 };

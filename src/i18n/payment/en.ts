@@ -21,8 +21,7 @@ export const en = {
     deadline: 'Transfer by',
     account: 'Transfer to',
     holderName: 'Account name',
-    payerName:
-      'Put the reference number before your name as the sender: {{referenceNumber}} {{payerNameKana}}',
+    payerName: 'Put the reference number before your name as the sender:',
     partlyReceived: 'We have received {{receivedJpy, yen}} so far.',
     note: 'You can send the amount in several transfers. Bank fees are at your expense. We will email you once the money arrives.',
   },

@@ -14,7 +14,7 @@ export const ja: typeof en = {
   startTransfer: '振込先を表示する',
   dismiss: '閉じる',
   chooseMethod: 'お支払い方法を選ぶ',
-  safeToRetry: '再試行しても、二重に請求されることはありません。',
+  safeToRetry: '再試行しても二重には請求されません。',
   transfer: {
     title: '銀行振込',
     description: '銀行アプリやATMから',
@@ -23,9 +23,8 @@ export const ja: typeof en = {
     deadline: 'お振込期限',
     account: 'お振込先',
     holderName: '口座名義',
-    payerName:
-      '振込依頼人名には、お名前の前に照会番号をご入力ください：{{referenceNumber}} {{payerNameKana}}',
-    partlyReceived: 'これまでに{{receivedJpy, yen}}のご入金を確認しました。',
+    payerName: '振込依頼人名には、お名前の前に照会番号をご入力ください。',
+    partlyReceived: '{{receivedJpy, yen}}のご入金を確認済みです。',
     note: '複数回に分けてお振り込みいただけます。振込手数料はお客様のご負担となります。ご入金を確認しましたら、メールでお知らせします。',
   },
   abandon: {
@@ -52,11 +51,11 @@ export const ja: typeof en = {
     declined: {
       title: 'カードが承認されませんでした',
       message:
-        'ご請求は発生しておらず、ご注文もそのままです。別のカードか銀行振込をお試しください。',
+        'ご請求は発生していません。\n別のカードか銀行振込をお試しください。',
     },
     abandoned: {
       title: '振込を取りやめました',
-      message: 'ご注文はそのままです。あらためてお支払い方法をお選びください。',
+      message: 'ご注文はそのままです。\nお支払い方法をお選びください。',
     },
     cancelled_by_operator: {
       title: 'Ruriがこのお支払いを取り消しました',
@@ -79,7 +78,7 @@ export const ja: typeof en = {
       to_decide: '規約に基づき、ご返金額を確認しています。',
       approved: 'ご登録の口座へお振り込みします。',
       declined: 'このお支払いはご返金の対象外です。',
-      paid: '{{paidDate, date}}にお振り込みしました。',
+      paid: 'お振込日：{{paidDate, date}}',
     },
     partOf: 'ご入金額{{amountJpy, yen}}のうち',
     accountNeeded: 'ご返金のお振り込み先をご登録ください。',

@@ -2,8 +2,8 @@ import type { en } from './en';
 
 export const ja: typeof en = {
   headline: 'あなたのRuriを選ぶ',
-  empty: '現在販売中のモデルはありません',
-  unavailable: 'このクルマは現在お選びいただけません',
+  empty: '販売中のモデルはありません',
+  unavailable: 'このお車は現在\nお選びいただけません',
   open: 'ショールームへ',
   separator: '・',
   carName: '{{modelName, localized}} {{gradeName, localized}}',

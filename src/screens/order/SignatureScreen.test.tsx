@@ -18,14 +18,14 @@ const SIGNATURE = 'data:image/png;base64,AAAA';
 
 let padImage: string | null;
 
-function FakeSignaturePad({ ref }: SignaturePadProps) {
+function FakeSignaturePad({ ref, ...props }: SignaturePadProps) {
   useImperativeHandle(ref, () => ({
     clear: () => {
       padImage = null;
     },
     readSignature: async () => padImage,
   }));
-  return <View />;
+  return <View testID="pad" {...props} />;
 }
 
 function renderSignature() {
@@ -50,6 +50,12 @@ function scrollContract(y: number) {
       layoutMeasurement: { height: 500 },
       contentSize: { height: 2000 },
     },
+  });
+}
+
+function resizePadFrame(height: number) {
+  fireEvent(screen.getByTestId('pad'), 'layout', {
+    nativeEvent: { layout: { height } },
   });
 }
 
@@ -120,6 +126,27 @@ test.each([
 
   expect(await screen.findByText(message)).toBeVisible();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('山田太郎');
+});
+
+test('a failed request shows its cause', async () => {
+  mockApi.onPost(SIGNATURE_URL).timeout();
+  await openPad();
+
+  await pressButton('Confirm');
+
+  expect(
+    await screen.findByText('This is taking too long. Please try again.'),
+  ).toBeOnTheScreen();
+});
+
+test('a pad with strokes keeps its height when its frame shrinks', async () => {
+  await openPad();
+  resizePadFrame(203);
+  fireEvent(screen.getByTestId('pad'), 'strokeStart');
+
+  resizePadFrame(103);
+
+  expect(screen.getByTestId('pad')).toHaveStyle({ minHeight: 200 });
 });
 
 test('a response lost after the server committed still leads to Deposit Payment', async () => {

@@ -11,6 +11,7 @@ import {
 import {
   Button,
   ChipGroup,
+  ChipGroupSkeleton,
   Column,
   EmptyState,
   FadeUp,
@@ -103,6 +104,7 @@ export function ShowroomScreen(): ReactNode {
       )}
       skeleton={
         <SkeletonGroup>
+          <ChipGroupSkeleton />
           <ModelCardSkeleton />
           <ModelCardSkeleton />
         </SkeletonGroup>
