@@ -192,6 +192,51 @@ test('the 3D preview follows the material mapping before it is saved', async ({
   ).toEqual(['paint', 'tyre']);
 });
 
+test.describe('when a grade of the 3D model tab fails to save', () => {
+  /** Adds the part `partName` to two grades, and saves while the second grade's request fails. */
+  async function savePartly(page: Page, partName: string): Promise<void> {
+    await openModelTab(page, 'Takane', '3D model');
+    for (const label of [
+      'Parts shown only for Core',
+      'Parts shown only for Plus',
+    ]) {
+      await page.getByLabel(label).fill(partName);
+      await page.getByLabel(label).press('Enter');
+      await page.getByLabel(label).press('Escape');
+    }
+    await page.route('**/operator/grades/*', route =>
+      route.request().postDataJSON().details.name.en === 'Plus'
+        ? route.abort()
+        : route.continue(),
+    );
+    await clickButton(page, 'Save');
+    await page.getByText('The server did not respond').waitFor();
+    await page.unrouteAll();
+  }
+
+  test('the page names the unsaved grade', async ({ openConsole }) => {
+    const page = await openConsole('/models');
+    await savePartly(page, 'spoiler');
+
+    await expect(
+      page.getByText('The 3D model was saved, but the parts of Plus were not.'),
+    ).toBeVisible();
+  });
+
+  test('saving again stores the rest', async ({ openConsole, publicApi }) => {
+    const page = await openConsole('/models');
+    await savePartly(page, 'antenna');
+
+    await savePage(page);
+
+    const { grades } = await fetchModel(publicApi, 'Takane');
+    expect(grades.slice(0, 2)).toMatchObject([
+      { viewerNodeNames: expect.arrayContaining(['antenna']) },
+      { viewerNodeNames: expect.arrayContaining(['antenna']) },
+    ]);
+  });
+});
+
 test('a video’s length is read from its file', async ({ openConsole }) => {
   const page = await openConsole('/videos');
   await clickButton(page, 'Add video');

@@ -32,7 +32,7 @@ test('adds a product and puts it in stock', async ({
     await page.getByLabel(`Name (${language})`).fill(name);
     await page.getByLabel(`Description (${language})`).fill('Cotton twill.');
   }
-  await page.getByLabel('Price incl. tax').fill('３，８５０円');
+  await page.getByLabel('Price (incl. tax)').fill('３，８５０円');
   await page.locator('input[type=file]').first().setInputFiles(IMAGE_PATH);
   await page.getByAltText('Uploaded file').waitFor();
   await submitDialog(page);
@@ -61,7 +61,7 @@ test('editing a product keeps its images and stock', async ({
   await getRow(page, product.name.en)
     .getByRole('button', { name: 'Edit' })
     .click();
-  await page.getByLabel('Price incl. tax').fill('2200');
+  await page.getByLabel('Price (incl. tax)').fill('2200');
   await submitDialog(page);
 
   expect(await findProduct(operator, product.name.en)).toMatchObject({
@@ -95,7 +95,7 @@ test('saves the shipping fee', async ({ openConsole }) => {
 
   // Other tests depend on the amount, so it is saved unchanged.
   await getButton(page, 'Set shipping fee').click();
-  await page.getByLabel('Shipping fee incl. tax').fill('６６０円');
+  await page.getByLabel('Shipping fee (incl. tax)').fill('６６０円');
   await submitDialog(page);
 
   await expect(page.getByText('Shipping costs ¥660 per order')).toBeVisible();

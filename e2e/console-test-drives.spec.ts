@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { getTokyoDate } from '../src/i18n/format';
 import { clickDialogSubmit, getRow, submitDialog } from './support/console';
@@ -11,6 +12,20 @@ import {
   getInstantInHours,
   listBookingStatuses,
 } from './support/testDrive';
+
+const SLOT_LEAD_TIME_MS = 3 * 60_000;
+
+/** A bookable start time on today's date in Japan. Just before midnight there is none, so it waits for the next date. */
+async function waitForStartTimeToday(): Promise<Date> {
+  const now = new Date();
+  const startsAt = new Date(now.getTime() + SLOT_LEAD_TIME_MS);
+  if (getTokyoDate(startsAt) === getTokyoDate(now)) {
+    return startsAt;
+  }
+  test.setTimeout(test.info().timeout + SLOT_LEAD_TIME_MS);
+  await setTimeout(SLOT_LEAD_TIME_MS);
+  return waitForStartTimeToday();
+}
 
 test('an operator adds a store and generates its slots', async ({
   openConsole,
@@ -55,7 +70,7 @@ test('removing a booked slot cancels the booking and mails the customer', async 
   await getRow(page, '1 / 2').getByRole('button', { name: 'Remove' }).click();
   await submitDialog(page);
 
-  await expect(page.getByText('No slots on this date.')).toBeVisible();
+  await expect(page.getByText('No slots on this date')).toBeVisible();
   expect(await listBookingStatuses(customer)).toEqual(['cancelled']);
   await waitForMail(customer.email, /中止|had to cancel/);
 });
@@ -82,11 +97,7 @@ test('an operator opens today’s test drives from the work queue and marks one 
   customer,
   operator,
 }) => {
-  const slot = await createSlot(operator, getInstantInHours(0.05));
-  test.skip(
-    slot.date !== getTokyoDate(new Date()),
-    'the slot starts after midnight in Japan',
-  );
+  const slot = await createSlot(operator, await waitForStartTimeToday());
   await bookSlot(customer, slot);
   const page = await openConsole('/');
 

@@ -2,6 +2,11 @@ body {
   margin: 0;
   font-variant-numeric: tabular-nums;
   -webkit-font-smoothing: antialiased;
+  text-wrap-style: pretty;
+}
+
+:lang(ja) {
+  word-break: auto-phrase;
 }
 
 .nowrap {

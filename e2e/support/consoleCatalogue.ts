@@ -7,7 +7,7 @@ import { submitDialog } from './console';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../dev/media/assets');
 
-export function getAssetPath(name: string): string {
+function getAssetPath(name: string): string {
   return path.join(ASSET_DIRECTORY, name);
 }
 
@@ -15,8 +15,9 @@ export function openMenuEntry(page: Page, name: string): Promise<void> {
   return page.getByRole('menu').getByRole('link', { name }).click();
 }
 
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click();
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
 }
 
 export function clickButton(

@@ -8,16 +8,20 @@ import { createApiError, NetworkError } from './errors';
 export type Schemas = components['schemas'];
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
 
 /** Rejects with `ApiError` or `NetworkError`, so a resolved call has succeeded. */
 export const client = createFetchClient<paths>();
 
 client.use({
-  onRequest({ request }) {
+  onRequest({ request, options }) {
     Object.entries(getAuthorizationHeaders()).forEach(([name, value]) =>
       request.headers.set(name, value),
     );
-    const timeout = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    // The signal also aborts the response body, which takes minutes for a large export.
+    const timeout = AbortSignal.timeout(
+      options.parseAs === 'blob' ? DOWNLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    );
     return new Request(request, {
       signal: AbortSignal.any([request.signal, timeout]),
     });

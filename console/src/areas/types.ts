@@ -11,7 +11,7 @@ export const MENU_GROUPS = [
   'administration',
 ] as const;
 
-export interface MenuEntry {
+interface MenuEntry {
   group: (typeof MENU_GROUPS)[number];
   /** Absolute, such as `/orders`. The entry is also selected on paths below it. */
   path: string;

@@ -27,6 +27,7 @@ export function DataTable<Row extends object>({
   ...tableProps
 }: DataTableProps<Row>): ReactNode {
   const navigate = useNavigate();
+  const hasRows = Boolean(tableProps.dataSource?.length);
   const emptyState =
     typeof empty === 'string' ? <EmptyState title={empty} /> : empty;
   const createRowProps: TableProps<Row>['onRow'] =
@@ -49,8 +50,8 @@ export function DataTable<Row extends object>({
       <Table<Row>
         rowKey="id"
         pagination={false}
-        scroll={{ x: true }}
-        showHeader={Boolean(tableProps.dataSource?.length)}
+        scroll={hasRows ? { x: true } : undefined}
+        showHeader={hasRows}
         locale={{ emptyText: emptyState }}
         onRow={createRowProps}
         {...tableProps}
@@ -60,14 +61,18 @@ export function DataTable<Row extends object>({
   );
 }
 
+/** From `api.useInfiniteQuery(method, path, init, CURSOR_PAGING)`. */
+export interface PagedQuery<Row> extends QueryResult<{
+  pages: { items: Row[] }[];
+}> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isPlaceholderData: boolean;
+  fetchNextPage(): unknown;
+}
+
 interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'dataSource'> {
-  /** From `api.useInfiniteQuery(method, path, init, CURSOR_PAGING)`. */
-  query: QueryResult<{ pages: { items: Row[] }[] }> & {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    isPlaceholderData: boolean;
-    fetchNextPage(): unknown;
-  };
+  query: PagedQuery<Row>;
 }
 
 export function PagedTable<Row extends object>({

@@ -1,5 +1,6 @@
 import { Alert } from 'antd';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../api/errors';
 import { getErrorMessage } from '../i18n/messages';
@@ -10,6 +11,7 @@ interface ErrorAlertProps {
 }
 
 export function ErrorAlert({ error, action }: ErrorAlertProps): ReactNode {
+  const { t } = useTranslation();
   if (!error) {
     return null;
   }
@@ -21,7 +23,11 @@ export function ErrorAlert({ error, action }: ErrorAlertProps): ReactNode {
       type="error"
       showIcon
       title={getErrorMessage(error)}
-      description={isInvalidField ? error.message : action}
+      description={
+        isInvalidField
+          ? t('common.invalidFieldPath', { path: error.field })
+          : action
+      }
       style={{ marginBottom: 16 }}
     />
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '../api/queryClient';
+import styles from './FormModal.module.css';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import {
   useFormSubmission,
@@ -53,6 +54,7 @@ export function FormModal<Values>({
       centered
       title={title}
       width={width}
+      classNames={{ body: styles.body }}
       okText={submitLabel ?? t('common.save')}
       cancelText={isDestructive ? t('common.back') : t('common.cancel')}
       okButtonProps={{

@@ -2,6 +2,7 @@ import { Form, Input } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LANGUAGE_OPTIONS } from '../i18n';
 import {
   createTextRules,
   MAX_NAME_LENGTH,
@@ -26,14 +27,13 @@ export function LocalizedTextField({
   isRequired = true,
 }: LocalizedTextFieldProps): ReactNode {
   const { t } = useTranslation();
-  const languageNames = { ja: t('common.japanese'), en: t('common.english') };
   return (
     <div className="field-row">
-      {Object.entries(languageNames).map(([language, languageName]) => (
+      {LANGUAGE_OPTIONS.map(({ value: language }) => (
         <Form.Item
           key={language}
           name={[name, language].flat()}
-          label={`${label} (${languageName})`}
+          label={t(`common.languageLabels.${language}`, { label })}
           rules={createTextRules(maxLength, isRequired)}
         >
           {rowCount ? (

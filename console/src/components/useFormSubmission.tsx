@@ -12,7 +12,7 @@ export interface FormSubmissionOptions<Values> {
   /** Values without a field, such as `version`, reach `onSubmit` as they were when editing began. */
   initialValues?: Partial<Values>;
   /** Rejects with the API's error. Every query is refetched after it resolves. */
-  onSubmit(values: Values): Promise<unknown>;
+  onSubmit(values: Values, form: FormInstance<Values>): Promise<unknown>;
   /** Defaults to "Saved"; `null` shows none. */
   successMessage?: string | null;
 }
@@ -58,7 +58,7 @@ export function useFormSubmission<Values>(
   const name = useId();
   const [formError, setFormError] = useState<unknown>(null);
   const mutation = useMutation({
-    mutationFn: onSubmit,
+    mutationFn: (values: Values) => onSubmit(values, form),
     onMutate: () => setFormError(null),
     onSuccess: () => {
       if (successMessage !== null) {

@@ -30,7 +30,7 @@ export function getErrorMessage(error: unknown): string {
     );
   }
   const defaultMessage = i18next.t('common.requestRefused', {
-    detail: error.message,
+    code: error.code,
   });
   return translateIdentifier(
     'errors',

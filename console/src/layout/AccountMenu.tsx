@@ -11,7 +11,7 @@ import { api } from '../api/client';
 import { selectLanguage } from '../i18n';
 import { getErrorMessage } from '../i18n/messages';
 import { clearToken } from '../session/token';
-import { localize } from '../utils/format';
+import { getLocalizedText } from '../utils/format';
 import styles from './ConsoleLayout.module.css';
 
 export function AccountMenu(): ReactNode {
@@ -26,8 +26,8 @@ export function AccountMenu(): ReactNode {
     {
       key: 'language',
       icon: <GlobalOutlined aria-hidden />,
-      label: localize({ ja: 'English', en: '日本語' }),
-      onClick: () => selectLanguage(localize({ ja: 'en', en: 'ja' })),
+      label: getLocalizedText({ ja: 'English', en: '日本語' }),
+      onClick: () => selectLanguage(getLocalizedText({ ja: 'en', en: 'ja' })),
     },
     {
       key: 'signOut',

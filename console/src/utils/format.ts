@@ -18,8 +18,12 @@ export function getLanguage(): keyof Localized {
   return i18next.resolvedLanguage === 'ja' ? 'ja' : 'en';
 }
 
-export function localize(text: Localized): string {
+export function getLocalizedText(text: Localized): string {
   return text[getLanguage()];
+}
+
+export function formatList(items: string[]): string {
+  return new Intl.ListFormat(getLanguage()).format(items);
 }
 
 export function formatYen(amountJpy: number): string {
@@ -35,8 +39,8 @@ export function getTodayInJapan(): string {
   return toJapanTime().format(DATE_FORMAT);
 }
 
-export function getDateDisplayFormat(): string {
-  return localize({ ja: 'YYYY/MM/DD', en: 'D MMM YYYY' });
+function getDateDisplayFormat(): string {
+  return getLocalizedText({ ja: 'YYYY/MM/DD', en: 'D MMM YYYY' });
 }
 
 /** `value` is a calendar date, or an instant whose date in Japan is shown. */
@@ -46,9 +50,15 @@ export function formatDate(value: string): string {
   return date.format(getDateDisplayFormat());
 }
 
+export function formatDateRange(fromDate: string, toDate: string): string {
+  return [fromDate, toDate]
+    .map(formatDate)
+    .join(getLocalizedText({ ja: '〜', en: ' – ' }));
+}
+
 export function formatDateWithWeekday(date: string): string {
   return dayjs(date).format(
-    localize({ ja: 'YYYY年M月D日（ddd）', en: 'ddd D MMM YYYY' }),
+    getLocalizedText({ ja: 'YYYY年M月D日（ddd）', en: 'ddd D MMM YYYY' }),
   );
 }
 

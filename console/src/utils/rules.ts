@@ -6,7 +6,7 @@ import { formatYen } from './format';
 export const MAX_NAME_LENGTH = 100;
 export const MAX_ADDRESS_LINE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
-export const MAX_AMOUNT_JPY = 1_000_000_000;
+const MAX_AMOUNT_JPY = 1_000_000_000;
 
 export const REQUIRED_RULES: FormRule[] = [{ required: true }];
 

@@ -11,7 +11,7 @@ import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { TextPair } from '../../components/TextPair';
 import { Thumbnail } from '../../components/Thumbnail';
-import { formatYen, localize } from '../../utils/format';
+import { formatYen, getLocalizedText } from '../../utils/format';
 import { createRecordOptions, ListingFields, NameField } from './fields';
 import { OfferStatus } from './OfferStatus';
 import { RowActions } from './RecordButtons';
@@ -98,8 +98,8 @@ export function AccessoriesPage(): ReactNode {
                 render: (_, { details }) => (
                   <Thumbnail imageKey={details.imageKey}>
                     <TextPair
-                      primary={localize(details.name)}
-                      secondary={localize(details.description)}
+                      primary={getLocalizedText(details.name)}
+                      secondary={getLocalizedText(details.description)}
                     />
                   </Thumbnail>
                 ),
@@ -124,7 +124,7 @@ export function AccessoriesPage(): ReactNode {
                   const params = { path: { id: accessory.id } };
                   return (
                     <RowActions<Schemas['AccessoryRecord']>
-                      name={localize(accessory.details.name)}
+                      name={getLocalizedText(accessory.details.name)}
                       initialValues={accessory}
                       onSubmit={body =>
                         client.PUT('/operator/accessories/{id}', {

@@ -2,7 +2,7 @@ import { Flex } from 'antd';
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/client';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import styles from './catalogue.module.css';
 
 export function ColourLabel({
@@ -16,7 +16,7 @@ export function ColourLabel({
         className={styles.swatch}
         style={{ background: colour.details.hex }}
       />
-      {localize(colour.details.name)}
+      {getLocalizedText(colour.details.name)}
     </Flex>
   );
 }

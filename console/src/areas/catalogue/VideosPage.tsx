@@ -11,7 +11,7 @@ import { MediaUpload } from '../../components/MediaUpload';
 import { NumberInput } from '../../components/NumberInput';
 import { Page } from '../../components/Page';
 import { Thumbnail } from '../../components/Thumbnail';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 import { RowActions } from './RecordButtons';
 
@@ -49,7 +49,7 @@ export function VideosPage(): ReactNode {
             title: t('catalogue.videos.videoTitle'),
             render: (_, video) => (
               <Thumbnail imageKey={video.thumbKey} width={160}>
-                {localize(video.title)}
+                {getLocalizedText(video.title)}
               </Thumbnail>
             ),
           },
@@ -62,7 +62,7 @@ export function VideosPage(): ReactNode {
               const params = { path: { id: video.id } };
               return (
                 <RowActions<Schemas['VideoUpdate']>
-                  name={localize(video.title)}
+                  name={getLocalizedText(video.title)}
                   initialValues={{ version: video.version, details: video }}
                   onSubmit={body =>
                     client.PUT('/operator/videos/{id}', { params, body })

@@ -4,7 +4,7 @@ export const en = {
   isActiveHint: 'Turn off to hide it in the app.',
   sortOrder: 'Display order',
   sortOrderHint: 'Lower numbers come first.',
-  priceWithTax: 'Price with tax',
+  priceWithTax: 'Price (incl. tax)',
   deleteTitle: 'Delete {{name}}?',
   deleteDescription: 'This cannot be undone.',
   usedBy: {
@@ -31,7 +31,7 @@ export const en = {
       'Add a model, then its grades and colours, and publish their prices.',
     tagline: 'Tagline',
     bodyType: 'Body type',
-    startingPrice: 'From, with tax',
+    startingPrice: 'From (incl. tax)',
     notOfferedHint:
       'The app shows this model once a grade, a body colour and an interior colour have published prices.',
   },
@@ -113,7 +113,7 @@ export const en = {
     empty: 'No colours yet. A model needs at least one of each kind.',
     hex: 'Swatch',
     finish: 'Finish',
-    surcharge: 'Surcharge with tax',
+    surcharge: 'Surcharge (incl. tax)',
   },
   finishes: {
     solid: 'Solid',
@@ -155,6 +155,8 @@ export const en = {
     upholstery: 'Materials that take the interior colour',
     gradeNodes: 'Parts shown only for {{name}}',
     unknownNames: 'Not in this file: {{names}}',
+    partlySaved:
+      'The 3D model was saved, but the parts of {{names}} were not. Save again to finish.',
     driverCamera: 'Driver’s seat camera',
     rearSeatCamera: 'Rear seat camera',
     hasCamera: 'Set this viewpoint',
@@ -179,7 +181,7 @@ export const en = {
     model: 'Fits',
     modelHint: 'This cannot be changed later.',
     allModels: 'All models',
-    price: 'Installed, with tax',
+    price: 'Installed (incl. tax)',
   },
   videos: {
     title: 'Videos',
@@ -208,6 +210,7 @@ export const en = {
     imported: 'Rows imported: {{rowCount}}',
     causes: {
       empty: 'The file has no rows.',
+      too_many_rows: 'The file has more than 200,000 rows.',
       encoding: 'The text is neither UTF-8 nor Shift_JIS.',
       columns:
         'The columns differ from Japan Post’s. Use the unzipped file as it was downloaded.',

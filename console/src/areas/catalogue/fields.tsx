@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/client';
 import { LocalizedTextField } from '../../components/LocalizedTextField';
 import { NumberInput } from '../../components/NumberInput';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 
 const MAX_SORT_ORDER = 65_535;
@@ -47,6 +47,6 @@ export function createRecordOptions(
 ): { value: string; label: string }[] {
   return records.map(({ id, details }) => ({
     value: id,
-    label: localize(details.name),
+    label: getLocalizedText(details.name),
   }));
 }

@@ -6,7 +6,7 @@ export const ja: typeof en = {
   isActiveHint: 'オフにするとアプリに表示されません。',
   sortOrder: '表示順',
   sortOrderHint: '小さい数字から順に表示されます。',
-  priceWithTax: '税込価格',
+  priceWithTax: '価格（税込）',
   deleteTitle: '「{{name}}」を削除しますか？',
   deleteDescription: 'この操作は取り消せません。',
   usedBy: {
@@ -160,6 +160,8 @@ export const ja: typeof en = {
     upholstery: 'インテリアカラーを反映するマテリアル',
     gradeNodes: '{{name}}でのみ表示するパーツ',
     unknownNames: 'このファイルにありません：{{names}}',
+    partlySaved:
+      '3Dモデルは保存しましたが、{{names}}のパーツは保存できていません。もう一度保存してください。',
     driverCamera: '運転席のカメラ',
     rearSeatCamera: '後席のカメラ',
     hasCamera: 'この視点を設定する',
@@ -211,6 +213,7 @@ export const ja: typeof en = {
     imported: '{{rowCount}}行を取り込みました',
     causes: {
       empty: 'ファイルにデータがありません。',
+      too_many_rows: 'ファイルが200,000行を超えています。',
       encoding: '文字コードがUTF-8でもShift_JISでもありません。',
       columns:
         '列が日本郵便の形式と異なります。解凍したファイルをそのまま使ってください。',

@@ -1,6 +1,6 @@
-import { api, client, type Schemas } from '../../api/client';
+import { api, client, getData, type Schemas } from '../../api/client';
 import type { QueryResult } from '../../components/QueryState';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 
 const SORT_ORDER_STEP = 10;
 
@@ -51,7 +51,7 @@ export function getModelName(
   modelId: string | null,
 ): string | undefined {
   const model = records.models.find(({ id }) => id === modelId);
-  return model && localize(model.details.name);
+  return model && getLocalizedText(model.details.name);
 }
 
 export function getNextSortOrder(
@@ -67,20 +67,24 @@ export function updateModel({
   id,
   version,
   details,
-}: Schemas['ModelRecord']): Promise<unknown> {
-  return client.PUT('/operator/models/{id}', {
-    params: { path: { id } },
-    body: { version, details },
-  });
+}: Schemas['ModelRecord']): Promise<{ version: number }> {
+  return getData(
+    client.PUT('/operator/models/{id}', {
+      params: { path: { id } },
+      body: { version, details },
+    }),
+  );
 }
 
 export function updateGrade({
   id,
   version,
   details,
-}: Schemas['GradeRecord']): Promise<unknown> {
-  return client.PUT('/operator/grades/{id}', {
-    params: { path: { id } },
-    body: { version, details },
-  });
+}: Schemas['GradeRecord']): Promise<{ version: number }> {
+  return getData(
+    client.PUT('/operator/grades/{id}', {
+      params: { path: { id } },
+      body: { version, details },
+    }),
+  );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/client';
 import { getPublicMediaUrl } from '../../api/files';
 import { TextPair } from '../../components/TextPair';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 
 interface CarSummaryProps {
   car: Schemas['CarDescription'];
@@ -27,8 +27,8 @@ export function CarSummary({ car, imageWidth }: CarSummaryProps): ReactNode {
         />
       )}
       <TextPair
-        primary={`${localize(car.modelName)} ${localize(car.gradeName)}`}
-        secondary={`${localize(car.bodyColour.name)} / ${localize(car.interiorColour.name)}`}
+        primary={`${getLocalizedText(car.modelName)} ${getLocalizedText(car.gradeName)}`}
+        secondary={`${getLocalizedText(car.bodyColour.name)} / ${getLocalizedText(car.interiorColour.name)}`}
       />
     </Flex>
   );

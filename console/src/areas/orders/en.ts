@@ -114,7 +114,7 @@ export const en = {
     schedule: 'Schedule delivery',
     reschedule: 'Reschedule',
     description: 'The customer is told in the app and by email.',
-    earliest: 'From {{date}}',
+    earliest: '{{date}} or later.',
     success: 'Delivery date saved',
   },
   deliver: {

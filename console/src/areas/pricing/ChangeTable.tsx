@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/client';
 import { DataTable } from '../../components/DataTable';
 import { StatusTag } from '../../components/StatusTag';
 import { TextPair } from '../../components/TextPair';
-import { formatYen, localize } from '../../utils/format';
+import { formatYen, getLocalizedText } from '../../utils/format';
 import { formatDifference } from './format';
 
 const PAGE_SIZE = 20;
@@ -75,7 +75,7 @@ export function ChangeTable({
       columns={[
         {
           title: t('pricing.changes.item'),
-          render: (_, { label }) => localize(label),
+          render: (_, { label }) => getLocalizedText(label),
         },
         {
           title: t('pricing.changes.before'),

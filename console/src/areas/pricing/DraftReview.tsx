@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../api/client';
 import { FormButton } from '../../components/FormModal';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { ChangeTable } from './ChangeTable';
 import type { DraftProps } from './DraftForm';
 import { formatRate } from './format';
@@ -38,7 +38,7 @@ export function DraftReview({ draft, records }: DraftProps): ReactNode {
           type="warning"
           showIcon
           title={t(`pricing.issues.${kind}`)}
-          description={names.map(localize).join(' / ')}
+          description={names.map(getLocalizedText).join(' / ')}
         />
       ))}
       {hasChanges && previousRate !== prices.annualRateBasisPoints && (

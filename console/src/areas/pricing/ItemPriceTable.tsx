@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/client';
 import { DataTable } from '../../components/DataTable';
 import { YenInput } from '../../components/YenInput';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { createYenRules } from '../../utils/rules';
 import { ColourLabel } from '../catalogue/ColourLabel';
 import { OfferStatus } from '../catalogue/OfferStatus';
@@ -59,7 +59,7 @@ export function ItemPriceTable({
         rules={[requiredRule, rangeRule]}
       >
         <YenInput
-          aria-label={`${formatModel(item)} ${localize(item.details.name)}: ${t(`pricing.amounts.${amountName}`)}`}
+          aria-label={`${formatModel(item)} ${getLocalizedText(item.details.name)}: ${t(`pricing.amounts.${amountName}`)}`}
         />
       </Form.Item>
     );
@@ -84,7 +84,7 @@ export function ItemPriceTable({
               {'hex' in item.details ? (
                 <ColourLabel colour={item as Schemas['ColourRecord']} />
               ) : (
-                localize(item.details.name)
+                getLocalizedText(item.details.name)
               )}
               {!item.details.isActive && <OfferStatus record={item} />}
             </Flex>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
-import { formatYen, localize } from '../../utils/format';
+import { formatYen, getLocalizedText } from '../../utils/format';
 import { listPrefectureOptions } from '../../utils/prefectures';
 import { selectModelRecords } from '../catalogue/records';
 import type { DraftProps } from './DraftForm';
@@ -23,7 +23,7 @@ export function SampleQuote({ draft, records }: DraftProps): ReactNode {
       )
       .map(({ id, details }) => ({
         value: id,
-        label: `${localize(model.details.name)} ${localize(details.name)}`,
+        label: `${getLocalizedText(model.details.name)} ${getLocalizedText(details.name)}`,
       })),
   );
   const [gradeId, setGradeId] = useState(gradeOptions[0]?.value);
@@ -73,7 +73,7 @@ function SampleQuoteLines(parameters: {
           {lines.map(({ key, label, amountJpy }) => (
             <AmountRow
               key={key}
-              label={localize(label)}
+              label={getLocalizedText(label)}
               amount={formatYen(amountJpy)}
             />
           ))}

@@ -42,7 +42,7 @@ export const en = {
   },
   review: {
     title: 'Review and publish',
-    changes: 'Changes, with tax',
+    changes: 'Changes (incl. tax)',
     noChanges: 'The draft is the same as the live version',
     noAmountChanges: 'No amounts changed',
     rateChange: 'Annual rate: {{previousRate}} → {{rate}}',
@@ -79,7 +79,7 @@ export const en = {
     version: 'Version',
     publishedAt: 'Published',
     operator: 'By',
-    changes: 'Changes from the preceding version, with tax',
+    changes: 'Changes from the preceding version (incl. tax)',
   },
   errors: {
     price_table_incomplete:

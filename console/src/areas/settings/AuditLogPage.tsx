@@ -7,10 +7,13 @@ import { api, CURSOR_PAGING, type Schemas } from '../../api/client';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { getAuditActionLabel } from '../../i18n/messages';
-import { formatDateTime, localize } from '../../utils/format';
+import { formatDateTime, getLocalizedText } from '../../utils/format';
 import { useSearchParameter } from '../../utils/useSearchParameter';
 
 type AuditEntry = Schemas['Page_AuditEntry']['items'][number];
+
+// A version 7 UUID begins with its timestamp, so only its end distinguishes it.
+const UUID_SUFFIX_PATTERN = /-[0-9a-f]{4}([0-9a-f]{8})\b/;
 
 function renderDetails({ subject, details }: AuditEntry): ReactNode {
   return (
@@ -22,12 +25,20 @@ function renderDetails({ subject, details }: AuditEntry): ReactNode {
   );
 }
 
-/** Many subjects are identifiers, so a name in the details is shown in their place. */
-function getSubjectName({ subject, details }: AuditEntry): string {
+/** Many subjects are identifiers. A name in the details replaces one; otherwise it is abbreviated. */
+function renderSubject({ subject, details }: AuditEntry): ReactNode {
   const { name } = (details ?? {}) as {
     name?: string | Schemas['LocalizedText'];
   };
-  return typeof name === 'object' && name ? localize(name) : (name ?? subject);
+  if (name) {
+    return typeof name === 'string' ? name : getLocalizedText(name);
+  }
+  const shortId = UUID_SUFFIX_PATTERN.exec(subject)?.[1];
+  return shortId ? (
+    <Typography.Text type="secondary">ID {shortId}</Typography.Text>
+  ) : (
+    subject
+  );
 }
 
 export function AuditLogPage(): ReactNode {
@@ -82,7 +93,7 @@ export function AuditLogPage(): ReactNode {
           },
           {
             title: t('settings.auditLog.subject'),
-            render: (_, entry) => getSubjectName(entry),
+            render: (_, entry) => renderSubject(entry),
           },
         ]}
       />

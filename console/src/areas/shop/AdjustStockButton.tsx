@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { client, type Schemas } from '../../api/client';
 import { ReasonButton } from '../../components/ConfirmButton';
 import { NumberInput } from '../../components/NumberInput';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { createRangeRule, REQUIRED_RULES } from '../../utils/rules';
 
 const MAX_STOCK = 1_000_000;
@@ -20,7 +20,7 @@ export function AdjustStockButton({
   return (
     <ReasonButton<Schemas['StockAdjustmentRequest']>
       label={t('shop.stock.adjust')}
-      title={localize(product.name)}
+      title={getLocalizedText(product.name)}
       description={t('shop.stock.description', { stock: product.stock })}
       buttonProps={{ size: 'small' }}
       initialValues={{ version: product.version }}

@@ -9,7 +9,7 @@ import { Page } from '../../components/Page';
 import { StatusTag } from '../../components/StatusTag';
 import { TextPair } from '../../components/TextPair';
 import { Thumbnail } from '../../components/Thumbnail';
-import { formatYen, localize } from '../../utils/format';
+import { formatYen, getLocalizedText } from '../../utils/format';
 import { RowActions } from '../catalogue/RecordButtons';
 import { AdjustStockButton } from './AdjustStockButton';
 import {
@@ -62,7 +62,7 @@ export function ProductsPage(): ReactNode {
             render: (_, { name, category, imageKeys }) => (
               <Thumbnail imageKey={imageKeys[0] ?? null}>
                 <TextPair
-                  primary={localize(name)}
+                  primary={getLocalizedText(name)}
                   secondary={t(`shop.categories.${category}`)}
                 />
               </Thumbnail>
@@ -104,7 +104,7 @@ function ProductActions({ product }: { product: Product }): ReactNode {
     <Flex gap={4} justify="end">
       <AdjustStockButton product={product} />
       <RowActions<ProductValues>
-        name={localize(product.name)}
+        name={getLocalizedText(product.name)}
         initialValues={product}
         onSubmit={values =>
           client.PUT('/operator/products/{id}', {

@@ -9,7 +9,7 @@ import {
   formatAddress,
   formatDateTime,
   formatYen,
-  localize,
+  getLocalizedText,
 } from '../../utils/format';
 import { AmountRow } from '../orders/detail/LinesCard';
 import styles from '../orders/detail/LinesCard.module.css';
@@ -80,7 +80,7 @@ export function ItemsCard({ order }: ShopOrderProps): ReactNode {
                       primary={
                         <Typography.Text
                           strong
-                        >{`${localize(name)} × ${quantity}`}</Typography.Text>
+                        >{`${getLocalizedText(name)} × ${quantity}`}</Typography.Text>
                       }
                       secondary={formatYen(priceJpy)}
                     />

@@ -47,7 +47,7 @@ export const ja: typeof en = {
     title: 'ショップの注文',
     description: '入金済みの注文を発送し、お届けまで管理します。',
     search: '注文番号・氏名・電話番号・メールアドレス（完全一致）',
-    empty: 'ショップの注文はまだありません。',
+    empty: 'ショップの注文はまだありません',
     items: '商品',
     destination: 'お届け先',
     carrier: '配送業者',
@@ -56,7 +56,7 @@ export const ja: typeof en = {
       '{{time}}までに支払いの手続きがない場合、自動的にキャンセルされます。',
   },
   status: {
-    awaiting_payment: '支払い待ち',
+    awaiting_payment: 'お支払い待ち',
     paid: '発送待ち',
     shipped: '発送済み',
     delivered: 'お届け済み',

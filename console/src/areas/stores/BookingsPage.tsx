@@ -11,7 +11,7 @@ import { TextPair } from '../../components/TextPair';
 import {
   formatDateWithWeekday,
   getTodayInJapan,
-  localize,
+  getLocalizedText,
 } from '../../utils/format';
 import { useSearchParameter } from '../../utils/useSearchParameter';
 import { DayNavigator } from './DayNavigator';
@@ -56,10 +56,10 @@ export function BookingsPage(): ReactNode {
               <TextPair
                 primary={
                   <Link to={`/stores/${details.storeId}?date=${date}`}>
-                    {localize(details.storeName)}
+                    {getLocalizedText(details.storeName)}
                   </Link>
                 }
-                secondary={localize(details.modelName)}
+                secondary={getLocalizedText(details.modelName)}
               />
             ),
           },
@@ -108,7 +108,7 @@ function AttendButton({ booking }: { booking: Booking }): ReactNode {
       description={[
         nameKanji,
         formatPeriod(details),
-        localize(details.storeName),
+        getLocalizedText(details.storeName),
       ]
         .filter(Boolean)
         .join(' · ')}

@@ -7,7 +7,7 @@ import { ConfirmButton } from '../../components/ConfirmButton';
 import { FormButton } from '../../components/FormModal';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { formatOpenDates } from './format';
 import { GenerateSlotsButton } from './GenerateSlotsButton';
 import { SlotTable } from './SlotTable';
@@ -29,8 +29,8 @@ export function StorePage(): ReactNode {
     <QueryState query={query}>
       {store => (
         <Page
-          title={localize(store.details.name)}
-          description={`${localize(store.details.address)} · ${formatOpenDates(store.details)}`}
+          title={getLocalizedText(store.details.name)}
+          description={`${getLocalizedText(store.details.address)} · ${formatOpenDates(store.details)}`}
           badge={<StoreStatusTag store={store.details} />}
           parent={{ label: t('stores.title'), path: '/stores' }}
           actions={
@@ -39,7 +39,7 @@ export function StorePage(): ReactNode {
                 isDestructive
                 label={t('common.delete')}
                 title={t('catalogue.deleteTitle', {
-                  name: localize(store.details.name),
+                  name: getLocalizedText(store.details.name),
                 })}
                 description={t('stores.deleteDescription')}
                 buttonProps={{ type: 'text' }}
@@ -49,7 +49,7 @@ export function StorePage(): ReactNode {
               <FormButton<Schemas['StoreUpdate']>
                 width={720}
                 label={t('common.edit')}
-                title={localize(store.details.name)}
+                title={getLocalizedText(store.details.name)}
                 description={t('stores.editDescription')}
                 initialValues={store}
                 onSubmit={body =>

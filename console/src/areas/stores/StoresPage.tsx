@@ -13,7 +13,7 @@ import { AddButton } from '../../components/AddButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { TextPair } from '../../components/TextPair';
-import { localize } from '../../utils/format';
+import { getLocalizedText } from '../../utils/format';
 import { getModelName, useRecordsQuery } from '../catalogue/records';
 import { formatOpenDates } from './format';
 import { StoreFields } from './StoreFields';
@@ -55,9 +55,11 @@ export function StoresPage(): ReactNode {
             render: (_, { id, details }) => (
               <TextPair
                 primary={
-                  <Link to={`/stores/${id}`}>{localize(details.name)}</Link>
+                  <Link to={`/stores/${id}`}>
+                    {getLocalizedText(details.name)}
+                  </Link>
                 }
-                secondary={localize(details.address)}
+                secondary={getLocalizedText(details.address)}
               />
             ),
           },

@@ -34,14 +34,14 @@ export const en = {
     capacity: 'Bookings per slot',
     booked: 'Booked',
     full: 'Full',
-    empty: 'No slots on this date.',
+    empty: 'No slots on this date',
     removeTitle: 'Remove the slot on {{time}}?',
     removeDescription:
       'Its bookings (now {{bookedCount}}) are cancelled, and each customer is told by email.',
   },
   bookings: {
     title: 'Bookings',
-    empty: 'No bookings on this date.',
+    empty: 'No bookings on this date',
     customer: 'Customer',
     contact: 'Contact',
     deletedAccount: 'Deleted account',

@@ -1,8 +1,8 @@
 import type { Schemas } from '../../api/client';
-import { formatDate, formatTime } from '../../utils/format';
+import { formatDateRange, formatTime } from '../../utils/format';
 
 export function formatOpenDates(store: Schemas['StoreDetails']): string {
-  return `${formatDate(store.openFromDate)} – ${formatDate(store.openToDate)}`;
+  return formatDateRange(store.openFromDate, store.openToDate);
 }
 
 export function formatPeriod(period: {

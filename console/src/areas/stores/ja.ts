@@ -36,14 +36,14 @@ export const ja: typeof en = {
     capacity: '1枠あたりの予約数',
     booked: '予約数',
     full: '満席',
-    empty: 'この日の試乗枠はありません。',
+    empty: 'この日の試乗枠はありません',
     removeTitle: '{{time}}の試乗枠を削除しますか？',
     removeDescription:
       'この枠の予約（現在{{bookedCount}}件）はキャンセルされ、お客様にメールでお知らせします。',
   },
   bookings: {
     title: '試乗予約',
-    empty: 'この日の予約はありません。',
+    empty: 'この日の予約はありません',
     customer: 'お客様',
     contact: '連絡先',
     deletedAccount: '退会済み',

@@ -9,7 +9,7 @@ import {
   formatDate,
   formatTime,
   formatYen,
-  localize,
+  getLocalizedText,
 } from '../../utils/format';
 import { getTargetPath } from '../orders/TargetLink';
 import { WORK_KINDS } from './workKinds';
@@ -48,7 +48,7 @@ export function WorkSectionCard({
           <TextPair
             primary={
               item.modelName
-                ? localize(item.modelName)
+                ? getLocalizedText(item.modelName)
                 : formatYen(item.amountJpy ?? 0)
             }
             secondary={(showsTime ? formatTime : formatDate)(item.pendingAt)}

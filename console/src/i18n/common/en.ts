@@ -1,8 +1,7 @@
 export const en = {
   productName: 'Ruri Console',
   language: 'Language',
-  japanese: 'Japanese',
-  english: 'English',
+  languageLabels: { ja: '{{label}} (Japanese)', en: '{{label}} (English)' },
   add: 'Add',
   edit: 'Edit',
   delete: 'Delete',
@@ -26,7 +25,8 @@ export const en = {
   exportCsv: 'Export CSV',
   networkError:
     'The server did not respond. Check your connection and try again.',
-  requestRefused: 'The request was refused: {{detail}}',
+  requestRefused: 'The request was refused (error code: {{code}}).',
+  invalidFieldPath: 'Field: {{path}}',
   email: 'Email address',
   phone: 'Phone number',
   accountMenu: 'Account menu',
@@ -78,6 +78,7 @@ export const en = {
   },
   notFoundPage: {
     title: 'This page does not exist',
+    message: 'Check the address',
     action: 'Go to the work queue',
   },
   crashPage: { title: 'This page could not be displayed' },

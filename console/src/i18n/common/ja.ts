@@ -3,8 +3,7 @@ import type { en } from './en';
 export const ja: typeof en = {
   productName: 'Ruriコンソール',
   language: '言語',
-  japanese: '日本語',
-  english: '英語',
+  languageLabels: { ja: '{{label}}（日本語）', en: '{{label}}（英語）' },
   add: '追加',
   edit: '編集',
   delete: '削除',
@@ -28,7 +27,9 @@ export const ja: typeof en = {
   exportCsv: 'CSV出力',
   networkError:
     'サーバーから応答がありません。通信環境を確認して、もう一度お試しください。',
-  requestRefused: 'この操作は受け付けられませんでした：{{detail}}',
+  requestRefused:
+    'この操作は受け付けられませんでした（エラーコード：{{code}}）。',
+  invalidFieldPath: '該当する項目：{{path}}',
   email: 'メールアドレス',
   phone: '電話番号',
   accountMenu: 'アカウントメニュー',
@@ -37,11 +38,11 @@ export const ja: typeof en = {
     tagline: '担当者コンソール',
     title: 'ログイン',
     description:
-      'ログイン用のリンクとコードをメールでお送りします。パスワードは不要です。',
-    sendLink: 'ログインリンクを送信',
+      'ログイン用のリンクと確認コードをメールでお送りします。パスワードは不要です。',
+    sendLink: 'ログイン用メールを送信',
     sentTitle: 'メールをご確認ください',
     sentDescription:
-      '{{email}} が担当者として登録されている場合、メールが届きます。15分以内にリンクを開くか、コードを入力してください。',
+      '{{email}} が担当者として登録されている場合、メールが届きます。15分以内にリンクを開くか、確認コードを入力してください。',
     code: '確認コード（6桁）',
     requestAgain: 'リンクを再発行する',
     linkDescription: 'この端末でコンソールにログインします。',
@@ -70,7 +71,7 @@ export const ja: typeof en = {
     yenRange: '{{min}}〜{{max}}の整数で入力してください。',
   },
   upload: {
-    choose: 'ファイルを選択またはドロップ',
+    choose: '選択またはドロップ',
     preview: 'アップロード済みのファイル',
     modelUploaded: '3Dモデル登録済み',
     pending: 'ファイルをアップロード中です。完了してから保存してください。',
@@ -81,6 +82,7 @@ export const ja: typeof en = {
   },
   notFoundPage: {
     title: 'ページが見つかりません',
+    message: 'URLをご確認ください',
     action: '対応待ちへ戻る',
   },
   crashPage: { title: 'ページを表示できませんでした' },
@@ -105,7 +107,7 @@ export const ja: typeof en = {
     sign_in_code_incorrect:
       '確認コードが正しくありません。あと{{remainingAttemptCount}}回入力できます。',
     sign_in_code_expired:
-      'このコードは無効になりました。リンクを再発行してください。',
+      'この確認コードは無効になりました。リンクを再発行してください。',
     malformed_request:
       'リクエストを読み取れませんでした。再読み込みしてお試しください。',
     invalid_field: '入力内容が正しくありません。',

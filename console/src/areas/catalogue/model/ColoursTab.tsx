@@ -6,7 +6,7 @@ import { client, type Schemas } from '../../../api/client';
 import { AddButton } from '../../../components/AddButton';
 import { DataTable } from '../../../components/DataTable';
 import { TextPair } from '../../../components/TextPair';
-import { formatYen, localize } from '../../../utils/format';
+import { formatYen, getLocalizedText } from '../../../utils/format';
 import { createOptions } from '../../../utils/options';
 import { ColourLabel } from '../ColourLabel';
 import { ListingFields, NameField } from '../fields';
@@ -141,7 +141,7 @@ function ColourTable({ modelId, kind, colours }: ColourTableProps): ReactNode {
             const params = { path: { id: colour.id } };
             return (
               <RowActions<Schemas['ColourRecord']>
-                name={localize(colour.details.name)}
+                name={getLocalizedText(colour.details.name)}
                 initialValues={colour}
                 onSubmit={body =>
                   client.PUT('/operator/colours/{id}', { params, body })

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/client';
+import { LANGUAGE_OPTIONS } from '../../../i18n';
 import { createOptions } from '../../../utils/options';
 import { createTextRules } from '../../../utils/rules';
 import styles from '../catalogue.module.css';
@@ -20,7 +21,6 @@ export function EquipmentFields(): ReactNode {
   const categoryOptions = createOptions(CATEGORIES, value =>
     t(`catalogue.equipment.categories.${value}`),
   );
-  const languageNames = { ja: t('common.japanese'), en: t('common.english') };
   return (
     <Form.List name={['details', 'equipment']}>
       {(fields, { add, remove }) => (
@@ -36,19 +36,23 @@ export function EquipmentFields(): ReactNode {
                   options={categoryOptions}
                 />
               </Form.Item>
-              {Object.entries(languageNames).map(([language, languageName]) => (
-                <Form.Item
-                  key={language}
-                  name={[index, 'name', language]}
-                  rules={createTextRules()}
-                >
-                  <Input
-                    lang={language}
-                    aria-label={`${t('catalogue.equipment.title')} (${languageName})`}
-                    placeholder={languageName}
-                  />
-                </Form.Item>
-              ))}
+              {LANGUAGE_OPTIONS.map(
+                ({ value: language, label: languageName }) => (
+                  <Form.Item
+                    key={language}
+                    name={[index, 'name', language]}
+                    rules={createTextRules()}
+                  >
+                    <Input
+                      lang={language}
+                      aria-label={t(`common.languageLabels.${language}`, {
+                        label: t('catalogue.equipment.title'),
+                      })}
+                      placeholder={languageName}
+                    />
+                  </Form.Item>
+                ),
+              )}
               <Button
                 type="text"
                 aria-label={t('common.remove')}

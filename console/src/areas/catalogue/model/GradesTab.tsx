@@ -5,7 +5,7 @@ import { client, type Schemas } from '../../../api/client';
 import { AddButton } from '../../../components/AddButton';
 import { DataTable } from '../../../components/DataTable';
 import { TextPair } from '../../../components/TextPair';
-import { formatYen, localize } from '../../../utils/format';
+import { formatYen, getLocalizedText } from '../../../utils/format';
 import { OfferStatus } from '../OfferStatus';
 import { RowActions } from '../RecordButtons';
 import {
@@ -69,8 +69,8 @@ export function GradesTab({ model, grades }: ModelRecords): ReactNode {
           title: t('common.name'),
           render: (_, { details }) => (
             <TextPair
-              primary={localize(details.name)}
-              secondary={localize(details.description)}
+              primary={getLocalizedText(details.name)}
+              secondary={getLocalizedText(details.description)}
             />
           ),
         },
@@ -105,7 +105,7 @@ export function GradesTab({ model, grades }: ModelRecords): ReactNode {
         {
           render: (_, grade) => (
             <RowActions<Schemas['GradeRecord']>
-              name={localize(grade.details.name)}
+              name={getLocalizedText(grade.details.name)}
               width={FORM_WIDTH}
               initialValues={grade}
               onSubmit={values =>

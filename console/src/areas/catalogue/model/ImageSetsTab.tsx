@@ -7,7 +7,7 @@ import type { Schemas } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
 import { MediaUpload } from '../../../components/MediaUpload';
 import { PageForm } from '../../../components/PageForm';
-import { localize } from '../../../utils/format';
+import { getLocalizedText } from '../../../utils/format';
 import styles from '../catalogue.module.css';
 import { ColourLabel } from '../ColourLabel';
 import { selectColours, updateModel, type ModelRecords } from '../records';
@@ -95,7 +95,7 @@ export function ImageSetsTab({
   }
   const exteriorTabs = grades.map(({ id, details }) => ({
     key: id,
-    label: localize(details.name),
+    label: getLocalizedText(details.name),
     children: <ImageGrid setId={id} colours={bodyColours} views={ANGLES} />,
   }));
   const interiorTab = {
@@ -159,7 +159,7 @@ function ImageGrid({ setId, colours, views }: ImageGridProps): ReactNode {
                   <MediaUpload
                     width={208}
                     height={130}
-                    label={`${localize(colour.details.name)}, ${t(`catalogue.views.${view}`)}`}
+                    label={`${getLocalizedText(colour.details.name)}, ${t(`catalogue.views.${view}`)}`}
                   />
                 </Form.Item>
               </td>

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { PageForm } from '../../../components/PageForm';
 import { QueryState } from '../../../components/QueryState';
-import { localize } from '../../../utils/format';
+import { getLocalizedText } from '../../../utils/format';
 import { useSearchParameter } from '../../../utils/useSearchParameter';
 import { OfferStatus } from '../OfferStatus';
 import { DeleteButton } from '../RecordButtons';
@@ -59,13 +59,17 @@ export function ModelPage(): ReactNode {
 
   return (
     <Page
-      title={model ? localize(model.details.name) : t('catalogue.models.title')}
+      title={
+        model
+          ? getLocalizedText(model.details.name)
+          : t('catalogue.models.title')
+      }
       parent={{ label: t('catalogue.models.title'), path: '/models' }}
       badge={model && <OfferStatus record={model} />}
       actions={
         model && (
           <DeleteButton
-            name={localize(model.details.name)}
+            name={getLocalizedText(model.details.name)}
             size="middle"
             onDelete={() => deleteModel(model.id)}
           />

@@ -12,7 +12,7 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { TextPair } from '../../../components/TextPair';
 import { Thumbnail } from '../../../components/Thumbnail';
-import { formatYen, localize } from '../../../utils/format';
+import { formatYen, getLocalizedText } from '../../../utils/format';
 import { OfferStatus } from '../OfferStatus';
 import {
   getNextSortOrder,
@@ -84,10 +84,10 @@ export function ModelsPage(): ReactNode {
                     <TextPair
                       primary={
                         <Link to={`/models/${id}`}>
-                          {localize(details.name)}
+                          {getLocalizedText(details.name)}
                         </Link>
                       }
-                      secondary={localize(details.tagline)}
+                      secondary={getLocalizedText(details.tagline)}
                     />
                   </Thumbnail>
                 ),
@@ -101,7 +101,7 @@ export function ModelsPage(): ReactNode {
                 title: t('catalogue.grades.title'),
                 render: (_, { grades }) =>
                   grades
-                    .map(({ details }) => localize(details.name))
+                    .map(({ details }) => getLocalizedText(details.name))
                     .join(' / ') || '—',
               },
               {

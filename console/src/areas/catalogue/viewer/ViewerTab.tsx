@@ -1,24 +1,20 @@
-import { Card, Col, Form, Row, Select } from 'antd';
+import { Alert, Card, Col, Form, Row, Select } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../../api/client';
 import { MediaUpload } from '../../../components/MediaUpload';
 import { PageForm } from '../../../components/PageForm';
-import { localize } from '../../../utils/format';
-import { updateGrade, updateModel, type ModelRecords } from '../records';
+import { formatList, getLocalizedText } from '../../../utils/format';
+import type { ModelRecords } from '../records';
 import { CameraInput } from './CameraInput';
+import {
+  listUnsavedGrades,
+  saveViewer,
+  type ViewerDefinition,
+  type ViewerValues,
+} from './saveViewer';
 import type { GlbNames } from './ViewerFrame';
 import { ViewerPreview } from './ViewerPreview';
-
-type ViewerDefinition = Omit<Schemas['ViewerModel'], 'glbKey'>;
-
-interface ViewerValues {
-  model: Schemas['ModelRecord'];
-  glbKey: string | null;
-  definition: ViewerDefinition;
-  grades: Schemas['GradeRecord'][];
-}
 
 const EMPTY_DEFINITION: ViewerDefinition = {
   paintMaterialNames: [],
@@ -29,30 +25,6 @@ const EMPTY_DEFINITION: ViewerDefinition = {
 
 export function ViewerTab({ model, grades, colours }: ModelRecords): ReactNode {
   const { viewer } = model.details;
-
-  async function saveViewer({
-    model: record,
-    glbKey,
-    definition,
-    grades: editedGrades,
-  }: ViewerValues): Promise<void> {
-    const details = {
-      ...record.details,
-      viewer: glbKey ? { ...definition, glbKey } : null,
-    };
-    await updateModel({ ...record, details });
-    for (const grade of editedGrades) {
-      const storedNames = grades.find(({ id }) => id === grade.id)?.details
-        .viewerNodeNames;
-      if (
-        JSON.stringify(storedNames) !==
-        JSON.stringify(grade.details.viewerNodeNames)
-      ) {
-        await updateGrade(grade);
-      }
-    }
-  }
-
   return (
     <Card>
       <PageForm
@@ -61,25 +33,49 @@ export function ViewerTab({ model, grades, colours }: ModelRecords): ReactNode {
           grades,
           glbKey: viewer?.glbKey ?? null,
           definition: viewer ?? EMPTY_DEFINITION,
+          savedNodeNames: grades.map(({ details }) => details.viewerNodeNames),
+          isPartlySaved: false,
         }}
         onSubmit={saveViewer}
       >
         <ViewerEditor colours={colours} />
+        <PartialSaveAlert />
       </PageForm>
     </Card>
   );
 }
 
-function ViewerEditor({ colours }: Pick<ModelRecords, 'colours'>): ReactNode {
-  const { t } = useTranslation();
-  const form = Form.useFormInstance<ViewerValues>();
-  const values = Form.useWatch((allValues: ViewerValues) => allValues, {
-    form,
+/** The result is empty during the first render. */
+function useViewerValues(): ViewerValues {
+  return Form.useWatch((allValues: ViewerValues) => allValues, {
+    form: Form.useFormInstance<ViewerValues>(),
     preserve: true,
   });
+}
+
+function PartialSaveAlert(): ReactNode {
+  const { t } = useTranslation();
+  const values = useViewerValues();
+  const unsavedGrades = values.isPartlySaved ? listUnsavedGrades(values) : [];
+  const names = formatList(
+    unsavedGrades.map(({ details }) => getLocalizedText(details.name)),
+  );
+  return (
+    names && (
+      <Alert
+        type="warning"
+        showIcon
+        title={t('catalogue.viewer.partlySaved', { names })}
+        style={{ marginBottom: 16 }}
+      />
+    )
+  );
+}
+
+function ViewerEditor({ colours }: Pick<ModelRecords, 'colours'>): ReactNode {
+  const { t } = useTranslation();
+  const { glbKey, definition, grades } = useViewerValues();
   const [names, setNames] = useState<GlbNames>();
-  const { glbKey, definition, grades } =
-    values ?? (form.getFieldsValue(true) as ViewerValues);
   return (
     <Row gutter={32}>
       <Col xs={24} xl={10}>
@@ -112,7 +108,7 @@ function ViewerEditor({ colours }: Pick<ModelRecords, 'colours'>): ReactNode {
                 key={id}
                 name={['grades', index, 'details', 'viewerNodeNames']}
                 label={t('catalogue.viewer.gradeNodes', {
-                  name: localize(details.name),
+                  name: getLocalizedText(details.name),
                 })}
                 knownNames={names?.nodeNames}
               />

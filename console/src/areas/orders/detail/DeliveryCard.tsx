@@ -2,7 +2,12 @@ import { Card, Descriptions, Typography } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatAddress, formatDateWithWeekday } from '../../../utils/format';
+import { getPrefectureName } from '../../../../../src/utils/prefectures';
+import {
+  formatAddress,
+  formatDateWithWeekday,
+  getLanguage,
+} from '../../../utils/format';
 import { EditDeliveryButton } from './EditDeliveryButton';
 import type { OrderProps } from './types';
 
@@ -44,7 +49,12 @@ export function DeliveryCard({ order }: OrderProps): ReactNode {
         />
       ) : (
         <Typography.Text type="secondary">
-          {t('orders.delivery.empty', { prefecture: order.quotedPrefecture })}
+          {t('orders.delivery.empty', {
+            prefecture: getPrefectureName(
+              order.quotedPrefecture,
+              getLanguage(),
+            ),
+          })}
         </Typography.Text>
       )}
     </Card>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextPair } from '../../../components/TextPair';
-import { formatYen, localize } from '../../../utils/format';
+import { formatYen, getLocalizedText } from '../../../utils/format';
 import { CarSummary } from '../CarSummary';
 import styles from './LinesCard.module.css';
 import type { OrderProps } from './types';
@@ -39,7 +39,7 @@ export function LinesCard({ order }: OrderProps): ReactNode {
           {order.lines.map(line => (
             <AmountRow
               key={line.key}
-              label={localize(line.label)}
+              label={getLocalizedText(line.label)}
               amountJpy={line.amountJpy}
             />
           ))}

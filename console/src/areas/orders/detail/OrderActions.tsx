@@ -30,7 +30,11 @@ export function OrderActions({ order }: OrderProps): ReactNode {
         <ReasonButton
           isDestructive
           label={t('orders.cancel.label')}
-          description={cancellationEffects.filter(Boolean).join(' ')}
+          description={
+            <span className="multiline">
+              {cancellationEffects.filter(Boolean).join('\n')}
+            </span>
+          }
           successMessage={t('orders.cancel.success')}
           onSubmit={body =>
             client.POST('/operator/orders/{id}/cancellation', { params, body })

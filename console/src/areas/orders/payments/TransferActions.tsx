@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { client, type Schemas } from '../../../api/client';
 import { ConfirmButton } from '../../../components/ConfirmButton';
-import { formatDate } from '../../../utils/format';
+import { formatDate, formatYen } from '../../../utils/format';
 
 interface PaymentProps {
   payment: Schemas['Payment'];
@@ -38,6 +38,14 @@ export function TransferActions({
 }: PaymentProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const params = { path: { id: payment.id } };
+  const summary = (
+    <Typography.Text strong>
+      {t('orders.transfers.summary', {
+        referenceNumber: payment.referenceNumber,
+        amount: formatYen(payment.remainingJpy),
+      })}
+    </Typography.Text>
+  );
   return (
     <Flex gap={8} justify="end">
       {children}
@@ -49,7 +57,9 @@ export function TransferActions({
         onSubmit={() =>
           client.POST('/operator/payments/{id}/extension', { params })
         }
-      />
+      >
+        {summary}
+      </ConfirmButton>
       <ConfirmButton
         isDestructive
         label={t('orders.transfers.cancel')}
@@ -60,7 +70,9 @@ export function TransferActions({
         onSubmit={() =>
           client.POST('/operator/payments/{id}/cancellation', { params })
         }
-      />
+      >
+        {summary}
+      </ConfirmButton>
     </Flex>
   );
 }

@@ -79,6 +79,7 @@ export const en = {
     payer: 'Payer and reference number',
     deadline: 'Deadline',
     empty: 'No transfers are waiting',
+    summary: 'Reference number {{referenceNumber}}, {{amount}} remaining',
     extend: 'Extend',
     extendTitle: 'Extend the deadline',
     extendDescription:
@@ -106,6 +107,7 @@ export const en = {
     decideTitle: 'Decide the refund of {{amount}}',
     decideDescription:
       'Follow the terms of the contract. The decision is final, and the customer is told.',
+    confirm: 'Confirm decision',
     full: 'Refund in full',
     partial: 'Refund a part',
     none: 'Decline',

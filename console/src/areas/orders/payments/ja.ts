@@ -80,6 +80,7 @@ export const ja: typeof en = {
     payer: '振込依頼人名・照会番号',
     deadline: '振込期限',
     empty: '該当する振込はありません',
+    summary: '照会番号 {{referenceNumber}}、請求残額 {{amount}}',
     extend: '延長',
     extendTitle: '振込期限を延長',
     extendDescription:
@@ -93,7 +94,7 @@ export const ja: typeof en = {
     label: '振込済みにする',
     description:
       '{{amount}}を振り込んだ後に記録してください。お客様にはメールでお知らせします。',
-    account: '振込先口座',
+    account: '受取口座',
     noAccount: '口座未登録',
     date: '振込日',
     success: '振込を記録しました',
@@ -107,6 +108,7 @@ export const ja: typeof en = {
     decideTitle: '{{amount}}の返金を判断',
     decideDescription:
       '契約の条件に沿って判断してください。決定後は変更できず、お客様にお知らせします。',
+    confirm: '決定する',
     full: '全額を返金',
     partial: '一部を返金',
     none: '返金しない',

@@ -41,6 +41,7 @@ export function DecideRefundButton({
       title={t('orders.refunds.decideTitle', {
         amount: formatYen(refund.amountJpy),
       })}
+      submitLabel={t('orders.refunds.confirm')}
       description={t('orders.refunds.decideDescription')}
       buttonProps={{ size: 'small', type: 'primary' }}
       initialValues={{ decision: 'full', expectedAmountJpy: refund.amountJpy }}

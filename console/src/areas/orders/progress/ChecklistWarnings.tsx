@@ -2,6 +2,7 @@ import { Alert } from 'antd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatList } from '../../../utils/format';
 import type { OrderProps } from '../detail/types';
 import { getOutcome } from './InspectionCards';
 
@@ -33,7 +34,7 @@ export function DocumentsWarning({ order }: OrderProps): ReactNode {
     missingNames.length > 0 && (
       <Warning
         title={t('orders.registration.missing', {
-          names: missingNames.join(' · '),
+          names: formatList(missingNames),
         })}
         description={t('orders.registration.missingDescription')}
       />

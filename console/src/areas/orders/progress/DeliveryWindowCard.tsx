@@ -6,23 +6,29 @@ import { client, type Schemas } from '../../../api/client';
 import { ReasonButton } from '../../../components/ConfirmButton';
 import { DateInput } from '../../../components/DateInput';
 import { TextPair } from '../../../components/TextPair';
-import { formatDate, formatDateTime } from '../../../utils/format';
+import { formatDateRange, formatDateTime } from '../../../utils/format';
 import { REQUIRED_RULES } from '../../../utils/rules';
 import type { OrderProps } from '../detail/types';
+
+/** In these statuses the last estimate is only history. */
+const SUPERSEDING_STATUSES: Schemas['OrderStatus'][] = [
+  'delivery_scheduled',
+  'delivered',
+  'cancelled',
+];
 
 export function DeliveryWindowCard({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const items = order.deliveryWindows.toReversed().map((window, index) => {
-    const dates = t('orders.window.dates', {
-      fromDate: formatDate(window.fromDate),
-      toDate: formatDate(window.toDate),
-    });
+    const dates = formatDateRange(window.fromDate, window.toDate);
+    const isCurrent =
+      index === 0 && !SUPERSEDING_STATUSES.includes(order.status);
     return {
-      color: index === 0 ? 'blue' : 'gray',
+      color: isCurrent ? 'blue' : 'gray',
       content: (
         <>
           <TextPair
-            primary={index === 0 ? <strong>{dates}</strong> : dates}
+            primary={isCurrent ? <strong>{dates}</strong> : dates}
             secondary={formatDateTime(window.createdAt)}
           />
           <span className="multiline">
@@ -54,6 +60,7 @@ function ChangeWindowButton({ order }: OrderProps): ReactNode {
   return (
     <ReasonButton<Schemas['DeliveryWindowRequest']>
       label={t('orders.window.change')}
+      title={t('orders.window.changeTitle')}
       description={t('orders.window.description')}
       successMessage={t('orders.window.success')}
       buttonProps={{ size: 'small' }}

@@ -88,7 +88,9 @@ function ResolveButton({
     <FormButton<Schemas['DefectResolutionRequest']>
       label={t('orders.inspection.resolve')}
       submitLabel={t('orders.inspection.resolve')}
-      title={t(`orders.inspection.items.${result.item}`)}
+      title={t('orders.inspection.resolveTitle', {
+        name: t(`orders.inspection.items.${result.item}`),
+      })}
       description={<span className="multiline">{result.note}</span>}
       successMessage={t('orders.inspection.success')}
       buttonProps={{ size: 'small' }}

@@ -75,13 +75,13 @@ function DocumentActions({
 }: OrderProps & { document: RegistrationDocument }): ReactNode {
   const { t } = useTranslation();
   const params = { path: { id: order.id, kind } };
-  const title = t(`orders.registration.kinds.${kind}`);
+  const name = t(`orders.registration.kinds.${kind}`);
   return (
     <Flex gap={8} justify="end">
       {status !== 'received' && (
         <ConfirmButton
           label={t('orders.registration.receive')}
-          title={title}
+          title={t('orders.registration.receiveTitle', { name })}
           description={t(`orders.registration.checks.${kind}`)}
           successMessage={t('orders.registration.receiveSuccess')}
           buttonProps={{ size: 'small' }}
@@ -97,7 +97,7 @@ function DocumentActions({
         <ReasonButton
           isDestructive
           label={t('orders.registration.return')}
-          title={title}
+          title={t('orders.registration.returnTitle', { name })}
           description={t('orders.registration.returnDescription')}
           successMessage={t('orders.registration.returnSuccess')}
           buttonProps={{ size: 'small' }}

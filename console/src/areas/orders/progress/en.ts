@@ -3,9 +3,9 @@ export const en = {
   allTasks: 'Any task',
   window: {
     title: 'Estimated delivery',
-    dates: '{{fromDate}} – {{toDate}}',
     first: 'From the grade’s lead time',
     change: 'Change estimate',
+    changeTitle: 'Change the estimated delivery',
     description:
       'The customer sees the old dates, the new dates and your reason, in the app and by email.',
     fromDate: 'Earliest date',
@@ -36,8 +36,10 @@ export const en = {
       returned: 'Returned',
     },
     receive: 'Receive',
+    receiveTitle: 'Receive: {{name}}',
     receiveSuccess: 'Document received',
     return: 'Return',
+    returnTitle: 'Return: {{name}}',
     returnDescription:
       'The customer sees your reason, and has at least 14 days to send the document again.',
     returnSuccess: 'Document returned',
@@ -61,6 +63,7 @@ export const en = {
     },
     outcomes: { passed: 'OK', defect: 'Defect', resolved: 'Resolved' },
     resolve: 'Resolve',
+    resolveTitle: 'Resolve the defect: {{name}}',
     resolution: 'What was done',
     success: 'Defect resolved',
     missing: 'The customer has not inspected the car',

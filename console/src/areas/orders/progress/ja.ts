@@ -5,9 +5,9 @@ export const ja: typeof en = {
   allTasks: 'すべての対応',
   window: {
     title: '納車予定時期',
-    dates: '{{fromDate}}〜{{toDate}}',
     first: 'グレードの納期から算出',
     change: '時期を変更',
+    changeTitle: '納車予定時期を変更',
     description:
       '変更前後の日付と理由を、アプリとメールでお客様にお知らせします。',
     fromDate: '最も早い日',
@@ -38,8 +38,10 @@ export const ja: typeof en = {
       returned: '差し戻し',
     },
     receive: '受領する',
+    receiveTitle: '{{name}}を受領する',
     receiveSuccess: '書類を受領しました',
     return: '差し戻す',
+    returnTitle: '{{name}}を差し戻す',
     returnDescription:
       '理由はお客様に表示されます。再提出の期限は、本日から14日以上先になります。',
     returnSuccess: '書類を差し戻しました',
@@ -63,6 +65,7 @@ export const ja: typeof en = {
     },
     outcomes: { passed: '問題なし', defect: '不具合', resolved: '対応済み' },
     resolve: '対応を記録',
+    resolveTitle: '{{name}}の不具合への対応',
     resolution: '対応内容',
     success: '対応を記録しました',
     missing: 'お客様の点検が済んでいません',

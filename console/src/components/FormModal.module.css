@@ -1,0 +1,7 @@
+/* A long form scrolls between the title and the buttons. The padding keeps focus rings unclipped. */
+.body.body {
+  max-height: calc(100vh - 200px);
+  margin-inline: -24px;
+  padding-inline: 24px;
+  overflow-y: auto;
+}
