@@ -1,70 +1,73 @@
-import type { Page } from '@playwright/test';
-
-import { captureConsolePage } from './support/console';
-import { savePage } from './support/consoleCatalogue';
+import { openMenuEntry, openTab, savePage } from './support/consoleCatalogue';
+import {
+  CONSOLE_LANGUAGES,
+  createCaptureFunctions,
+} from './support/consoleScreenshots';
 import { expect, test } from './support/isolatedServer';
 
-const MODEL_TABS = [
-  'general',
-  'grades',
-  'colours',
-  'photos',
-  'imageSets',
-  'viewer',
-];
-
-for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
-  const capture = (page: Page, name: string): Promise<void> =>
-    captureConsolePage(page, `${name}-${language}`);
+for (const { language, locale, text } of CONSOLE_LANGUAGES) {
+  const { capturePage, captureDialog } = createCaptureFunctions(language);
 
   test.describe(() => {
     test.use({ locale });
+    const { catalogue, common, pricing } = text;
 
-    test(`console catalogue (${language})`, async ({
-      openConsole,
-      publicApi,
-    }) => {
-      const { models } = await (await publicApi.get('/catalogue')).json();
-      const paths = [
-        ...['models', 'accessories', 'videos', 'postcodes'].map(
-          name => [name, `/${name}`] as const,
-        ),
-        ...MODEL_TABS.map(
-          tab =>
-            [`model-${tab}`, `/models/${models[1].id}?tab=${tab}`] as const,
-        ),
-      ];
-      for (const [name, path] of paths) {
-        const page = await openConsole(path);
-        await page.getByRole('heading', { level: 1 }).waitFor();
+    test(`console catalogue (${language})`, async ({ openConsole }) => {
+      const page = await openConsole('/models');
+      await capturePage(page, 'models');
+      await captureDialog(page, 'model-add', catalogue.models.add);
+
+      for (const name of ['accessories', 'videos'] as const) {
+        await openMenuEntry(page, catalogue[name].title);
+        await page
+          .getByRole('heading', { name: catalogue[name].title })
+          .waitFor();
+        await capturePage(page, name);
+        await captureDialog(page, `${name}-edit`, common.edit);
+      }
+      await captureDialog(page, 'video-delete', common.delete);
+
+      await openMenuEntry(page, catalogue.postcodes.title);
+      await captureDialog(page, 'remote-island-add', catalogue.islands.add);
+      await capturePage(page, 'postcodes');
+    });
+
+    test(`console model (${language})`, async ({ openConsole }) => {
+      const page = await openConsole('/models');
+      await page.getByRole('link', { name: 'Minamo' }).click();
+      for (const tab of [
+        'general',
+        'grades',
+        'colours',
+        'photos',
+        'imageSets',
+        'viewer',
+      ] as const) {
+        await openTab(page, catalogue[tab].title);
         await expect(page.getByRole('status')).toHaveCount(0, {
           timeout: 90_000,
         });
-        await capture(page, name);
-        if (['model-grades', 'model-colours', 'videos'].includes(name)) {
-          await page
-            .getByRole('button', { name: /^(Edit|編\s?集)$/ })
-            .first()
-            .click();
-          await capture(page, `${name}-edit`);
+        await capturePage(page, `model-${tab}`);
+        if (tab === 'grades' || tab === 'colours') {
+          await captureDialog(page, `model-${tab}-edit`, common.edit);
         }
-        await page.close();
       }
     });
 
     test(`console price tables (${language})`, async ({ openConsole }) => {
       const page = await openConsole('/price-tables');
-      await capture(page, 'price-draft');
+      await capturePage(page, 'price-draft');
       await page
         .getByRole('spinbutton')
         .first()
         .fill(language === 'ja' ? '3080000' : '3180000');
       await savePage(page);
-      await page.getByRole('tab').nth(1).click();
-      await capture(page, 'price-review');
-      await page.getByRole('tab').nth(2).click();
+      await openTab(page, pricing.review.title);
+      await capturePage(page, 'price-review');
+      await captureDialog(page, 'price-publish', pricing.review.publish);
+      await openTab(page, pricing.history.title);
       await page.getByRole('row').nth(1).click();
-      await capture(page, 'price-history');
+      await capturePage(page, 'price-history');
     });
   });
 }

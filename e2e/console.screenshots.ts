@@ -1,63 +1,68 @@
-import type { Page } from '@playwright/test';
-
 import { signInAccount } from './support/accounts';
-import { captureConsolePage } from './support/console';
+import { DESKTOP_VIEWPORT } from './support/console';
+import { clickButton } from './support/consoleCatalogue';
+import {
+  CONSOLE_LANGUAGES,
+  createCaptureFunctions,
+} from './support/consoleScreenshots';
 import { consoleUrl } from './support/environment';
 import { test } from './support/fixtures';
-import { createOrder, setUpDelivery, startTransfer } from './support/purchase';
+import { createOrder, startTransfer } from './support/purchase';
 import { chooseStatement, createStatementRow } from './support/statements';
 
-const LIST_PATHS = {
-  'work-queue': '/',
-  orders: '/orders',
-  transfers: '/transfers',
-  refunds: '/refunds',
-  rewards: '/rewards',
-  seller: '/settings',
-  'bank-account': '/settings?section=bankAccount',
-  terms: '/settings?section=terms',
-  'closed-days': '/settings?section=closedDays',
-  operators: '/operators',
-  'audit-log': '/audit-log',
-};
+const SETTING_SECTIONS = [
+  'seller',
+  'bankAccount',
+  'terms',
+  'privacyPolicy',
+  'sellerNotice',
+  'closedDays',
+];
 
-function clickButton(page: Page, name: RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
-  const capture = (page: Page, name: string): Promise<void> =>
-    captureConsolePage(page, `${name}-${language}`, {
-      fullPage: name === 'order',
-    });
+for (const { language, locale, text } of CONSOLE_LANGUAGES) {
+  const { capturePage, captureDialog } = createCaptureFunctions(language);
 
   test.describe(() => {
-    test.use({ locale, viewport: { width: 1440, height: 900 } });
+    test.use({ locale, viewport: DESKTOP_VIEWPORT });
+    const { common, orders, reconciliation, stores } = text;
 
-    test(`console sign-in (${language})`, async ({ page }) => {
+    test(`console sign-in (${language})`, async ({ page, operator }) => {
       await page.goto(`${consoleUrl}/`);
-      await capture(page, 'sign-in');
+      await capturePage(page, 'sign-in');
+      await page.getByLabel(common.email).fill(operator.email);
+      await clickButton(page, common.signIn.sendLink);
+      await page.getByLabel(common.signIn.code).waitFor();
+      await capturePage(page, 'sign-in-code');
+      await page.goto(`${consoleUrl}/sign-in?token=unknown`);
+      await clickButton(page, common.signIn.title);
+      await page.getByRole('alert').waitFor();
+      await capturePage(page, 'sign-in-link');
     });
 
-    test(`console order (${language})`, async ({
-      customer,
-      operator,
+    test(`console work queue and failures (${language})`, async ({
       openConsole,
     }) => {
-      const order = await createOrder(customer, operator, 'balance_due');
-      await setUpDelivery(customer, order);
-      await startTransfer(customer, order.id, 'balance');
-      const page = await openConsole(`/orders/${order.id}`);
-      await capture(page, 'order');
-      await clickButton(page, /Record transfer|入金を記録/);
-      await capture(page, 'record-transfer');
-
-      await customer.api.post(`/orders/${order.id}/cancel`, { data: {} });
+      const page = await openConsole();
+      await capturePage(page, 'work-queue');
+      await page.goto(`${consoleUrl}/unknown`);
+      await capturePage(page, 'not-found');
+      await page.goto(`${consoleUrl}/orders?search=unknown`);
+      await capturePage(page, 'orders-empty');
+      await page.route('**/operator/orders*', route => route.abort());
       await page.reload();
-      await capture(page, 'order-cancelled');
-      await clickButton(page, /Decide|判断する/);
-      await page.getByRole('radio').nth(1).check();
-      await capture(page, 'decide-refund');
+      await capturePage(page, 'orders-error');
+    });
+
+    test(`console finance (${language})`, async ({ openConsole }) => {
+      const page = await openConsole('/transfers');
+      await capturePage(page, 'transfers');
+      await captureDialog(page, 'transfer-extend', orders.transfers.extend);
+      await captureDialog(page, 'transfer-cancel', orders.transfers.cancel);
+      await page.goto(`${consoleUrl}/refunds`);
+      await capturePage(page, 'refunds');
+      await page.goto(`${consoleUrl}/rewards`);
+      await capturePage(page, 'rewards');
+      await captureDialog(page, 'reward-payout', orders.payout.label);
     });
 
     test(`console reconciliation (${language})`, async ({
@@ -71,26 +76,54 @@ for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
         payments.push(await startTransfer(payer, id, 'deposit'));
       }
       const page = await openConsole('/reconciliation');
+      await captureDialog(page, 'ledger-export', orders.ledger.export);
+      await captureDialog(
+        page,
+        'statement-format',
+        reconciliation.format.title,
+      );
       await chooseStatement(page, [createStatementRow('ﾐﾎﾝ', '5万')]);
-      await capture(page, 'statement-refused');
-      await clickButton(page, /Choose another|別のファイル/);
+      await page.getByText(reconciliation.preview.refused).waitFor();
+      await capturePage(page, 'statement-refused');
+      await clickButton(page, reconciliation.preview.chooseAnother);
       await chooseStatement(page, [
         createStatementRow(`${payments[0]?.referenceNumber} ﾐﾎﾝ ﾀﾛｳ`, 49_560),
         createStatementRow('ﾐﾎﾝ ﾀﾛｳ', 50_000),
         createStatementRow('利息', 12),
       ]);
-      await capture(page, 'statement-preview');
-      await clickButton(page, /^Import|件を取り込む/);
-      await capture(page, 'reconciliation');
-      await clickButton(page, /Assign|割り当てる/);
-      await capture(page, 'assign-transfer');
+      await capturePage(page, 'statement-preview');
+      await page.getByRole('button', { name: /^Import|件を取り込む/ }).click();
+      await page.getByText(reconciliation.upload.title).waitFor();
+      await capturePage(page, 'reconciliation');
+      await captureDialog(page, 'assign-transfer', reconciliation.assign.label);
+      await captureDialog(page, 'ignore-transfer', reconciliation.rows.ignore);
     });
 
-    test(`console lists (${language})`, async ({ openConsole }) => {
-      const page = await openConsole();
-      for (const [name, path] of Object.entries(LIST_PATHS)) {
-        await page.goto(consoleUrl + path);
-        await capture(page, name);
+    test(`console test drives (${language})`, async ({ openConsole }) => {
+      const page = await openConsole('/bookings');
+      await capturePage(page, 'bookings');
+      await page.goto(`${consoleUrl}/stores`);
+      await capturePage(page, 'stores');
+      await page
+        .getByRole('row')
+        .getByRole('link', { name: /Osaka|大阪/ })
+        .click();
+      await clickButton(page, stores.nextDay);
+      await page.getByRole('cell', { name: '10:00' }).first().waitFor();
+      await capturePage(page, 'store');
+      await captureDialog(page, 'store-slots', stores.slots.generate);
+      await captureDialog(page, 'store-edit', common.edit);
+    });
+
+    test(`console administration (${language})`, async ({ openConsole }) => {
+      const page = await openConsole('/operators');
+      await capturePage(page, 'operators');
+      await captureDialog(page, 'operator-edit', common.edit);
+      await page.goto(`${consoleUrl}/audit-log`);
+      await capturePage(page, 'audit-log');
+      for (const section of SETTING_SECTIONS) {
+        await page.goto(`${consoleUrl}/settings?section=${section}`);
+        await capturePage(page, `settings-${section}`);
       }
     });
   });
