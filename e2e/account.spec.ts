@@ -80,7 +80,7 @@ test('deletes the account', async ({ page, customer }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete permanently' }).click();
 
-  await expect(page.getByText('Your Ruri, in one place')).toBeVisible();
+  await expect(page.getByText('Get more from Ruri')).toBeVisible();
   expect(
     (await customer.api.get('/me', { failOnStatusCode: false })).status(),
   ).toBe(401);

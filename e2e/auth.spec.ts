@@ -19,7 +19,7 @@ async function signOut(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign out of Ruri?')).toBeVisible();
   await page.getByRole('button', { name: 'Sign out' }).last().click();
-  await expect(page.getByText('Your Ruri, in one place')).toBeVisible();
+  await expect(page.getByText('Get more from Ruri')).toBeVisible();
 }
 
 test('creates an account from the mailed link on a cold start', async ({

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { parsePortOffset } from '../ports';
 
-export const SERVICE_NAMES = [
+const SERVICE_NAMES = [
   'page',
   'preview',
   'console',

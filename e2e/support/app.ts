@@ -27,6 +27,8 @@ export async function setOffline(
   page: Page,
   isOffline: boolean,
 ): Promise<void> {
+  // A font that is still downloading would never arrive.
+  await page.evaluate('document.fonts.ready.then(() => {})');
   await page.context().setOffline(isOffline);
   await page.waitForFunction(
     expected => navigator.onLine !== expected,

@@ -15,9 +15,9 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const PREFERENCES_STORAGE_KEY = 'preferences';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
-export interface Preferences {
+interface Preferences {
   themePreference: ThemePreference;
   languagePreference: LanguagePreference;
 }

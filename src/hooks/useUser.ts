@@ -59,14 +59,16 @@ export function useUpdatePayoutAccountMutation(): UseMutationResult<
   return useUserMutation(body => api.put('/me/payout-account', { body }));
 }
 
-export function useDeleteAccountMutation(): UseMutationResult<
-  void,
-  Error,
-  void
-> {
+/** `onDeleted` runs before the session ends, which unmounts the caller. */
+export function useDeleteAccountMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
   const { endSession } = useSession();
   return useMutation({
     mutationFn: () => api.delete('/me'),
-    onSuccess: endSession,
+    onSuccess: () => {
+      onDeleted();
+      return endSession();
+    },
   });
 }

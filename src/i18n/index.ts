@@ -1,3 +1,2 @@
 export * from './format';
-export type { LanguagePreference } from './instance';
 export * from './useI18n';

@@ -33,7 +33,7 @@ export interface Coordinate {
   lng: number;
 }
 
-export interface MapMarker {
+interface MapMarker {
   id: string;
   coordinate: Coordinate;
   title: string;

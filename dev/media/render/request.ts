@@ -34,7 +34,7 @@ export interface FrameRequest {
   height: number;
 }
 
-export interface StillPage {
+interface StillPage {
   /** Without a `definition`, the GLB is a prop and is shown as it is. */
   loadSubject(glbBase64: string, definition?: ModelDefinition): Promise<void>;
   /** Returns a PNG data URL. */

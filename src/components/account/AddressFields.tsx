@@ -16,8 +16,6 @@ import { PostcodeField } from '../quote/PostcodeField';
 import type { PostcodeArea } from '../quote/PostcodeField';
 import { Column, FormSelectField, FormTextField } from '../ui';
 
-type FilledFieldName = 'prefecture' | 'city' | 'street';
-
 /** The fields of a Japanese address. `form` may have other fields beside them. */
 export function AddressFields<Values extends AddressFormValues>(props: {
   form: UseFormReturn<Values>;
@@ -26,7 +24,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
   const form = props.form as unknown as UseFormReturn<AddressFormValues>;
   const { t, language } = useI18n();
   const validators = useTextValidators(MAX_ADDRESS_LINE_LENGTH);
-  const filledValues = useRef<Partial<Record<FilledFieldName, string>>>({});
+  const suggestedTown = useRef<string>(undefined);
   const postcode = useWatch({ control: form.control, name: 'postcode' });
   const candidates = usePostcodeQuery(parsePostcode(postcode)).data?.candidates;
 
@@ -38,27 +36,34 @@ export function AddressFields<Values extends AddressFormValues>(props: {
 
   function validateStreetNumber(text: string): true | string {
     return (
-      text.trim() !== filledValues.current.street ||
+      text.trim() !== suggestedTown.current ||
       t('account.addresses.streetNumberMissing')
     );
   }
 
-  /** Replaces an earlier postcode's suggestion, but never what the user entered. */
-  function fillField(name: FilledFieldName, value: string): void {
-    const currentValue = form.getValues(name);
-    if (currentValue === '' || currentValue === filledValues.current[name]) {
-      filledValues.current[name] = value;
-      form.setValue(name, value, {
-        shouldDirty: true,
-        shouldValidate: form.getFieldState(name).invalid,
-      });
-    }
+  function setField(
+    name: 'prefecture' | 'city' | 'street',
+    value: string,
+  ): void {
+    form.setValue(name, value, {
+      shouldDirty: true,
+      shouldValidate: form.getFieldState(name).invalid,
+    });
   }
 
   function fillArea({ prefecture, city, town }: PostcodeArea): void {
-    fillField('prefecture', prefecture);
-    fillField('city', city);
-    fillField('street', town);
+    setField('prefecture', prefecture);
+    // A postcode that covers several cities has no `city`, and the entered one may be among them.
+    if (
+      !candidates?.some(candidate => candidate.city === form.getValues('city'))
+    ) {
+      setField('city', city);
+    }
+    // Replaces an earlier postcode's town, but never what the user entered.
+    if (['', suggestedTown.current].includes(form.getValues('street'))) {
+      suggestedTown.current = town;
+      setField('street', town);
+    }
   }
 
   return (
@@ -78,7 +83,10 @@ export function AddressFields<Values extends AddressFormValues>(props: {
           value,
           label: getPrefectureName(value, language),
         }))}
-        rules={{ required: true, validate: validatePrefecture }}
+        rules={{
+          required: t('account.addresses.prefectureRequired'),
+          validate: validatePrefecture,
+        }}
       />
       <FormTextField
         form={form}

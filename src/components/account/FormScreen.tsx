@@ -7,17 +7,23 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useSession } from '../../context/SessionContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useI18n } from '../../i18n';
+import { radii, sizes } from '../../theme';
 import {
   Button,
+  Column,
   DiscardChangesGuard,
   FormError,
   OfflineHint,
   QueryState,
   Screen,
-  SignedOutState,
+  Skeleton,
+  SkeletonGroup,
   useFormErrorHandler,
 } from '../ui';
 import type { QueryStatus } from '../ui';
+import { SignedOutScreen } from './SignedOutScreen';
+
+const SKELETON_FIELD_COUNT = 4;
 
 interface FormScreenProps<
   Values extends FieldValues,
@@ -68,17 +74,13 @@ export function FormScreen<Values extends FieldValues, Request>({
     }
   }, [form, isSignedIn]);
 
-  if (!isSignedIn || (query && query.data === undefined)) {
+  if (!isSignedIn) {
+    return <SignedOutScreen title={title} />;
+  }
+  if (query && query.data === undefined) {
     return (
       <Screen title={title}>
-        {isSignedIn && query ? (
-          <QueryState query={query} />
-        ) : (
-          <SignedOutState
-            icon="person-outline"
-            title={t('common.errors.unauthenticated')}
-          />
-        )}
+        <QueryState query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
@@ -104,5 +106,18 @@ export function FormScreen<Values extends FieldValues, Request>({
       {children}
       <DiscardChangesGuard hasChanges={isDirty && !mutation.isSuccess} />
     </Screen>
+  );
+}
+
+function FormSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.control} radius={radii.input} />
+        </Column>
+      ))}
+    </SkeletonGroup>
   );
 }

@@ -8,7 +8,7 @@ import { createThemedStyles, radii } from '../../theme';
 import { Card, Column, Icon, Row, Skeleton, SkeletonGroup, Text } from '../ui';
 
 const AVATAR_SIZE = 60;
-const REFERRAL_CARD_HEIGHT = 220;
+const REFERRAL_CARD_HEIGHT = 204;
 
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   const { t } = useI18n();

@@ -87,6 +87,7 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.banner },
   title: { flexShrink: 1 },
-  code: { letterSpacing: 3 },
+  // Eight of the widest letters fit a screen that is 320 wide.
+  code: { fontSize: 28, letterSpacing: 3 },
   button: { flex: 1 },
 });

@@ -30,24 +30,26 @@ export function RewardCard({
           {formatDate(reward.createdAt)}
         </Text>
       </Row>
-      <Row gap="sm" align="flex-start">
-        <Column fill>
-          <Text variant="bodyStrong">
-            {t(`account.referrals.${reward.role}`)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`account.referrals.description.${status}`, {
-              paidDate: reward.paidDate,
-            })}
-          </Text>
-        </Column>
-        <Price
-          amountJpy={reward.rewardJpy}
-          variant="heading"
-          color={status === 'void' ? 'textSecondary' : 'text'}
-          style={status === 'void' && styles.void}
-        />
-      </Row>
+      <Column>
+        <Row gap="sm" align="flex-start">
+          <Column fill>
+            <Text variant="bodyStrong">
+              {t(`account.referrals.${reward.role}`)}
+            </Text>
+          </Column>
+          <Price
+            amountJpy={reward.rewardJpy}
+            variant="heading"
+            color={status === 'void' ? 'textSecondary' : 'text'}
+            style={status === 'void' && styles.void}
+          />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {t(`account.referrals.description.${status}`, {
+            paidDate: reward.paidDate,
+          })}
+        </Text>
+      </Column>
     </Card>
   );
 }

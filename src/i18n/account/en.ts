@@ -1,11 +1,12 @@
 export const en = {
   saved: 'Saved',
+  signedOut: 'Sign in to continue',
   tooLong: 'Use at most {{maxLength}} characters',
   myPage: {
-    invitationTitle: 'Your Ruri, in one place',
+    invitationTitle: 'Get more from Ruri',
     invitationMessage:
       'Sign in to save quotes, follow your order and book test drives.',
-    completeProfile: 'Add your name and phone number',
+    completeProfile: 'Add your details',
     editProfile: 'Edit profile',
     activity: 'Activity',
     shopOrders: 'Shop orders',
@@ -17,20 +18,20 @@ export const en = {
   },
   profile: {
     title: 'Profile',
-    introductionTitle: 'Tell us about you',
+    introductionTitle: 'Tell us about yourself',
     introduction:
       'We use these details on your contract and to arrange delivery.',
     nameKanji: 'Full name',
-    nameKanjiPlaceholder: '山田 太郎',
+    nameKanjiPlaceholder: 'e.g. 山田 太郎',
     nameKanjiHint: 'In kanji or letters, exactly as on your ID',
     nameKana: 'Name in kana',
-    nameKanaPlaceholder: 'ヤマダ タロウ',
+    nameKanaPlaceholder: 'e.g. ヤマダ タロウ',
     nameKanaInvalid: 'Use katakana or hiragana',
     continue: 'Continue',
   },
   phone: {
     label: 'Phone number',
-    placeholder: '090-1234-5678',
+    placeholder: 'e.g. 090-1234-5678',
     invalid: 'Enter a Japanese phone number, such as 090-1234-5678',
   },
   addresses: {
@@ -41,13 +42,14 @@ export const en = {
     edit: 'Edit address',
     delete: 'Delete address',
     deleteTitle: 'Delete this address?',
-    deleteMessage: 'Orders that you have already placed keep their address.',
+    deleteMessage: 'Existing orders keep this address.',
     deleted: 'Address deleted',
     prefecture: 'Prefecture',
+    prefectureRequired: 'Select a prefecture',
     city: 'City',
-    cityPlaceholder: '千代田区',
+    cityPlaceholder: 'e.g. 千代田区',
     street: 'Street',
-    streetPlaceholder: '丸の内1-2-3',
+    streetPlaceholder: 'e.g. 丸の内1-2-3',
     streetNumberMissing: 'Add the block and house number',
     prefectureMismatch: 'This prefecture does not match the postcode',
     building: 'Building',
@@ -58,13 +60,16 @@ export const en = {
     introduction:
       'We pay refunds and referral rewards to this account. It must be in your own name.',
     bankName: 'Bank',
+    bankNamePlaceholder: 'Name of your bank',
     branchName: 'Branch',
+    branchNamePlaceholder: 'Name of your branch',
     branchNameHint:
       'For Japan Post Bank, use the branch and number for transfers',
     accountType: 'Account type',
     ordinary: 'Ordinary',
     current: 'Current',
     accountNumber: 'Account number',
+    accountNumberPlaceholder: 'e.g. 1234567',
     accountNumberInvalid: 'Enter up to 7 digits',
     holderName: 'Account holder',
     holderNameHint: 'In katakana or letters, as your bank has it',
@@ -73,8 +78,7 @@ export const en = {
   referrals: {
     title: 'Referral rewards',
     cardTitle: 'Refer a friend',
-    cardMessage:
-      'You each receive {{rewardJpy, yen}} when their first Ruri is delivered.',
+    cardMessage: 'You each get {{rewardJpy, yen}} on delivery.',
     code: 'Referral code',
     copy: 'Copy',
     shareMessage:
@@ -111,7 +115,7 @@ export const en = {
     title: 'Settings',
     language: 'Language',
     theme: 'Theme',
-    system: 'Match device',
+    system: 'System',
     light: 'Light',
     dark: 'Dark',
     ja: '日本語',
@@ -119,7 +123,7 @@ export const en = {
   },
   support: {
     title: 'Contact support',
-    message: 'If it is about an order, please have the order number ready.',
+    message: 'If it is about an order,\nplease have the order number ready.',
     heading: 'We are here to help',
     phone: 'Phone',
     email: 'Email',
@@ -144,12 +148,13 @@ export const en = {
   deletion: {
     title: 'Delete account',
     removedTitle: 'What is deleted',
-    removedProfile: 'Your profile, addresses and payout account',
-    removedQuotes: 'Your saved quotes',
-    removedBookings: 'Upcoming test drives, which are cancelled',
-    removedReferrals: 'Your referral code and pending rewards',
+    removedProfile: 'Profile, addresses and payout account',
+    removedQuotes: 'Saved quotes',
+    removedBookings: 'Upcoming test drives',
+    removedReferrals: 'Referral code and pending rewards',
     retainedTitle: 'What we keep',
-    retained: 'Contracts, signatures and payment records, for bookkeeping',
+    retained: 'Contracts, signatures and payment records',
+    retainedReason: 'For bookkeeping',
     confirmTitle: 'Delete your account?',
     confirmMessage:
       'This cannot be undone. We keep your contracts, signatures and payment records for bookkeeping.',
@@ -157,7 +162,7 @@ export const en = {
     done: 'Your account has been deleted',
   },
   errors: {
-    profile_incomplete: 'Add your name and phone number in My Page first.',
+    profile_incomplete: 'Add your name and phone number first.',
     address_limit_reached:
       'You can save up to {{limit}} addresses. Delete one first.',
     address_duplicated: 'This address is already saved.',

@@ -1,7 +1,7 @@
 export const en = {
   signIn: {
     title: 'Welcome to Ruri',
-    message: 'Sign in or create an account. No password needed.',
+    message: 'Sign in or create an account.\nNo password needed.',
     email: 'Email address',
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an email address, such as name@example.com',
@@ -15,7 +15,7 @@ export const en = {
   },
   code: {
     title: 'Check your email',
-    message: 'Tap the link in the email, or enter its six-digit code.',
+    message: 'Tap the link in the email,\nor enter its six-digit code.',
     sentTo: 'Sent to',
     editEmail: 'Edit email address',
     label: 'Verification code',
@@ -39,7 +39,7 @@ export const en = {
     too_many_sign_in_requests:
       'Too many emails were requested. Use the latest one, or try again in {{retryAfterMinutes}} min.',
     sign_in_link_expired: 'A sign-in link works for 15 minutes.',
-    sign_in_link_used: 'Each sign-in link and code works only once.',
+    sign_in_link_used: 'Each link and code works only once.',
     sign_in_link_invalid: 'It may be incomplete or out of date.',
     sign_in_code_incorrect:
       'That code is not correct. Attempts left: {{remainingAttemptCount}}',

@@ -25,12 +25,12 @@ export const ja: typeof en = {
     resend: 'メールを再送信',
     resendIn: '再送信まで{{seconds}}秒',
     resent: 'メールを再送信しました',
-    hint: '届かない場合は、迷惑メールフォルダをご確認ください。',
+    hint: '届かない場合は、\n迷惑メールフォルダをご確認ください。',
   },
   link: {
     verifying: 'ログインしています…',
     failed: 'ログインできませんでした',
-    sign_in_link_expired: 'リンクの有効期限が切れています',
+    sign_in_link_expired: 'このリンクは期限切れです',
     sign_in_link_used: 'このリンクは使用済みです',
     sign_in_link_invalid: 'このリンクは無効です',
     requestNew: '新しいリンクを受け取る',
@@ -41,7 +41,7 @@ export const ja: typeof en = {
   errors: {
     too_many_sign_in_requests:
       '送信回数の上限に達しました。最新のメールをお使いいただくか、{{retryAfterMinutes}}分後にもう一度お試しください。',
-    sign_in_link_expired: 'ログイン用リンクの有効期限は15分です。',
+    sign_in_link_expired: 'リンクの有効期限は15分です。',
     sign_in_link_used: 'リンクと確認コードは1回のみ有効です。',
     sign_in_link_invalid:
       'リンクが途中で切れているか、\n古い可能性があります。',

@@ -96,13 +96,22 @@ test('asks for the number after a suggested town', async () => {
   ).toBeOnTheScreen();
 });
 
-test('refuses a prefecture that does not match the postcode', async () => {
+test('a new postcode replaces a saved address’s prefecture and city', async () => {
   mockAddresses(createAddress());
   mockPostcode('5300001', '大阪府', '大阪市北区', '梅田');
   await renderApp(options);
   fireEvent.press(await screen.findByRole('button', { name: /^Edit address/ }));
-  fireEvent.changeText(await screen.findByLabelText(/postcode/i), '5300001');
-  await screen.findByText(/大阪市北区梅田/);
+
+  await enterPostcode('5300001', '大阪市北区');
+
+  expect(screen.getByText('Osaka')).toBeOnTheScreen();
+});
+
+test('refuses a prefecture that does not match the postcode', async () => {
+  await openNewAddressForm();
+  await enterPostcode('5300001', '大阪市北区');
+  fireEvent.press(screen.getByText('Osaka'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Hokkaido' }));
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
@@ -135,7 +144,7 @@ test('deletes an address after confirmation', async () => {
   );
   mockAddresses();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  fireEvent.press(screen.getByLabelText('Delete'));
 
   expect(await screen.findByText('Address deleted')).toBeOnTheScreen();
   expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
@@ -146,10 +155,11 @@ test('a rejected session hides the address that was being deleted', async () => 
   mockApi.onDelete().reply(...createProblem(401, 'unauthenticated'));
   await renderApp(options);
   await pressButton(/^Delete address/);
-  await pressButton('Delete');
+  fireEvent.press(screen.getByLabelText('Delete'));
+  await screen.findByText('Welcome to Ruri');
 
   await pressButton('Close');
 
-  expect(await screen.findByText('Please sign in again.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
   expect(screen.queryByText(/千代田区/)).toBeNull();
 });

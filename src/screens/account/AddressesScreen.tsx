@@ -1,19 +1,15 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { AddressCard } from '../../components/account/AddressCard';
+import { SignedOutScreen } from '../../components/account/SignedOutScreen';
+import { TextCardsSkeleton } from '../../components/account/TextCardsSkeleton';
 import {
   Button,
-  Card,
-  Column,
   ConfirmSheet,
   EmptyState,
-  IconButton,
   ListScreen,
   OfflineHint,
-  Row,
-  Screen,
-  SignedOutState,
-  Text,
   useToast,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -32,12 +28,7 @@ export function AddressesScreen(): ReactNode {
   return useSession().isSignedIn ? (
     <AddressBook />
   ) : (
-    <Screen title={t('account.addresses.title')}>
-      <SignedOutState
-        icon="location-outline"
-        title={t('common.errors.unauthenticated')}
-      />
-    </Screen>
+    <SignedOutScreen title={t('account.addresses.title')} />
   );
 }
 
@@ -65,9 +56,13 @@ function AddressBook(): ReactNode {
       <ListScreen
         title={t('account.addresses.title')}
         query={addressesQuery}
+        skeleton={<TextCardsSkeleton />}
         renderItem={({ item }) => (
           <AddressCard
             address={item}
+            onEdit={() =>
+              navigation.navigate('AddressForm', { addressId: item.id })
+            }
             onDelete={() => setAddressToDelete(item)}
           />
         )}
@@ -105,42 +100,5 @@ function AddressBook(): ReactNode {
         </ConfirmSheet>
       )}
     </>
-  );
-}
-
-function AddressCard({
-  address,
-  onDelete,
-}: {
-  address: Address;
-  onDelete: () => void;
-}): ReactNode {
-  const { t } = useI18n();
-  const navigation = useAppNavigation();
-  const [postcode, line, building] = formatAddressLines(address);
-  return (
-    <Card>
-      <Row gap="xxs">
-        <Column fill accessible>
-          <Text variant="caption" color="textSecondary">
-            {postcode}
-          </Text>
-          <Text variant="bodyStrong">{line}</Text>
-          {building ? <Text variant="bodySmall">{building}</Text> : null}
-        </Column>
-        <IconButton
-          icon="create-outline"
-          label={`${t('account.addresses.edit')}: ${line}`}
-          onPress={() =>
-            navigation.navigate('AddressForm', { addressId: address.id })
-          }
-        />
-        <IconButton
-          icon="trash-outline"
-          label={`${t('account.addresses.delete')}: ${line}`}
-          onPress={onDelete}
-        />
-      </Row>
-    </Card>
   );
 }

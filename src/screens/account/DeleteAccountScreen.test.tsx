@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createProblem, mockApi, renderApp } from '../../testing';
+import { createProblem, mockApi, renderApp, setOnline } from '../../testing';
 
 const options = {
   tab: 'MyPage',
@@ -54,4 +54,26 @@ test('disables deletion while offline', async () => {
   await renderApp({ ...options, isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+test('disables the open confirmation when the connection is lost', async () => {
+  await openConfirmation();
+
+  await setOnline(false);
+
+  expect(
+    screen.getByRole('button', { name: 'Delete permanently' }),
+  ).toBeDisabled();
+});
+
+test('a rejected session closes the confirmation', async () => {
+  mockApi.onDelete('/me').reply(...createProblem(401, 'unauthenticated'));
+  await openConfirmation();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete permanently' }));
+  await screen.findByText('Welcome to Ruri');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete permanently')).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { SignedOutScreen } from '../../components/account/SignedOutScreen';
 import {
   Button,
   ConfirmSheet,
@@ -11,6 +12,7 @@ import {
   Screen,
   useToast,
 } from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeleteAccountMutation } from '../../hooks/useUser';
 import { useI18n } from '../../i18n';
@@ -25,9 +27,18 @@ const REMOVED_ITEMS = [
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useI18n();
+  return useSession().isSignedIn ? (
+    <AccountDeletion />
+  ) : (
+    <SignedOutScreen title={t('account.deletion.title')} />
+  );
+}
+
+function AccountDeletion(): ReactNode {
+  const { t } = useI18n();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const deletion = useDeleteAccountMutation();
+  const deletion = useDeleteAccountMutation(handleDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDeleted(): void {
@@ -68,6 +79,7 @@ export function DeleteAccountScreen(): ReactNode {
         <ListRow
           leading={<IconTile name="archive-outline" tone="neutral" />}
           title={t('account.deletion.retained')}
+          description={t('account.deletion.retainedReason')}
         />
       </RowGroup>
       <ConfirmSheet
@@ -77,12 +89,13 @@ export function DeleteAccountScreen(): ReactNode {
         message={t('account.deletion.confirmMessage')}
         confirmLabel={t('account.deletion.confirm')}
         isLoading={deletion.isPending}
+        isConfirmDisabled={!isOnline}
         error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate(undefined, { onSuccess: handleDeleted })
-        }
+        onConfirm={() => deletion.mutate()}
         onClose={closeSheet}
-      />
+      >
+        <OfflineHint />
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -31,3 +31,16 @@ test('explains a document that is not published', async () => {
     await screen.findByText('This is not ready yet. Please try again later.'),
   ).toBeOnTheScreen();
 });
+
+test('shows one error when the seller’s notice cannot be loaded', async () => {
+  mockApi.onGet().networkError();
+
+  await renderApp({
+    ...options,
+    route: { name: 'LegalDocument', params: { kind: 'seller_notice' } },
+  });
+
+  expect(await screen.findAllByRole('button', { name: 'Retry' })).toHaveLength(
+    1,
+  );
+});

@@ -22,15 +22,17 @@ export function LegalDocumentScreen({
 
   return (
     <Screen title={t(`account.legal.${kind}`)}>
-      {kind === 'seller_notice' && <SellerDetails />}
       <QueryState query={documentQuery} skeleton={<DocumentSkeleton />}>
         {({ text, updatedAt }) => (
-          <Column gap="xs">
-            <Text variant="caption" color="textSecondary">
-              {t('account.legal.updatedAt', { updatedAt })}
-            </Text>
-            <DocumentText text={localize(text)} />
-          </Column>
+          <>
+            {kind === 'seller_notice' && <SellerDetails />}
+            <Column gap="xs">
+              <Text variant="caption" color="textSecondary">
+                {t('account.legal.updatedAt', { updatedAt })}
+              </Text>
+              <DocumentText text={localize(text)} />
+            </Column>
+          </>
         )}
       </QueryState>
     </Screen>

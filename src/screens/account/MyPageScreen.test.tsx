@@ -64,7 +64,7 @@ test('asks for a missing profile', async () => {
     createUser({ nameKanji: null, nameKana: null, phone: null }),
   );
 
-  expect(screen.getByText('Add your name and phone number')).toBeOnTheScreen();
+  expect(screen.getByText('Add your details')).toBeOnTheScreen();
 });
 
 test('copies the referral code', async () => {
@@ -119,7 +119,7 @@ test('applies a chosen theme', async () => {
   fireEvent.press(screen.getByRole('button', { name: /Theme/ }));
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
 
-  expect(await screen.findByText('Your Ruri, in one place')).toHaveStyle({
+  expect(await screen.findByText('Get more from Ruri')).toHaveStyle({
     color: '#F1F5F9',
   });
 });

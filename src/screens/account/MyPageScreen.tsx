@@ -132,10 +132,9 @@ function CustomerSections(): ReactNode {
         <ListRow
           icon="wallet-outline"
           title={t('account.payout.title')}
+          description={payoutAccount?.bankName}
           value={
-            payoutAccount === null
-              ? t('account.myPage.notSet')
-              : payoutAccount?.bankName
+            payoutAccount === null ? t('account.myPage.notSet') : undefined
           }
           onPress={() => navigation.navigate('PayoutAccount')}
         />

@@ -70,6 +70,7 @@ export function PayoutAccountScreen({
           name="bankName"
           nextName="branchName"
           label={t('account.payout.bankName')}
+          placeholder={t('account.payout.bankNamePlaceholder')}
           autoComplete="off"
           rules={{ validate: validators }}
         />
@@ -78,6 +79,7 @@ export function PayoutAccountScreen({
           name="branchName"
           nextName="accountNumber"
           label={t('account.payout.branchName')}
+          placeholder={t('account.payout.branchNamePlaceholder')}
           hint={t('account.payout.branchNameHint')}
           autoComplete="off"
           rules={{ validate: validators }}
@@ -98,6 +100,7 @@ export function PayoutAccountScreen({
           name="accountNumber"
           nextName="holderName"
           label={t('account.payout.accountNumber')}
+          placeholder={t('account.payout.accountNumberPlaceholder')}
           inputMode="numeric"
           autoComplete="off"
           formatOnChange={extractDigits}

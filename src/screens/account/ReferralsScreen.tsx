@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ReferralCard } from '../../components/account/ReferralCard';
 import { RewardCard } from '../../components/account/RewardCard';
+import { TextCardsSkeleton } from '../../components/account/TextCardsSkeleton';
 import {
   Column,
   EmptyState,
@@ -41,6 +42,7 @@ export function ReferralsScreen({
     <ListScreen
       title={t('account.referrals.title')}
       query={rewardsQuery}
+      skeleton={<TextCardsSkeleton />}
       renderItem={({ item }) => <RewardCard reward={item} />}
       listHeader={
         user && (

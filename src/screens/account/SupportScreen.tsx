@@ -3,15 +3,22 @@ import { Linking } from 'react-native';
 
 import { Introduction } from '../../components/account/Introduction';
 import {
+  Column,
   IconTile,
   ListRow,
   QueryState,
   RowGroup,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   useCopyText,
 } from '../../components/ui';
 import { useSellerQuery } from '../../hooks/useSeller';
 import { useI18n } from '../../i18n';
+import { radii } from '../../theme';
+
+const ICON_SIZE = 72;
+const CONTACT_CARD_HEIGHT = 204;
 
 export function SupportScreen(): ReactNode {
   const { t, localize } = useI18n();
@@ -25,14 +32,14 @@ export function SupportScreen(): ReactNode {
 
   return (
     <Screen title={t('account.support.title')}>
-      <QueryState query={sellerQuery}>
+      <QueryState query={sellerQuery} skeleton={<SupportSkeleton />}>
         {({ phone, supportEmail, supportHours }) => (
           <>
             <Introduction
               title={t('account.support.heading')}
               message={t('account.support.message')}
             >
-              <IconTile name="chatbubble-ellipses-outline" size={72} />
+              <IconTile name="chatbubble-ellipses-outline" size={ICON_SIZE} />
             </Introduction>
             <RowGroup>
               <ListRow
@@ -57,5 +64,18 @@ export function SupportScreen(): ReactNode {
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function SupportSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Column align="center" gap="xl">
+        <Skeleton width={ICON_SIZE} height={ICON_SIZE} radius={radii.full} />
+        <Skeleton width="60%" height={24} />
+        <Skeleton width="75%" />
+        <Skeleton height={CONTACT_CARD_HEIGHT} radius={radii.card} />
+      </Column>
+    </SkeletonGroup>
   );
 }

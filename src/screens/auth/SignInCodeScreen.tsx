@@ -90,6 +90,7 @@ export function SignInCodeScreen({
       }
     >
       <Introduction
+        isImageOptional
         title={t('auth.code.title')}
         message={t('auth.code.message')}
       >

@@ -44,7 +44,7 @@ test('asks a new user for a profile', async () => {
 
   await renderApp(options);
 
-  expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
+  expect(await screen.findByText('Tell us about yourself')).toBeOnTheScreen();
 });
 
 test.each([

@@ -25,6 +25,13 @@ const LINK_ERROR_CODES = [
   'sign_in_link_invalid',
 ] as const;
 
+const FAILURE_ICONS = {
+  sign_in_link_expired: 'time-outline',
+  sign_in_link_used: 'unlink-outline',
+  sign_in_link_invalid: 'unlink-outline',
+  failed: 'alert-circle-outline',
+} as const;
+
 /** Opened by the link in the sign-in mail. */
 export function SignInLinkScreen({
   route,
@@ -97,15 +104,12 @@ function LinkVerification({ token }: { token: string }): ReactNode {
   const linkErrorCode = LINK_ERROR_CODES.find(code =>
     hasErrorCode(error, code),
   );
+  const failure = linkErrorCode ?? 'failed';
   return (
     <EmptyState
-      icon={
-        linkErrorCode === 'sign_in_link_expired'
-          ? 'time-outline'
-          : 'unlink-outline'
-      }
+      icon={FAILURE_ICONS[failure]}
       tone={linkErrorCode ? 'warning' : 'error'}
-      title={t(`auth.link.${linkErrorCode ?? 'failed'}`)}
+      title={t(`auth.link.${failure}`)}
       message={getErrorMessage(error)}
       action={
         linkErrorCode

@@ -33,6 +33,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     >
       <Column justify="center" gap="xl" style={styles.content}>
         <Introduction
+          isImageOptional
           title={t('auth.signIn.title')}
           message={t('auth.signIn.message')}
         >
