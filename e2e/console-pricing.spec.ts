@@ -102,7 +102,7 @@ test('a partly priced grade is refused beside the empty amount', async ({
 test('leaving an edited draft asks first', async ({ openConsole }) => {
   const page = await openConsole('/price-tables');
   await page.getByLabel('Nagi Core: Weight tax').fill('1');
-  await openTab(page, 'Review and publish');
+  await page.getByRole('tab', { name: 'Review and publish' }).click();
   await clickButton(page, 'Keep editing');
   await expect(page.getByLabel('Nagi Core: Weight tax')).toHaveValue('1');
 });
