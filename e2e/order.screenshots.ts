@@ -252,9 +252,12 @@ defineScreenshots('delivery setup before payment', async context => {
   await page.getByText(delivery.map.locationDenied).waitFor();
   await capture('delivery-setup-without-dates');
 
-  await getButton(page, text.common.back).click();
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 35.68, longitude: 139.76 });
+  await openApp(page, { path: `/orders/${id}` });
+  await page.getByText(delivery.choose).waitFor();
   await setOffline(page, true);
   await page.getByText(delivery.choose).click();
-  await getButton(page, text.common.save).waitFor();
+  await page.getByText(delivery.map.tileError).waitFor();
   await capture('delivery-setup-offline');
 });

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, ViewportSize } from '@playwright/test';
 import sharp from 'sharp';
 
 import { en, ja } from '../../src/i18n/resources';
@@ -45,19 +45,31 @@ async function waitForStableScreenshot(page: Page): Promise<Buffer> {
   return screenshot;
 }
 
+/** An open sheet reads the safe-area insets when its height changes, which is before the new insets arrive. */
+async function resizeViewport(
+  page: Page,
+  viewport: ViewportSize,
+): Promise<void> {
+  if ((await page.getByRole('dialog').count()) > 0) {
+    await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
+    await waitForStableScreenshot(page);
+  }
+  await page.setViewportSize(viewport);
+}
+
 async function captureContactSheet(
   page: Page,
   fileName: string,
 ): Promise<void> {
   const screenshots: Buffer[] = [];
   for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+    await resizeViewport(page, viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       screenshots.push(await waitForStableScreenshot(page));
     }
   }
-  await page.setViewportSize(VIEWPORTS[0]);
+  await resizeViewport(page, VIEWPORTS[0]);
   await page.emulateMedia({ colorScheme: 'light' });
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });

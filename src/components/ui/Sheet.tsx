@@ -3,7 +3,13 @@ import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../../i18n';
@@ -51,6 +57,7 @@ function OpenSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const modalRef = useRef<BottomSheetModal>(null);
   useSheetRegistration();
   useAnnouncement(title);
@@ -106,7 +113,9 @@ function OpenSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top}
+      // The gap is not part of `topInset`: after a window resize, the library ignores a move to position 0.
+      maxDynamicContentSize={windowHeight - insets.top - spacing.xl}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
       containerComponent={SheetContainer}
