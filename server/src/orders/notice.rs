@@ -28,9 +28,13 @@ impl Notice {
         let language = recipient.language;
         let label = language.select_text("アプリで確認する", "View in the app");
         let url = state.config.app_link_url.join(app_path);
+        let salutation = recipient
+            .name_kanji
+            .map(|name| language.select_text(format!("{name} 様"), format!("Dear {name},")));
         let mail = Mail {
             recipient: recipient.email,
             language,
+            paragraphs: Vec::from_iter(salutation),
             action: Some((label.to_owned(), url.map_err(ApiError::internal)?)),
             ..Mail::default()
         };

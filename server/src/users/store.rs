@@ -25,6 +25,8 @@ pub struct Buyer {
 pub struct Recipient {
     pub email: String,
     pub language: Language,
+    /// `None` until the user enters a profile.
+    pub name_kanji: Option<String>,
 }
 
 pub async fn find_or_create_user(
@@ -95,7 +97,7 @@ pub async fn find_recipient(
 ) -> ApiResult<Option<Recipient>> {
     Ok(sqlx::query_as!(
         Recipient,
-        r#"SELECT email AS "email!", language AS "language: _" FROM users WHERE id = $1 AND deleted_at IS NULL"#,
+        r#"SELECT email AS "email!", language AS "language: _", name_kanji FROM users WHERE id = $1 AND deleted_at IS NULL"#,
         user_id.0,
     )
     .fetch_optional(executor)

@@ -38,6 +38,14 @@ async fn mails_each_step_in_language_of_customer() {
 }
 
 #[tokio::test]
+async fn addresses_customer_by_name() {
+    let server = SalesServer::start().await;
+    server.create_purchase("awaiting_signature").await;
+    let text = &server.list_buyer_mail("").await[0];
+    assert_eq!(text.lines().next(), Some("見本 太郎 様"));
+}
+
+#[tokio::test]
 async fn sends_prepayment_notice_with_legal_items() {
     let server = SalesServer::start().await;
     let purchase = server.create_purchase("balance_due").await;
