@@ -24,7 +24,7 @@ const MAX_SIGNATURE_BYTES: usize = 1024 * 1024;
 /// Room for the text fields and the multipart headers.
 const MAX_FORM_OVERHEAD_BYTES: usize = 16 * 1024;
 
-/// A decoded image can take 128 MiB, so few are decoded at once.
+/// Keeps large images from taking every core.
 static DECODING_PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub fn build_routes() -> ApiRouter {
