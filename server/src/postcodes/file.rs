@@ -4,7 +4,7 @@ use encoding_rs::{SHIFT_JIS, UTF_8};
 use serde::Serialize;
 
 use crate::catalogue::CatalogueErrorCode;
-use crate::csv_files::read_rows;
+use crate::csv_files::{read_rows, split_lines};
 use crate::error::{ApiError, ApiResult};
 use crate::input::{PREFECTURES, has_digits};
 
@@ -43,12 +43,12 @@ pub fn parse_postcode_file(bytes: &[u8]) -> ApiResult<Vec<PostcodeRow>> {
         SHIFT_JIS
     };
     let (text, _, _) = encoding.decode(bytes);
+    if let Some((row_number, _)) = split_lines(&text).nth(MAX_POSTCODE_ROW_COUNT) {
+        return Err(create_file_error(row_number, Cause::TooManyRows));
+    }
     let mut rows = Vec::new();
     for (row_number, cells) in read_rows(&text) {
         let create_error = |cause| create_file_error(row_number, cause);
-        if row_number > MAX_POSTCODE_ROW_COUNT {
-            return Err(create_error(Cause::TooManyRows));
-        }
         let cells = cells.map_err(|_| create_error(Cause::Columns))?;
         if cells.iter().any(|cell| !cell.trim().is_empty()) {
             rows.push(parse_row(&cells).map_err(create_error)?);
