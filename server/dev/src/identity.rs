@@ -1,4 +1,4 @@
-//! A local stand-in for Apple's and Google's token services, which the real verification code calls.
+//! A fake of Apple's and Google's token services, which the real verification code calls.
 
 use std::collections::HashMap;
 use std::sync::{Arc, Mutex};

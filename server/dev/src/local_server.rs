@@ -1,4 +1,4 @@
-//! The production router and job worker, with fakes and a local S3 server handed in.
+//! The production router and job worker, with fakes and a local S3 server as dependencies.
 
 use std::net::IpAddr;
 use std::path::{Path, PathBuf};

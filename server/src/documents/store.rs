@@ -1,4 +1,4 @@
-//! Reads documents. An `owner_id` of `None` stands for an operator, who can read all of them.
+//! Reads documents. An `owner_id` of `None` means an operator, who can read all of them.
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Deserialize;

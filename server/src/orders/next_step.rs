@@ -74,14 +74,14 @@ pub fn find_next_step(aggregate: &OrderAggregate, now: DateTime<Utc>) -> Option<
         return Some(step);
     }
     let order = &aggregate.order;
-    let since = order.status_changed_at;
+    let started_at = order.status_changed_at;
     Some(match order.status {
         OrderStatus::AwaitingSignature => build_step(SignContract, aggregate.get_expiry()?),
         OrderStatus::AwaitingDeposit => build_step(PayDeposit, aggregate.get_expiry()?),
         OrderStatus::Confirmed => find_registration_step(aggregate)?,
-        OrderStatus::BalanceDue => build_step(PayBalance, since + BALANCE_PERIOD),
+        OrderStatus::BalanceDue => build_step(PayBalance, started_at + BALANCE_PERIOD),
         OrderStatus::PaidInFull if order.delivery_date.is_none() => {
-            build_step(SetUpDelivery, since + DELIVERY_SETUP_PERIOD)
+            build_step(SetUpDelivery, started_at + DELIVERY_SETUP_PERIOD)
         }
         OrderStatus::PaidInFull => {
             build_step(ScheduleDelivery, order.updated_at + SCHEDULING_PERIOD)
@@ -147,8 +147,8 @@ fn find_refund_step(refund: &Refund, has_payout_account: bool) -> Option<NextSte
         RefundStatus::ToDecide => DecideRefund,
         RefundStatus::Approved => PayRefund,
     };
-    let since = refund.decided_at.unwrap_or(refund.created_at);
-    Some(build_step(action, since + REFUND_STEP_PERIOD))
+    let started_at = refund.decided_at.unwrap_or(refund.created_at);
+    Some(build_step(action, started_at + REFUND_STEP_PERIOD))
 }
 
 fn build_step(action: NextStepAction, due_at: DateTime<Utc>) -> NextStep {

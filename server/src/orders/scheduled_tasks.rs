@@ -16,7 +16,7 @@ const BALANCE_REMINDER_LEAD: TimeDelta = TimeDelta::days(2);
 const DELIVERY_REMINDER_LEAD: TimeDelta = TimeDelta::days(1);
 
 /// Cancels expired orders and sends reminders. The query only narrows the candidates: each order
-/// is judged again under its lock.
+/// is checked again under its lock.
 pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
     let now = state.now();
     let order_ids = sqlx::query_scalar!(

@@ -64,7 +64,7 @@ pub async fn transition_order(
     send_status_notice(state, connection, order, cause).await
 }
 
-/// The only place that changes a status. It also appends the event and applies the effects.
+/// The only function that changes a status. It also appends the event and applies the effects.
 pub async fn apply_transition(
     state: &AppState,
     connection: &mut PgConnection,

@@ -39,7 +39,7 @@ pub async fn cancel_locked_order(
     release_stock(connection, &order.items).await
 }
 
-/// Cancels expired orders. The query only narrows the candidates: each order is judged again
+/// Cancels expired orders. The query only narrows the candidates: each order is checked again
 /// under its lock.
 pub async fn run_scheduled_tasks(state: &AppState) -> ApiResult<()> {
     let order_ids = sqlx::query_scalar!(

@@ -32,7 +32,7 @@ pub async fn reserve_stock(
 ) -> ApiResult<Vec<ShopOrderItem>> {
     let product_ids = cart.lines.iter().map(|line| line.product_id);
     let products = lock_products(connection, product_ids).await?;
-    let (mut items, mut short_ids) = (Vec::new(), Vec::new());
+    let (mut items, mut shortfall_ids) = (Vec::new(), Vec::new());
     for line in &cart.lines {
         match products
             .iter()
@@ -41,13 +41,13 @@ pub async fn reserve_stock(
             Some(product) if product.is_active && product.stock >= line.quantity => {
                 items.push(ShopOrderItem::new(product, line.quantity));
             }
-            _ => short_ids.push(line.product_id),
+            _ => shortfall_ids.push(line.product_id),
         }
     }
-    if !short_ids.is_empty() {
-        let detail = format!("quantity exceeds the stock on sale of {short_ids:?}");
+    if !shortfall_ids.is_empty() {
+        let detail = format!("quantity exceeds the stock on sale of {shortfall_ids:?}");
         let error = ApiError::conflict(ShopErrorCode::StockShortfall, detail);
-        return Err(error.with_parameter("productIds", short_ids));
+        return Err(error.with_parameter("productIds", shortfall_ids));
     }
     add_stock(connection, &items, |item| -item.quantity).await?;
     Ok(items)

@@ -1,4 +1,4 @@
-//! The papers that the buyer posts between the deposit and the registration.
+//! The documents that the buyer posts between the deposit and the registration.
 
 mod mail;
 mod reminders;

@@ -1,4 +1,4 @@
-//! A listener that never accepts plays a hung dependency: clients connect, and get no response.
+//! A listener that never accepts simulates a hung dependency: clients connect, and get no response.
 
 use ruri_server::mail::{Mail, Mailer};
 use tokio::net::TcpListener;
