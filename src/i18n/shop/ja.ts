@@ -28,7 +28,7 @@ export const ja: typeof en = {
     value: '数量：{{quantity}}',
     increase: '{{productName}}の数量を増やす',
     decrease: '{{productName}}の数量を減らす',
-    stockCap: '在庫の都合により、ご注文は{{maxQuantity}}点までとなります。',
+    stockCap: '在庫の都合により、\nご注文は{{maxQuantity}}点までとなります。',
     orderCap: '同じ商品は{{maxQuantity}}点までご注文いただけます。',
   },
   product: {
@@ -51,7 +51,7 @@ export const ja: typeof en = {
     remove: '{{productName}}を削除',
     removed: '{{productName}}を削除しました',
     unavailable: 'ご注文には含まれません',
-    quantityReduced: '在庫が残り{{quantity}}点のため、数量を変更しました。',
+    quantityReduced: '残り{{quantity}}点のため、数量を変更しました。',
     priceChanged:
       '価格が{{previousPriceJpy, yen}}から{{priceJpy, yen}}に変わりました。',
   },
@@ -151,7 +151,7 @@ export const ja: typeof en = {
     open: 'この注文をキャンセル',
     title: 'キャンセルしますか？',
     refund:
-      'お支払い済みの{{paidJpy, yen}}について、ご登録の口座へのご返金手続きを進めます。',
+      'お支払い済みの{{paidJpy, yen}}は、受取口座へのご返金手続きを進めます。',
     nothingPaid:
       '商品のお取り置きを解除します。ご入金が行き違いになった場合は、ご返金いたします。',
     confirm: '注文をキャンセルする',

@@ -63,7 +63,7 @@ export const ja: typeof en = {
     cancellableUntil:
       '{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}までキャンセル可',
     cancellationDeadline:
-      'キャンセルは開始の2時間前（{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}）まで承ります。',
+      'キャンセルは開始の2時間前まで承ります。\n期限：{{cancellationClosesAt, monthDay}} {{cancellationClosesAt, time}}',
     cancellationRule: 'キャンセルは開始の2時間前までです',
     cancel: '予約をキャンセル',
     cancelTitle: 'キャンセルしますか？',
