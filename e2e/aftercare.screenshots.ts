@@ -1,15 +1,38 @@
-import type { Locator, Page } from '@playwright/test';
-
-import { en, ja } from '../src/i18n/resources';
 import { signInAccount, type Account } from './support/accounts';
-import { openApp } from './support/app';
-import { captureConsolePage } from './support/console';
-import { test } from './support/fixtures';
+import { openApp, setOffline } from './support/app';
+import { captureLoadStates } from './support/loadStates';
+import { getText, scrollIntoView } from './support/locators';
 import { getButton } from './support/order';
-import { createOrder, type Order } from './support/purchase';
+import {
+  changeDeliveryWindow,
+  markDocumentsSent,
+  receiveDocuments,
+  resolveDefects,
+} from './support/orderProgress';
+import {
+  createChassisNumber,
+  createOrder,
+  type Order,
+} from './support/purchase';
+import { failRequests, rewriteResponses } from './support/requests';
 import { defineScreenshots } from './support/screenshots';
+import type { ScreenshotContext } from './support/screenshots';
+import { rejectSession } from './support/sessionRejection';
 
-const TEXTS = { en, ja };
+const NOTES = {
+  ja: {
+    delay: '大雪の影響で、工場からの出荷が遅れています。',
+    advance: '輸送便を確保できたため、予定が早まりました。',
+    defect: '右前の窓に、小さな欠けがあります。',
+    resolution: '窓ガラスを交換しました。',
+  },
+  en: {
+    delay: 'Heavy snow has delayed shipments from the factory.',
+    advance: 'We found room on an earlier transporter.',
+    defect: 'There is a small chip in the front right window.',
+    resolution: 'We replaced the window.',
+  },
+};
 
 /** Returns the test login, and the path of its seeded order whose next step is `action`. */
 async function findSeededOrder(
@@ -24,82 +47,185 @@ async function findSeededOrder(
   return { account, path: `/orders/${order?.id}` };
 }
 
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate(element => element.scrollIntoView());
+async function createPurchase(
+  status: Parameters<typeof createOrder>[2],
+): Promise<{ account: Account; operator: Account; order: Order }> {
+  const account = await signInAccount('customer');
+  const operator = await signInAccount('operator');
+  const order = await createOrder(account, operator, status);
+  return { account, operator, order };
 }
 
-function getText(page: Page, text: string): Locator {
-  return page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first();
+/** Opens a new delivered order's inspection, with every item marked as passed. */
+async function passInspectionItems({
+  page,
+  text,
+}: ScreenshotContext): ReturnType<typeof createPurchase> {
+  const purchase = await createPurchase('delivered');
+  await openApp(page, { path: '/orders', account: purchase.account });
+  await getButton(page, text.order.actions.inspect_vehicle).click();
+  const radios = page.getByRole('radio', {
+    name: text.order.inspection.outcomes.passed,
+  });
+  await radios.first().waitFor();
+  for (const radio of await radios.all()) {
+    await radio.click();
+  }
+  return purchase;
 }
 
-defineScreenshots(
-  'registration documents',
-  async ({ page, language, capture }) => {
-    const text = TEXTS[language].order;
-    await openApp(
-      page,
-      await findSeededOrder('registration', 'resend_documents'),
-    );
-    await scrollToTop(getText(page, text.actors.customer));
-    await capture('aftercare-window');
-    await getButton(page, text.actions.resend_documents).click();
-    await getText(page, text.registration.returnReason).waitFor();
-    await capture('aftercare-documents');
-    await scrollToTop(getText(page, text.registration.postTo));
-    await capture('aftercare-documents-address');
-  },
-);
+defineScreenshots('delivery window', async context => {
+  const { page, language, text, capture } = context;
+  const { account, operator, order } = await createPurchase('confirmed');
+  await openApp(page, { path: `/orders/${order.id}`, account });
+  await scrollIntoView(getText(page, text.order.registration.title));
+  await capture('delivery-window');
 
-defineScreenshots('inspection form', async ({ page, language, capture }) => {
-  const text = TEXTS[language].order;
-  await openApp(page, await findSeededOrder('handover', 'inspect_vehicle'));
-  await getButton(page, text.actions.inspect_vehicle).waitFor();
-  await capture('aftercare-delivery-day');
-  await getButton(page, text.actions.inspect_vehicle).click();
-  const { passed, defect } = text.inspection.outcomes;
+  const { delay, advance } = NOTES[language];
+  const delayedOrder = await changeDeliveryWindow(operator, order, 21, delay);
+  await changeDeliveryWindow(operator, delayedOrder, -7, advance);
+  await getText(page, advance).waitFor();
+  await scrollIntoView(getText(page, text.order.registration.title));
+  await capture('delivery-window-history');
+});
+
+defineScreenshots('registration documents', async context => {
+  const { page, text, capture } = context;
+  const { actions, registration } = text.order;
+  const { account, operator, order } = await createPurchase('confirmed');
+  await openApp(page, { path: '/orders', account });
+  await captureLoadStates(context, 'registration', `/orders/${order.id}`, () =>
+    getButton(page, actions.send_documents).click(),
+  );
+  await getText(page, registration.summaries.unsent).waitFor();
+  await capture('registration-unsent');
+
+  await scrollIntoView(getText(page, registration.postTo));
+  await capture('registration-address');
+
+  await markDocumentsSent(account, order);
+  await scrollIntoView(getText(page, registration.summaries.sent), 'end');
+  await capture('registration-sent');
+
+  await failRequests(page, 'PUT /orders/*/registration-documents/*');
+  await getText(page, registration.markUnsent).click();
+  await page.getByRole('alert').waitFor();
+  await capture('registration-mark-error');
+
+  await setOffline(page, true);
+  await capture('registration-offline');
+
+  await setOffline(page, false);
+  await receiveDocuments(operator, order);
+  await getText(page, registration.summaries.received).waitFor();
+  await capture('registration-received');
+
+  await operator.api.post(`/operator/orders/${order.id}/registration`, {
+    data: { chassisNumber: createChassisNumber() },
+  });
+  await getText(page, registration.closed).waitFor();
+  await capture('registration-closed');
+});
+
+defineScreenshots('returned document', async context => {
+  const { page, text, capture } = context;
+  const { actions, registration } = text.order;
+  const seededOrder = await findSeededOrder('registration', 'resend_documents');
+  await rewriteResponses<Order>(page, seededOrder.path, order => ({
+    ...order,
+    registrationDocuments: order.registrationDocuments.map(document => ({
+      ...document,
+      dueDate: order.createdAt.slice(0, 10),
+    })),
+  }));
+  await openApp(page, seededOrder);
+  await getButton(page, actions.resend_documents).click();
+  await getText(page, registration.returnReason).waitFor();
+  await capture('registration-returned-overdue');
+
+  await rejectSession(context, 'PUT /orders/*/registration-documents/*', () =>
+    getText(page, registration.markSent).click(),
+  );
+  await capture('registration-signed-out');
+});
+
+defineScreenshots('inspection form', async context => {
+  const { page, text, capture } = context;
+  const { actions, inspection } = text.order;
+  const { account, order } = await createPurchase('delivered');
+  await openApp(page, { path: '/orders', account });
+  await captureLoadStates(context, 'inspection', `/orders/${order.id}`, () =>
+    getButton(page, actions.inspect_vehicle).click(),
+  );
+  await getText(page, inspection.introduction).waitFor();
+  await capture('inspection-form');
+
+  const { passed, defect } = inspection.outcomes;
   await page.getByRole('radio', { name: passed }).first().click();
   await page.getByRole('radio', { name: defect }).nth(1).click();
   await getButton(page, /2.+7/).click();
-  await getText(page, text.inspection.noteRequired).waitFor();
-  await capture('aftercare-inspection-form');
+  await scrollIntoView(getText(page, inspection.noteRequired), 'center');
+  await capture('inspection-invalid');
+
+  await setOffline(page, true);
+  await capture('inspection-offline');
+
+  await getButton(page, text.common.back).click();
+  await getText(page, text.common.discard.title).waitFor();
+  await capture('inspection-discard');
 });
 
-defineScreenshots('inspection report', async ({ page, language, capture }) => {
-  const text = TEXTS[language].order.inspection;
-  await openApp(page, await findSeededOrder('handover', 'resolve_defects'));
-  await getButton(page, new RegExp(text.title)).click();
-  await getText(page, text.messages.reported).waitFor();
-  await capture('aftercare-inspection-report');
+defineScreenshots('passed inspection', async context => {
+  const { page, text, capture } = context;
+  const { inspection } = text.order;
+  await passInspectionItems(context);
+  const stopFailing = await failRequests(page, 'POST /orders/*/inspection');
+  await getButton(page, inspection.submit).click();
+  await page.getByRole('alert').waitFor();
+  await capture('inspection-submit-error');
+
+  await stopFailing();
+  await getButton(page, inspection.submit).click();
+  await getText(page, inspection.messages.passed).waitFor();
+  await capture('inspection-passed');
 });
 
-defineScreenshots('inspection preview', async ({ page, language, capture }) => {
-  const text = TEXTS[language].order.inspection;
-  const account = await signInAccount('customer');
-  const order = await createOrder(
-    account,
-    await signInAccount('operator'),
-    'delivery_scheduled',
-  );
+defineScreenshots('reported defect', async context => {
+  const { page, language, text, capture } = context;
+  const { inspection } = text.order;
+  const { account, operator, order } = await passInspectionItems(context);
+  await page
+    .getByRole('radio', { name: inspection.outcomes.defect })
+    .nth(1)
+    .click();
+  await page.getByLabel(inspection.note).fill(NOTES[language].defect);
+  await getButton(page, inspection.submit).click();
+  await getText(page, inspection.messages.reported).waitFor();
+  await capture('inspection-reported');
+
+  await resolveDefects(account, operator, order.id, NOTES[language].resolution);
+  await getText(page, inspection.messages.resolved).waitFor();
+  await capture('inspection-resolved');
+});
+
+defineScreenshots('inspection period', async ({ page, text, capture }) => {
+  const { actions, inspection } = text.order;
+  await openApp(page, await findSeededOrder('handover', 'inspect_vehicle'));
+  await getButton(page, actions.inspect_vehicle).waitFor();
+  await capture('inspection-delivery-day');
+
+  const { account, operator, order } =
+    await createPurchase('delivery_scheduled');
   await openApp(page, { account, path: `/orders/${order.id}` });
-  await getButton(page, new RegExp(text.title)).click();
-  await getText(page, text.messages.upcoming).waitFor();
-  await capture('aftercare-inspection-preview');
-});
+  await getButton(page, new RegExp(inspection.title)).click();
+  await getText(page, inspection.messages.upcoming).waitFor();
+  await capture('inspection-upcoming');
 
-for (const [language, locale] of Object.entries({ ja: 'ja-JP', en: 'en-US' })) {
-  test(`console checklists (${language})`, async ({ openConsole }) => {
-    const { path } = await findSeededOrder('registration', 'resend_documents');
-    const page = await openConsole(path, { locale });
-    await captureConsolePage(page, `documents-${language}`);
-    await getButton(page, /Register vehicle|車両を登録/).click();
-    await captureConsolePage(page, `documents-warning-${language}`);
-    const handover = await findSeededOrder('handover', 'resolve_defects');
-    await captureConsolePage(
-      await openConsole(handover.path, { locale }),
-      `inspection-${language}`,
-    );
-  });
-}
+  await rewriteResponses<Order>(page, `/orders/${order.id}`, body => ({
+    ...body,
+    canInspect: false,
+  }));
+  await operator.api.post(`/operator/orders/${order.id}/handover`);
+  await getText(page, inspection.unavailable).waitFor();
+  await capture('inspection-closed');
+});

@@ -1,33 +1,24 @@
-import { en } from '../src/i18n/documents/en';
-import { ja } from '../src/i18n/documents/ja';
 import { signInAccount } from './support/accounts';
 import type { Account } from './support/accounts';
-import { openApp } from './support/app';
-import { captureConsolePage } from './support/console';
+import { openApp, setOffline } from './support/app';
 import {
   getDocumentHtml,
   listDocuments,
   openDocument,
   printToPdf,
-  RARE_KANJI_NAME,
   postTransferReceipt,
-  saveName,
+  signInBuyer,
 } from './support/documents';
-import { test } from './support/fixtures';
+import { captureLoadStates } from './support/loadStates';
+import { getText, scrollIntoView } from './support/locators';
+import { getButton } from './support/order';
 import { createOrder, startTransfer } from './support/purchase';
 import type { Order } from './support/purchase';
-import { saveDemoQuote } from './support/quotes';
+import { listQuotes, QUOTES_EMAIL, saveDemoQuote } from './support/quotes';
+import { failRequests, holdRequests } from './support/requests';
 import { defineScreenshots } from './support/screenshots';
+import { rejectSession } from './support/sessionRejection';
 import { findProduct, payShopOrder, placeShopOrder } from './support/shop';
-
-const TEXTS = { ja, en };
-
-async function signInBuyer(language: string): Promise<Account> {
-  const customer = await signInAccount('customer');
-  await saveName(customer, RARE_KANJI_NAME);
-  await customer.api.put('/me/language', { data: { language } });
-  return customer;
-}
 
 async function createOrderWithVoidReceipt(
   customer: Account,
@@ -42,46 +33,96 @@ async function createOrderWithVoidReceipt(
   return order;
 }
 
-defineScreenshots('order documents', async ({ page, language, capture }) => {
-  const text = TEXTS[language];
+defineScreenshots('order documents', async context => {
+  const { page, language, text, capture } = context;
+  const { kinds, receipts, title } = text.documents;
   const account = await signInBuyer(language);
   const order = await createOrderWithVoidReceipt(
     account,
     await signInAccount('operator'),
   );
+  const stopFailing = await failRequests(page, '/documents');
+  const stopHolding = await holdRequests(page, '/documents');
   await openApp(page, { path: `/orders/${order.id}`, account });
-  await page
-    .getByText(text.receipts.deposit)
-    .evaluate(row => row.scrollIntoView({ block: 'center' }));
+  await scrollIntoView(getText(page, title));
+  await capture('documents-list-loading');
+
+  await stopHolding();
+  await getButton(page, text.common.retry).waitFor();
+  await capture('documents-list-error');
+
+  await stopFailing();
+  await getButton(page, text.common.retry).click();
+  await getText(page, receipts.deposit).waitFor();
+  await scrollIntoView(getText(page, title));
   await capture('documents-list');
 
-  const contract = await openDocument(page, text.kinds.contract);
-  await capture('documents-contract');
+  const contract = await openDocument(page, kinds.contract);
+  await capture('document-contract');
   await contract.locator('code').scrollIntoViewIfNeeded();
-  await capture('documents-signature');
-  await page.goBack();
-  await openDocument(page, text.receipts.balance);
-  await capture('documents-void-receipt');
+  await capture('document-signature');
 
-  await page.route('**/documents/*', route => route.abort());
-  await page.getByRole('radio', { checked: false }).click();
-  await page.getByRole('button', { name: /Retry|再試行/ }).waitFor();
-  await capture('documents-error');
+  await page.goBack();
+  await openDocument(page, receipts.balance);
+  await capture('document-void-receipt');
 });
 
-defineScreenshots('saved quote', async ({ page, language, capture }) => {
-  const { savedQuote } = TEXTS[language];
+defineScreenshots('document states', async context => {
+  const { page, language, text, capture } = context;
+  const { kinds, share, shareFailed } = text.documents;
+  const account = await signInBuyer(language);
+  const operator = await signInAccount('operator');
+  const order = await createOrder(account, operator, 'delivered');
+  await openApp(page, { path: `/orders/${order.id}`, account });
+  await captureLoadStates(context, 'document', '/documents/*', () =>
+    page.getByRole('button', { name: kinds.invoice }).click(),
+  );
+  await getButton(page, share).waitFor();
+  await capture('document-invoice');
+
+  // The preview makes a PDF by printing a new frame.
+  await page.evaluate(() => {
+    document.body.append = () => {
+      throw new Error('printing is disabled');
+    };
+  });
+  await getButton(page, share).click();
+  await getText(page, shareFailed).waitFor();
+  await capture('document-share-error');
+
+  await setOffline(page, true);
+  await page.getByRole('radio', { checked: false }).click();
+  await getText(page, text.common.offline.message).waitFor();
+  await capture('document-offline');
+
+  await rejectSession(context, '/documents/*', () => setOffline(page, false));
+  await capture('document-signed-out');
+});
+
+defineScreenshots('quote document', async context => {
+  const { page, language, text, capture } = context;
+  const { description } = text.documents.savedQuote;
   const account = await signInBuyer(language);
   const quote = await saveDemoQuote(account);
   await openApp(page, { path: `/quotes/${quote.id}`, account });
-  await page
-    .getByText(savedQuote.description)
-    .evaluate(row => row.scrollIntoView({ block: 'center' }));
+  await scrollIntoView(getText(page, description), 'center');
   await capture('documents-quote-row');
-  const quoteDocument = await openDocument(page, savedQuote.description);
-  await capture('documents-quote');
+
+  const quoteDocument = await openDocument(page, description);
+  await capture('document-quote');
   await quoteDocument.locator('.totals').scrollIntoViewIfNeeded();
-  await capture('documents-quote-totals');
+  await capture('document-quote-totals');
+
+  const seededAccount = await signInAccount('customer', QUOTES_EMAIL);
+  const expiredQuote = (await listQuotes(seededAccount)).find(
+    ({ status }) => status === 'expired',
+  );
+  await openApp(page, {
+    path: `/quotes/${expiredQuote?.id}`,
+    account: seededAccount,
+  });
+  await openDocument(page, description);
+  await capture('document-quote-expired');
 });
 
 defineScreenshots('PDF files', async ({ page, language }) => {
@@ -109,15 +150,4 @@ defineScreenshots('PDF files', async ({ page, language }) => {
       );
     }
   }
-});
-
-test('console documents', async ({ operator, openConsole }) => {
-  const order = await createOrderWithVoidReceipt(
-    await signInBuyer('ja'),
-    operator,
-  );
-  const page = await openConsole(`/orders/${order.id}`);
-  await captureConsolePage(page, 'documents', { fullPage: true });
-  await openDocument(page, `${order.orderNumber}-1`);
-  await captureConsolePage(page, 'document-drawer');
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { FrameLocator, Page } from '@playwright/test';
 
 import type { components } from '../../src/services/generated/api';
-import type { Account } from './accounts';
+import { signInAccount, type Account } from './accounts';
 
 export const RARE_KANJI_NAME = '𠮷田 髙志';
 
@@ -14,6 +14,14 @@ export async function saveName(
   await customer.api.put('/me/profile', {
     data: { nameKanji, nameKana: 'ヨシダ タカシ', phone: '090-1234-5678' },
   });
+}
+
+/** A new customer named `RARE_KANJI_NAME`, whose mail and contracts are in `language`. */
+export async function signInBuyer(language: string): Promise<Account> {
+  const customer = await signInAccount('customer');
+  await saveName(customer, RARE_KANJI_NAME);
+  await customer.api.put('/me/language', { data: { language } });
+  return customer;
 }
 
 export async function listDocuments(

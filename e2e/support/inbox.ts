@@ -12,6 +12,14 @@ export interface Mail {
   attachments?: { filename: string; contentType: string }[];
 }
 
+/** Returns every mail to `recipient`, oldest first. */
+export async function listMails(recipient: string): Promise<Mail[]> {
+  const { data } = await axios.get<Mail[]>(`${inboxUrl}/api/email`);
+  return data.filter(({ to }) =>
+    to.some(({ address }) => address === recipient),
+  );
+}
+
 /** Returns the newest mail to `recipient` whose subject or text matches `pattern`. */
 export async function waitForMail(
   recipient: string,
@@ -22,11 +30,9 @@ export async function waitForMail(
   await expect
     .poll(
       async () => {
-        const { data } = await axios.get<Mail[]>(`${inboxUrl}/api/email`);
-        mail = data.findLast(
-          ({ time, to, subject, text }) =>
+        mail = (await listMails(recipient)).findLast(
+          ({ time, subject, text }) =>
             new Date(time) >= receivedSince &&
-            to.some(({ address }) => address === recipient) &&
             pattern.test(`${subject}\n${text}`),
         );
         return mail;
