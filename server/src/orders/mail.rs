@@ -26,7 +26,7 @@ pub async fn send_status_notice(
         OrderStatus::AwaitingSignature => notice
             .with_subject("ご注文を受け付けました", "We have received your order")
             .with_paragraph(
-                "ご注文ありがとうございます。アプリで契約内容をご確認のうえ、ご署名ください。期限を過ぎると、ご注文は自動的にキャンセルされます。",
+                "ご注文ありがとうございます。アプリで契約内容をご確認のうえ、ご署名ください。期限を過ぎると、ご注文は自動的にキャンセルとなります。",
                 "Thank you for your order. Please read and sign the contract in the app. An order that is not signed in time is cancelled.",
             )
             .with_detail("お支払い総額", "Total", order.total_jpy)
@@ -52,7 +52,7 @@ pub async fn send_status_notice(
             .with_subject("納車希望日をお選びください", "Choose your delivery date")
             .with_paragraph(
                 "代金のお支払いがすべて完了しました。アプリで納車先とご希望の日時をお選びください。",
-                "Your car is paid in full. Please choose the place and time of delivery in the app.",
+                "Your car is paid in full. In the app, please choose the address and date of your delivery.",
             ),
         OrderStatus::DeliveryScheduled => add_reason(add_delivery(notice, order), cause)
             .with_subject("納車日が決まりました", "Your delivery is scheduled")
@@ -63,8 +63,8 @@ pub async fn send_status_notice(
         OrderStatus::Delivered => notice
             .with_subject("納車が完了しました", "Your car has been delivered")
             .with_paragraph(
-                "Ruriをお選びいただき、ありがとうございました。どうぞ安全にドライブをお楽しみください。",
-                "Thank you for choosing Ruri. We hope you enjoy every drive.",
+                "Ruriをお選びいただき、ありがとうございました。適格請求書はアプリでご確認いただけます。どうぞ安全にドライブをお楽しみください。",
+                "Thank you for choosing Ruri. Your qualified invoice is in the app. We hope you enjoy every drive.",
             ),
         OrderStatus::Cancelled => describe_cancellation(notice, cause),
     };
@@ -84,7 +84,7 @@ async fn describe_confirmation(
         .with_subject("ご成約ありがとうございます", "Your order is confirmed")
         .with_paragraph(
             "お車の準備を始めます。登録に必要な書類をご郵送ください。取得方法はアプリでご案内しています。登録が完了しましたら、残金のお支払いをご案内いたします。",
-            "We will now prepare your car. Please post the documents that we need to register it; the app explains how to get each one. We will then ask for the balance.",
+            "We will now prepare your car. Please post the documents that we need to register it; the app explains how to get each one. We will ask for the balance once it is registered.",
         )
         .with_detail("納車予定時期", "Estimated delivery", window);
     add_unsent_documents(connection, notice, &aggregate.registration_documents).await
@@ -119,7 +119,7 @@ pub async fn send_delivery_change_notice(
         )
         .with_paragraph(
             "納車について、下記の内容で承りました。",
-            "These are the delivery details that we now have.",
+            "We have noted the following for your delivery.",
         )
         .send_notice(connection)
         .await
@@ -139,7 +139,7 @@ pub async fn send_balance_reminder(
     notice
         .with_subject("残金のお支払い期限のお知らせ", "A reminder about your balance")
         .with_paragraph(
-            "残金のご入金がまだ確認できておりません。すでにお振り込み済みの場合は、行き違いですのでご容赦ください。",
+            "残金のご入金がまだ確認できておりません。行き違いでお振り込み済みの場合は、ご容赦ください。",
             "We have not yet received your balance. If you have just transferred it, please ignore this message.",
         )
         .with_detail("お支払い残額", "Amount due", due_jpy)

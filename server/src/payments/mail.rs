@@ -41,8 +41,8 @@ pub(super) async fn send_transfer_instructions(
     notice
         .with_subject("お振込先のご案内", "Bank transfer details")
         .with_paragraph(
-            "下記の口座へ、期限までにお振り込みください。振込依頼人名には、お名前の前に照会番号をご入力ください。複数回に分けてお振り込みいただくこともできます。",
-            "Please transfer the amount to this account by the deadline, with the reference number before your name. You can send it in several transfers.",
+            "下記の口座へ、期限までにお振り込みください。振込依頼人名は、下記のとおり照会番号とお名前をご入力ください。複数回に分けてお振り込みいただくこともできます。",
+            "Please transfer the amount to this account by the deadline. Enter the payer name as below: the reference number, then your name. You can pay in several transfers.",
         )
         .with_detail("お振込金額", "Amount", payment.remaining_jpy)
         .with_detail("金融機関名", "Bank", account.bank_name)
@@ -141,7 +141,7 @@ pub(super) async fn send_reversal_notice(
     notice
         .with_subject("ご入金記録の訂正", "A correction to your payments")
         .with_paragraph(
-            "下記のご入金は誤って記録されたものでしたので、取り消しました。ご迷惑をおかけし申し訳ございません。現在のお支払い状況はアプリでご確認ください。",
+            "下記のご入金は誤って記録されたものであったため、取り消しました。ご迷惑をおかけし、申し訳ございません。現在のお支払い状況はアプリでご確認ください。",
             "We recorded the payment below by mistake and have removed it. We are sorry for the confusion. The app shows what is due now.",
         )
         .with_detail("金額", "Amount", receipt.amount_jpy)
@@ -182,7 +182,7 @@ pub(super) async fn send_refund_notice(
             .with_subject("ご返金が完了しました", "Your refund has been paid")
             .with_paragraph("下記のとおりご返金いたしました。", "We have paid the refund below."),
     }
-    .with_detail("対象金額", "Amount under review", refund.amount_jpy);
+    .with_detail("対象金額", "Amount held", refund.amount_jpy);
     if let Some(approved_jpy) = refund.approved_jpy {
         notice = notice.with_detail("ご返金額", "Refund", approved_jpy);
     }

@@ -12,6 +12,7 @@ use utoipa::IntoParams;
 use utoipa_axum::routes;
 
 use super::CarDescription;
+use crate::auth::AuthConfig;
 use crate::catalogue::{AccessoryId, ColourId, Configuration, GradeId, Selection};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Query};
@@ -53,9 +54,11 @@ impl SharedBuildRequest {
 
 #[derive(Template)]
 #[template(path = "shared_build.html")]
-struct SharedBuildPage {
+struct SharedBuildPage<'a> {
     language: Language,
     build: Option<SharedBuild>,
+    app_url: String,
+    config: &'a AuthConfig,
 }
 
 struct SharedBuild {
@@ -63,7 +66,7 @@ struct SharedBuild {
     image_url: Option<Url>,
     accessory_names: Vec<String>,
     price_with_tax: Yen,
-    app_query: String,
+    app_url: String,
 }
 
 /// Get a web page with a build's image and price. It holds no personal data.
@@ -100,14 +103,17 @@ async fn get_shared_build_page(
             language,
         ));
     }
-    let status = if build.is_some() {
-        StatusCode::OK
-    } else {
-        StatusCode::NOT_FOUND
+    let (status, app_url) = match &build {
+        Some(build) => (StatusCode::OK, build.app_url.clone()),
+        None => (StatusCode::NOT_FOUND, "ruri://".to_owned()),
     };
-    let page = SharedBuildPage { language, build }
-        .render()
-        .map_err(ApiError::internal)?;
+    let page = SharedBuildPage {
+        language,
+        build,
+        app_url,
+        config: &state.config.auth,
+    };
+    let page = page.render().map_err(ApiError::internal)?;
     Ok((status, Html(page)).into_response())
 }
 
@@ -139,8 +145,8 @@ fn describe_build(
             })
             .collect(),
         price_with_tax: add_consumption_tax(selection.calculate_vehicle_price() + accessory_total),
-        app_query: format!(
-            "modelId={}&gradeId={}&bodyColourId={}&interiorColourId={}&accessoryIds={}",
+        app_url: format!(
+            "ruri://build?modelId={}&gradeId={}&bodyColourId={}&interiorColourId={}&accessoryIds={}",
             car.model_id,
             car.grade_id,
             car.body_colour.id,

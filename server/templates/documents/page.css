@@ -256,16 +256,24 @@ code {
     padding-block: 0.35em;
   }
   .fields th {
-    width: 8em;
+    width: 8.6em;
+    padding-right: 0.5em;
     font-size: 0.93rem;
+    word-break: keep-all;
   }
   .amounts td,
   thead th + th {
-    width: 7.5rem;
+    width: 6.5rem;
   }
   .signature .fields :is(th, td) {
     display: block;
     width: auto;
     padding-top: 0;
+  }
+  .signature .fields th {
+    padding-bottom: 0;
+  }
+  .amount strong {
+    font-size: 1.6rem;
   }
 }

@@ -29,8 +29,8 @@ pub async fn add_unsent_documents(
     }
     let Seller { name, address, .. } = load_setting(connection).await?;
     let recipient = language.select_text(
-        format!("{} {}", address.ja, name.ja),
-        format!("{}, {}", name.en, address.en),
+        format!("{}\n{}", address.ja, name.ja),
+        format!("{}\n{}", name.en, address.en),
     );
     Ok(notice.with_detail("書類の送付先", "Post to", recipient))
 }

@@ -31,6 +31,25 @@ async fn shows_image_and_price_with_tax() {
 }
 
 #[tokio::test]
+async fn links_to_same_configuration_in_app() {
+    let context = TestContext::start().await;
+    let page = open_shared_build(&context, "en").await.text;
+    let catalogue = &context.catalogue;
+    let expected_query = format!(
+        "gradeId={}&#38;bodyColourId={}&#38;interiorColourId={}&#38;accessoryIds={}",
+        catalogue.grade_id, catalogue.blue_id, catalogue.interior_id, catalogue.accessory_id
+    );
+    assert!(page.contains(&expected_query), "{page}");
+}
+
+#[tokio::test]
+async fn links_to_app_store_listing() {
+    let context = TestContext::start().await;
+    let page = open_shared_build(&context, "en").await.text;
+    assert!(page.contains("https://play.google.com/store/"), "{page}");
+}
+
+#[tokio::test]
 async fn uses_browser_language() {
     let context = TestContext::start().await;
     let page = open_shared_build(&context, "ja-JP,en;q=0.8").await.text;
