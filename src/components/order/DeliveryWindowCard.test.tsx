@@ -38,14 +38,14 @@ test('lists each change with its old dates, new dates and reason, newest first',
 
   expect(
     screen
-      .getAllByText(/^(Was|Changed to|Reason)/)
+      .getAllByText(/^(Was|Moved to|Reason)/)
       .map(text => text.props.children),
   ).toEqual([
     'Was 1 Apr – 15 Apr 2027',
-    'Changed to 20 Dec 2027 – 10 Jan 2028',
+    'Moved to 20 Dec 2027 – 10 Jan 2028',
     'Reason: parts',
     'Was 23 Feb – 9 Mar 2027',
-    'Changed to 1 Apr – 15 Apr 2027',
+    'Moved to 1 Apr – 15 Apr 2027',
     'Reason: snow',
   ]);
 });

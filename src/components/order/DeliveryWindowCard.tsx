@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Order } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import {
   Accordion,
   Column,
@@ -21,6 +20,7 @@ type DeliveryWindow = Schemas['DeliveryWindow'];
 export function DeliveryWindowCard({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
   const formatWindow = useWindowFormatter();
+  const styles = useStyles();
   const windows = order.deliveryWindows;
   const currentWindow = windows.at(-1);
   if (!currentWindow || !order.canSetUpDelivery) {
@@ -85,6 +85,7 @@ function WindowChange({
 }: WindowChangeProps): ReactNode {
   const { t } = useI18n();
   const formatWindow = useWindowFormatter();
+  const styles = useStyles();
   return (
     <>
       <Divider />
@@ -102,10 +103,20 @@ function WindowChange({
             {t('order.window.next', { dates: formatWindow(window) })}
           </Text>
         </Column>
-        <Text variant="bodySmall">{window.reason}</Text>
+        <Text variant="bodySmall" style={styles.reason}>
+          {window.reason}
+        </Text>
       </Column>
     </>
   );
 }
 
-const styles = StyleSheet.create({ estimate: { padding: spacing.md } });
+const useStyles = createThemedStyles(colors => ({
+  estimate: { padding: spacing.md },
+  reason: {
+    marginTop: spacing.xxs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.primaryText,
+  },
+}));

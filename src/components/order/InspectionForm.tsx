@@ -1,5 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useSubmitInspectionMutation } from '../../hooks/useOrderProgress';
@@ -11,21 +17,26 @@ import {
   Column,
   FormTextField,
   IconTile,
-  Notice,
   Row,
-  SegmentedControl,
   Text,
+  useToast,
 } from '../ui';
-import { INSPECTION_ICONS, INSPECTION_ITEMS } from './inspection';
+import { ChecklistHeader } from './ChecklistHeader';
+import {
+  INSPECTION_ICONS,
+  INSPECTION_ITEMS,
+  OUTCOME_TONES,
+} from './inspection';
 import type { InspectionItem } from './inspection';
+import { OutcomeChoice } from './OutcomeChoice';
+import type { ChosenOutcome } from './OutcomeChoice';
 
 const MAX_NOTE_LENGTH = 2000;
-const OUTCOMES = ['passed', 'defect'] as const;
 
 interface InspectionValues {
   results: {
     item: InspectionItem;
-    outcome: (typeof OUTCOMES)[number] | null;
+    outcome: ChosenOutcome | null;
     note: string;
   }[];
 }
@@ -62,8 +73,25 @@ export function InspectionForm({
     },
   });
   const results = useWatch({ control: form.control, name: 'results' });
-  const checkedCount = results.filter(result => result.outcome).length;
+  const uncheckedResults = results.filter(result => !result.outcome);
   const itemCount = results.length;
+  const checkedCount = itemCount - uncheckedResults.length;
+
+  // The error beside an unchecked item may be off the screen.
+  const showToast = useToast();
+  const { submitCount } = useFormState({ control: form.control });
+  const reportUncheckedItems = useEffectEvent(() => {
+    if (submitCount > 0 && uncheckedResults.length > 0) {
+      const names = uncheckedResults
+        .map(({ item }) => t(`order.inspection.items.${item}.name`))
+        .join(t('quote.listSeparator'));
+      showToast({
+        tone: 'error',
+        message: t('order.inspection.unchecked', { names }),
+      });
+    }
+  });
+  useEffect(() => reportUncheckedItems(), [submitCount]);
 
   return (
     <FormScreen
@@ -79,7 +107,13 @@ export function InspectionForm({
       onSaved={onSubmitted}
     >
       <Column gap="md">
-        <Notice message={t('order.inspection.introduction')} />
+        <ChecklistHeader
+          title={t('order.inspection.statuses.open')}
+          message={t('order.inspection.introduction')}
+          itemTones={results.map(
+            ({ outcome }) => outcome && OUTCOME_TONES[outcome],
+          )}
+        />
         {INSPECTION_ITEMS.map((item, index) => (
           <ItemCard key={item} form={form} item={item} index={index} />
         ))}
@@ -102,16 +136,11 @@ function ItemCard({ form, item, index }: ItemCardProps): ReactNode {
     rules: { required: true },
   });
   const name = t(`order.inspection.items.${item}.name`);
-  const tone = field.value === 'passed' ? 'success' : 'warning';
 
   return (
     <Card>
       <Row accessible gap="sm">
-        <IconTile
-          name={INSPECTION_ICONS[item]}
-          size={44}
-          tone={field.value ? tone : 'primary'}
-        />
+        <IconTile name={INSPECTION_ICONS[item]} size={44} />
         <Column fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textSecondary">
@@ -119,12 +148,8 @@ function ItemCard({ form, item, index }: ItemCardProps): ReactNode {
           </Text>
         </Column>
       </Row>
-      <SegmentedControl
+      <OutcomeChoice
         label={name}
-        options={OUTCOMES.map(value => ({
-          value,
-          label: t(`order.inspection.outcomes.${value}`),
-        }))}
         value={field.value}
         onChange={field.onChange}
       />

@@ -6,15 +6,13 @@ import { useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
 import { Badge, Column, ListRow, Notice, RowGroup, Text } from '../ui';
-import { INSPECTION_ICONS, INSPECTION_ITEMS } from './inspection';
+import {
+  INSPECTION_ICONS,
+  INSPECTION_ITEMS,
+  OUTCOME_TONES,
+} from './inspection';
 
 type InspectionResult = Schemas['InspectionResult'];
-
-const TONES = {
-  passed: 'success',
-  defect: 'warning',
-  resolved: 'success',
-} as const;
 
 /** The items to expect, before the inspection opens. */
 export function InspectionPreview(): ReactNode {
@@ -68,7 +66,7 @@ function ResultRow({
         trailing={
           <Badge
             label={t(`order.inspection.outcomes.${outcome}`)}
-            tone={TONES[outcome]}
+            tone={OUTCOME_TONES[outcome]}
             style={styles.badge}
           />
         }

@@ -11,12 +11,12 @@ import {
   Card,
   Column,
   Divider,
-  ErrorNotice,
+  Icon,
   IconTile,
   Notice,
-  OfflineHint,
   Row,
   Text,
+  useToast,
 } from '../ui';
 import type { IconName } from '../ui';
 
@@ -28,7 +28,7 @@ const ICONS: Record<RegistrationDocument['kind'], IconName> = {
   parking_certificate: 'home-outline',
 };
 
-const TONES: Record<RegistrationDocument['status'], Tone> = {
+export const DOCUMENT_TONES: Record<RegistrationDocument['status'], Tone> = {
   to_send: 'warning',
   sent: 'primary',
   received: 'success',
@@ -44,9 +44,10 @@ export function RegistrationDocumentCard({
   orderId,
   document,
 }: RegistrationDocumentCardProps): ReactNode {
-  const { kind, status } = document;
-  const { t } = useI18n();
+  const { kind, status, returnReason, statusChangedAt } = document;
+  const { t, formatDate, getErrorMessage } = useI18n();
   const isOnline = useIsOnline();
+  const showToast = useToast();
   const mutation = useMarkDocumentMutation(orderId, kind);
   const name = t(`order.registration.kinds.${kind}.name`);
   const isUnsent = status === 'to_send' || status === 'returned';
@@ -54,18 +55,32 @@ export function RegistrationDocumentCard({
     isUnsent ? 'order.registration.markSent' : 'order.registration.markUnsent',
   );
 
+  function toggleSent(): void {
+    mutation.mutate(
+      { isSent: isUnsent },
+      {
+        onError: error =>
+          showToast({ tone: 'error', message: getErrorMessage(error) }),
+      },
+    );
+  }
+
   return (
     <Card>
       <Row accessible gap="sm">
-        <IconTile name={ICONS[kind]} size={48} />
+        <IconTile name={ICONS[kind]} size={44} />
         <Column fill gap="xxs">
           <Text variant="bodyStrong">{name}</Text>
           <Row gap="xs" wrap>
             <Badge
               label={t(`order.registration.statuses.${status}`)}
-              tone={TONES[status]}
+              tone={DOCUMENT_TONES[status]}
             />
-            <DocumentDate document={document} isUnsent={isUnsent} />
+            {status !== 'to_send' && (
+              <Text variant="caption" color="textSecondary">
+                {formatDate(statusChangedAt)}
+              </Text>
+            )}
           </Row>
         </Column>
       </Row>
@@ -73,57 +88,57 @@ export function RegistrationDocumentCard({
         <Notice
           tone="error"
           title={t('order.registration.returnReason')}
-          message={document.returnReason ?? ''}
+          message={returnReason ?? ''}
         />
       )}
-      {isUnsent && (
-        <>
-          <Divider />
-          {(['howToGet', 'validity'] as const).map(topic => (
-            <Column key={topic} accessible>
-              <Text variant="label">{t(`order.registration.${topic}`)}</Text>
-              <Text variant="bodySmall" color="textSecondary">
-                {t(`order.registration.kinds.${kind}.${topic}`)}
-              </Text>
-            </Column>
-          ))}
-        </>
-      )}
-      <ErrorNotice error={mutation.error} />
+      {isUnsent && <Instructions document={document} />}
       {status !== 'received' && (
-        <>
-          <OfflineHint />
-          <Button
-            size="small"
-            variant={isUnsent ? 'primary' : 'secondary'}
-            label={label}
-            accessibilityLabel={`${label}: ${name}`}
-            isLoading={mutation.isPending}
-            disabled={!isOnline}
-            onPress={() => mutation.mutate({ isSent: isUnsent })}
-          />
-        </>
+        <Button
+          size="small"
+          variant={isUnsent ? 'primary' : 'secondary'}
+          label={label}
+          accessibilityLabel={`${label}: ${name}`}
+          isLoading={mutation.isPending}
+          disabled={!isOnline}
+          onPress={toggleSent}
+        />
       )}
     </Card>
   );
 }
 
-function DocumentDate({
-  document: { dueDate, statusChangedAt },
-  isUnsent,
+function Instructions({
+  document: { kind, dueDate },
 }: {
   document: RegistrationDocument;
-  isUnsent: boolean;
 }): ReactNode {
-  const { t, formatDate } = useI18n();
-  const isOverdue = isUnsent && dueDate < getTokyoDate(new Date());
+  const { t } = useI18n();
+  const isOverdue = dueDate < getTokyoDate(new Date());
+  const deadlineColor = isOverdue ? 'error' : 'primaryText';
   return (
-    <Text variant="caption" color={isOverdue ? 'error' : 'textSecondary'}>
-      {isUnsent
-        ? t(isOverdue ? 'order.dueDates.past' : 'order.registration.deadline', {
-            dueDate,
-          })
-        : formatDate(statusChangedAt)}
-    </Text>
+    <>
+      <Divider />
+      <Row gap="xs">
+        <Icon name="calendar-outline" size={18} color={deadlineColor} />
+        <Column fill>
+          <Text variant="label" color={deadlineColor}>
+            {t(
+              isOverdue
+                ? 'order.registration.overdue'
+                : 'order.registration.deadline',
+              { dueDate },
+            )}
+          </Text>
+        </Column>
+      </Row>
+      {(['howToGet', 'validity'] as const).map(topic => (
+        <Column key={topic} accessible>
+          <Text variant="label">{t(`order.registration.${topic}`)}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t(`order.registration.kinds.${kind}.${topic}`)}
+          </Text>
+        </Column>
+      ))}
+    </>
   );
 }

@@ -21,6 +21,12 @@ export const INSPECTION_ITEMS = Object.keys(
   INSPECTION_ICONS,
 ) as InspectionItem[];
 
+export const OUTCOME_TONES = {
+  passed: 'success',
+  defect: 'warning',
+  resolved: 'success',
+} as const;
+
 export function getInspectionStatus({
   canInspect,
   inspectionResults,

@@ -7,18 +7,32 @@ export const checklistsEn = {
     history: 'Changes to this estimate',
     changedAt: 'Changed on {{createdAt, date}}',
     previous: 'Was {{dates}}',
-    next: 'Changed to {{dates}}',
+    next: 'Moved to {{dates}}',
   },
   registration: {
     title: 'Registration documents',
     progress: '{{receivedCount}} of {{documentCount}} received',
     summaries: {
-      unsent:
-        'We need these three originals to register your car. Post them to the address below, together or one by one.',
-      sent: 'Thank you. We will check each document as it arrives and let you know.',
-      received: 'We have everything we need to register your car.',
+      unsent: {
+        title: 'Post your documents',
+        message:
+          'We need these originals to register your car. You can post them together or one by one.',
+      },
+      returned: {
+        title: 'Please send a document again',
+        message: 'We could not use one that you sent. The reason is below.',
+      },
+      sent: {
+        title: 'On their way to us',
+        message:
+          'We will check each one as it arrives, and show the result here.',
+      },
+      received: {
+        title: 'We have everything',
+        message: 'Thank you. We will write to you when your car is registered.',
+      },
     },
-    closed: 'There are no documents to send now',
+    closed: 'No documents to send',
     statuses: {
       to_send: 'To send',
       sent: 'Sent',
@@ -26,6 +40,7 @@ export const checklistsEn = {
       returned: 'Returned',
     },
     deadline: 'Post by {{dueDate, monthDayWithWeekday}}',
+    overdue: 'Was due {{dueDate, monthDayWithWeekday}}',
     returnReason: 'Why we returned it',
     howToGet: 'How to get it',
     validity: 'Validity',
@@ -60,10 +75,10 @@ export const checklistsEn = {
   inspection: {
     title: 'Handover inspection',
     introduction:
-      'Walk around your car in good light and check each item. You can submit this once.',
+      'Walk around it in good light. You cannot change your answers after submitting them.',
     statuses: {
       upcoming: 'Opens on delivery day',
-      open: 'Ready for you to check',
+      open: 'Check your car',
       passed: 'No problems found',
       reported: 'We have your report',
       resolved: 'Everything is resolved',
@@ -82,7 +97,8 @@ export const checklistsEn = {
     },
     unavailable: 'The inspection is not open',
     outcomes: { passed: 'OK', defect: 'Problem', resolved: 'Resolved' },
-    outcomeRequired: 'Check this item and choose one',
+    outcomeRequired: 'Choose OK or Problem',
+    unchecked: 'Not checked yet: {{names}}',
     note: 'What is wrong, and where?',
     noteRequired: 'Describe the problem so that we can fix it',
     submit: 'Submit inspection',

@@ -13,14 +13,29 @@ export const checklistsJa: typeof checklistsEn = {
   },
   registration: {
     title: '登録書類',
-    progress: '{{documentCount}}点中{{receivedCount}}点を受領済み',
+    progress: '受領済み {{receivedCount}}／{{documentCount}}点',
     summaries: {
-      unsent:
-        'お車の登録には、次の3点の原本が必要です。下記の送付先へご郵送ください。1点ずつでもかまいません。',
-      sent: 'ありがとうございます。届きしだい内容を確認し、お知らせします。',
-      received: '登録に必要な書類がすべてそろいました。',
+      unsent: {
+        title: '書類をご郵送ください',
+        message:
+          'お車の登録には原本が必要です。\nそろったものから順にお送りください。',
+      },
+      returned: {
+        title: '書類の再提出をお願いします',
+        message:
+          '登録に使用できない書類がありました。\n下記の理由をご確認ください。',
+      },
+      sent: {
+        title: '書類の到着をお待ちしています',
+        message: '届きしだい内容を確認し、\n結果をこの画面でお知らせします。',
+      },
+      received: {
+        title: '書類がすべてそろいました',
+        message:
+          'ありがとうございました。お車の登録が完了しましたら、ご連絡いたします。',
+      },
     },
-    closed: '現在お送りいただく書類はありません',
+    closed: 'ご提出が必要な書類は\nありません',
     statuses: {
       to_send: '未送付',
       sent: '送付済み',
@@ -28,6 +43,7 @@ export const checklistsJa: typeof checklistsEn = {
       returned: '要再提出',
     },
     deadline: '{{dueDate, monthDayWithWeekday}}までに投函',
+    overdue: '{{dueDate, monthDayWithWeekday}}が期限でした',
     returnReason: '再提出の理由',
     howToGet: '取得方法',
     validity: '有効期限',
@@ -62,7 +78,7 @@ export const checklistsJa: typeof checklistsEn = {
   inspection: {
     title: '納車時の点検',
     introduction:
-      '明るい場所でお車を一周し、各項目をご確認ください。送信後は変更できません。',
+      '明るい場所で、お車を一周してください。\n送信後は変更できません。',
     statuses: {
       upcoming: '納車日にご入力いただけます',
       open: 'お車をご確認ください',
@@ -72,14 +88,14 @@ export const checklistsJa: typeof checklistsEn = {
     },
     messages: {
       upcoming:
-        'お届けの際に、次の項目をご確認いただきます。所要時間は10分ほどです。',
+        '納車の際に、次の項目をご確認いただきます。所要時間は10分ほどです。',
       passed:
-        'ご確認ありがとうございました。後日お気づきの点がありましたら、お問い合わせください。',
+        'ご確認ありがとうございました。後日お気づきの点があれば、お知らせください。',
       reported:
-        'ご迷惑をおかけし、申し訳ございません。対応について、担当者よりご連絡します。',
+        'ご迷惑をおかけし、申し訳ございません。対応について、担当者よりご連絡いたします。',
       resolved:
         'お待たせいたしました。ほかにお気づきの点がありましたら、お問い合わせください。',
-      unavailable: '納車日から、お引き渡しの7日後までご入力いただけます。',
+      unavailable: '納車日から、お引き渡しの7日後まで\nご入力いただけます。',
     },
     unavailable: '点検の受付期間外です',
     outcomes: {
@@ -88,6 +104,7 @@ export const checklistsJa: typeof checklistsEn = {
       resolved: '対応済み',
     },
     outcomeRequired: 'ご確認のうえ、どちらかをお選びください',
+    unchecked: '未確認の項目：{{names}}',
     note: '不具合の場所と状態',
     noteRequired: '不具合の内容をご入力ください',
     submit: '点検結果を送信',
@@ -96,9 +113,9 @@ export const checklistsJa: typeof checklistsEn = {
     resolvedAt: '{{resolvedAt, date}}に対応',
     items: {
       paint: { name: '塗装', hint: '傷、へこみ、色むらがない' },
-      glass: { name: 'ガラス', hint: '窓、ミラー、ライトに欠けがない' },
+      glass: { name: 'ガラス', hint: '窓やライトに欠けがない' },
       wheels: { name: 'ホイール', hint: 'ホイールとタイヤに傷がない' },
-      interior: { name: '内装', hint: '汚れがなく、画面やスイッチが動く' },
+      interior: { name: '内装', hint: '汚れや動作の不良がない' },
       accessories: { name: 'アクセサリー', hint: 'ご注文の品がそろっている' },
       keys: { name: 'キー', hint: 'すべてのキーで施錠・解錠できる' },
       documents: {

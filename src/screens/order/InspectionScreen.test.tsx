@@ -89,8 +89,19 @@ test('requires an answer for every item', async () => {
 
   await pressButton('Submit (5 of 7 checked)');
 
-  expect(screen.getAllByText('Check this item and choose one')).toHaveLength(2);
+  expect(screen.getAllByText('Choose OK or Problem')).toHaveLength(2);
   expect(getRequestBodies('post', PATH)).toEqual([]);
+});
+
+test('names the unchecked items on submission', async () => {
+  await renderInspection(openOrder);
+  await selectOutcome('OK', 5);
+
+  await pressButton('Submit (5 of 7 checked)');
+
+  expect(
+    screen.getByText('Not checked yet: Keys, Documents'),
+  ).toBeOnTheScreen();
 });
 
 test('requires a note for a problem', async () => {
@@ -104,27 +115,33 @@ test('requires a note for a problem', async () => {
   ).toBeOnTheScreen();
 });
 
-test('submits a problem with its note, and then shows the report', async () => {
-  mockApi
-    .onPost(PATH)
-    .reply(
-      200,
-      createInspectedOrder({ hasDefect: true, note: 'Scratch on the door' }),
-    );
-  await renderInspection(openOrder);
-  await reportScratch();
+describe('a submitted problem', () => {
+  const note = 'Scratch on the door';
 
-  await pressButton('Submit inspection');
+  beforeEach(async () => {
+    mockApi
+      .onPost(PATH)
+      .reply(200, createInspectedOrder({ hasDefect: true, note }));
+    await renderInspection(openOrder);
+    await reportScratch(note);
+    await pressButton('Submit inspection');
+    await screen.findByText('We have your report');
+  });
 
-  expect(await screen.findByText('We have your report')).toBeOnTheScreen();
-  expect(getRequestBodies('post', PATH)).toMatchObject([
-    {
-      results: [
-        { item: 'paint', hasDefect: true, note: 'Scratch on the door' },
-        ...Array(6).fill({ hasDefect: false, note: null }),
-      ],
-    },
-  ]);
+  test('is sent with its note', () => {
+    expect(getRequestBodies('post', PATH)).toMatchObject([
+      {
+        results: [
+          { item: 'paint', hasDefect: true, note },
+          ...Array(6).fill({ hasDefect: false, note: null }),
+        ],
+      },
+    ]);
+  });
+
+  test('is shown in the report', () => {
+    expect(screen.getByText(note)).toBeOnTheScreen();
+  });
 });
 
 test('needs no note for a problem that was changed to OK', async () => {

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { ChecklistHeader } from '../../components/order/ChecklistHeader';
+import { ChecklistSkeleton } from '../../components/order/ChecklistSkeleton';
 import { getInspectionStatus } from '../../components/order/inspection';
 import { InspectionForm } from '../../components/order/InspectionForm';
 import {
@@ -8,7 +10,7 @@ import {
   InspectionReport,
 } from '../../components/order/InspectionReport';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
-import { Button, EmptyState, Notice, Screen } from '../../components/ui';
+import { Button, EmptyState, Screen } from '../../components/ui';
 import { useOrderQuery } from '../../hooks/useOrders';
 import type { Order } from '../../hooks/useOrders';
 import { useI18n } from '../../i18n';
@@ -24,6 +26,7 @@ export function InspectionScreen({
       title={t('order.inspection.title')}
       route={route}
       query={useOrderQuery(route.params.orderId)}
+      skeleton={<ChecklistSkeleton />}
     >
       {order => <Inspection order={order} />}
     </OrderQueryScreen>
@@ -69,10 +72,7 @@ function Inspection({ order }: { order: Order }): ReactNode {
   }
   return (
     <Screen title={title}>
-      <Notice
-        tone={
-          status === 'passed' || status === 'resolved' ? 'success' : 'primary'
-        }
+      <ChecklistHeader
         title={t(`order.inspection.statuses.${status}`)}
         message={t(`order.inspection.messages.${status}`)}
       />

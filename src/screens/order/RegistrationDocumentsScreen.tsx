@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { ChecklistHeader } from '../../components/order/ChecklistHeader';
+import { ChecklistSkeleton } from '../../components/order/ChecklistSkeleton';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
-import { RegistrationDocumentCard } from '../../components/order/RegistrationDocumentCard';
+import {
+  DOCUMENT_TONES,
+  RegistrationDocumentCard,
+} from '../../components/order/RegistrationDocumentCard';
 import {
   Column,
   CopyableRow,
   EmptyState,
-  Notice,
+  OfflineHint,
   QueryState,
   RowGroup,
   Screen,
@@ -21,6 +26,9 @@ import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { radii } from '../../theme';
 
+// On an envelope, the postcode has its own line.
+const LEADING_POSTCODE = /^(〒\d{3}-\d{4})\s*/;
+
 export function RegistrationDocumentsScreen({
   route,
   navigation,
@@ -31,14 +39,16 @@ export function RegistrationDocumentsScreen({
   useSellerQuery();
   const title = t('order.registration.title');
   return (
-    <OrderQueryScreen title={title} route={route} query={orderQuery}>
+    <OrderQueryScreen
+      title={title}
+      route={route}
+      query={orderQuery}
+      skeleton={<ChecklistSkeleton />}
+    >
       {order => (
         <Screen title={title} onRefresh={() => orderQuery.refetch()}>
           {order.canSendDocuments ? (
-            <>
-              <Checklist order={order} />
-              <PostalAddressSection orderNumber={order.orderNumber} />
-            </>
+            <Checklist order={order} />
           ) : (
             <EmptyState
               icon="documents-outline"
@@ -55,27 +65,48 @@ export function RegistrationDocumentsScreen({
   );
 }
 
+function getChecklistStatus(
+  documents: Order['registrationDocuments'],
+): 'returned' | 'unsent' | 'sent' | 'received' {
+  const statuses = new Set(documents.map(({ status }) => status));
+  if (statuses.has('returned')) {
+    return 'returned';
+  }
+  if (statuses.has('to_send')) {
+    return 'unsent';
+  }
+  return statuses.has('sent') ? 'sent' : 'received';
+}
+
 function Checklist({ order }: { order: Order }): ReactNode {
   const { t } = useI18n();
   const documents = order.registrationDocuments;
-  const isComplete = documents.every(({ status }) => status === 'received');
-  const pendingKey = order.nextStep?.actor === 'customer' ? 'unsent' : 'sent';
+  const status = getChecklistStatus(documents);
   return (
-    <Column gap="md">
-      <Notice
-        tone={isComplete ? 'success' : 'primary'}
-        message={t(
-          `order.registration.summaries.${isComplete ? 'received' : pendingKey}`,
-        )}
-      />
-      {documents.map(document => (
-        <RegistrationDocumentCard
-          key={document.kind}
-          orderId={order.id}
-          document={document}
+    <>
+      <Column gap="md">
+        <ChecklistHeader
+          title={t(`order.registration.summaries.${status}.title`)}
+          message={t(`order.registration.summaries.${status}.message`)}
+          itemTones={documents.map(document =>
+            document.status === 'to_send'
+              ? null
+              : DOCUMENT_TONES[document.status],
+          )}
         />
-      ))}
-    </Column>
+        {status !== 'received' && <OfflineHint />}
+        {documents.map(document => (
+          <RegistrationDocumentCard
+            key={document.kind}
+            orderId={order.id}
+            document={document}
+          />
+        ))}
+      </Column>
+      {status !== 'received' && (
+        <PostalAddressSection orderNumber={order.orderNumber} />
+      )}
+    </>
   );
 }
 
@@ -102,7 +133,7 @@ function PostalAddressSection({
           <RowGroup>
             <CopyableRow
               label={t('order.registration.address')}
-              value={`${localize(address)}\n${localize(name)}`}
+              value={`${localize(address).replace(LEADING_POSTCODE, '$1\n')}\n${localize(name)}`}
             />
             <CopyableRow
               label={t('order.information.orderNumber')}
