@@ -1,7 +1,7 @@
 import { signInAccount, type Account } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import { captureLoadStates } from './support/loadStates';
-import { getText, scrollIntoView } from './support/locators';
+import { getText, scrollToCenter } from './support/locators';
 import { getButton } from './support/order';
 import {
   changeDeliveryWindow,
@@ -15,7 +15,7 @@ import {
   type Order,
 } from './support/purchase';
 import { failRequests, rewriteResponses } from './support/requests';
-import { defineScreenshots } from './support/screenshots';
+import { defineScreenshots, scrollToTop } from './support/screenshots';
 import type { ScreenshotContext } from './support/screenshots';
 import { rejectSession } from './support/sessionRejection';
 
@@ -78,14 +78,14 @@ defineScreenshots('delivery window', async context => {
   const { page, language, text, capture } = context;
   const { account, operator, order } = await createPurchase('confirmed');
   await openApp(page, { path: `/orders/${order.id}`, account });
-  await scrollIntoView(getText(page, text.order.registration.title));
+  await scrollToCenter(getText(page, text.order.window.title));
   await capture('delivery-window');
 
   const { delay, advance } = NOTES[language];
   const delayedOrder = await changeDeliveryWindow(operator, order, 21, delay);
   await changeDeliveryWindow(operator, delayedOrder, -7, advance);
   await getText(page, advance).waitFor();
-  await scrollIntoView(getText(page, text.order.registration.title));
+  await scrollToCenter(getText(page, advance));
   await capture('delivery-window-history');
 });
 
@@ -97,27 +97,29 @@ defineScreenshots('registration documents', async context => {
   await captureLoadStates(context, 'registration', `/orders/${order.id}`, () =>
     getButton(page, actions.send_documents).click(),
   );
-  await getText(page, registration.summaries.unsent).waitFor();
+  await getText(page, registration.summaries.unsent.title).waitFor();
   await capture('registration-unsent');
 
-  await scrollIntoView(getText(page, registration.postTo));
+  await scrollToTop(getText(page, registration.postTo));
   await capture('registration-address');
 
   await markDocumentsSent(account, order);
-  await scrollIntoView(getText(page, registration.summaries.sent), 'end');
+  await scrollToCenter(getText(page, registration.summaries.sent.title));
   await capture('registration-sent');
 
   await failRequests(page, 'PUT /orders/*/registration-documents/*');
   await getText(page, registration.markUnsent).click();
-  await page.getByRole('alert').waitFor();
+  const toast = getText(page, text.common.errors.network_error);
+  await toast.waitFor();
   await capture('registration-mark-error');
+  await toast.waitFor({ state: 'hidden' });
 
   await setOffline(page, true);
   await capture('registration-offline');
 
   await setOffline(page, false);
   await receiveDocuments(operator, order);
-  await getText(page, registration.summaries.received).waitFor();
+  await getText(page, registration.summaries.received.title).waitFor();
   await capture('registration-received');
 
   await operator.api.post(`/operator/orders/${order.id}/registration`, {
@@ -164,8 +166,11 @@ defineScreenshots('inspection form', async context => {
   await page.getByRole('radio', { name: passed }).first().click();
   await page.getByRole('radio', { name: defect }).nth(1).click();
   await getButton(page, /2.+7/).click();
-  await scrollIntoView(getText(page, inspection.noteRequired), 'center');
+  await scrollToCenter(getText(page, inspection.noteRequired));
   await capture('inspection-invalid');
+  await page
+    .getByText(inspection.unchecked.replace('{{names}}', ''))
+    .waitFor({ state: 'hidden' });
 
   await setOffline(page, true);
   await capture('inspection-offline');

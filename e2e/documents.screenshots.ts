@@ -2,6 +2,7 @@ import { signInAccount } from './support/accounts';
 import type { Account } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import {
+  createShippedShopOrder,
   getDocumentHtml,
   listDocuments,
   openDocument,
@@ -10,15 +11,14 @@ import {
   signInBuyer,
 } from './support/documents';
 import { captureLoadStates } from './support/loadStates';
-import { getText, scrollIntoView } from './support/locators';
+import { getText, scrollToCenter } from './support/locators';
 import { getButton } from './support/order';
 import { createOrder, startTransfer } from './support/purchase';
 import type { Order } from './support/purchase';
 import { listQuotes, QUOTES_EMAIL, saveDemoQuote } from './support/quotes';
 import { failRequests, holdRequests } from './support/requests';
-import { defineScreenshots } from './support/screenshots';
+import { defineScreenshots, scrollToTop } from './support/screenshots';
 import { rejectSession } from './support/sessionRejection';
-import { findProduct, payShopOrder, placeShopOrder } from './support/shop';
 
 async function createOrderWithVoidReceipt(
   customer: Account,
@@ -44,7 +44,7 @@ defineScreenshots('order documents', async context => {
   const stopFailing = await failRequests(page, '/documents');
   const stopHolding = await holdRequests(page, '/documents');
   await openApp(page, { path: `/orders/${order.id}`, account });
-  await scrollIntoView(getText(page, title));
+  await scrollToTop(getText(page, title));
   await capture('documents-list-loading');
 
   await stopHolding();
@@ -54,7 +54,7 @@ defineScreenshots('order documents', async context => {
   await stopFailing();
   await getButton(page, text.common.retry).click();
   await getText(page, receipts.deposit).waitFor();
-  await scrollIntoView(getText(page, title));
+  await scrollToTop(getText(page, title));
   await capture('documents-list');
 
   const contract = await openDocument(page, kinds.contract);
@@ -77,7 +77,10 @@ defineScreenshots('document states', async context => {
   await captureLoadStates(context, 'document', '/documents/*', () =>
     page.getByRole('button', { name: kinds.invoice }).click(),
   );
-  await getButton(page, share).waitFor();
+  await page
+    .frameLocator('iframe[title]')
+    .getByRole('heading', { level: 1 })
+    .waitFor();
   await capture('document-invoice');
 
   // The preview makes a PDF by printing a new frame.
@@ -105,7 +108,7 @@ defineScreenshots('quote document', async context => {
   const account = await signInBuyer(language);
   const quote = await saveDemoQuote(account);
   await openApp(page, { path: `/quotes/${quote.id}`, account });
-  await scrollIntoView(getText(page, description), 'center');
+  await scrollToCenter(getText(page, description));
   await capture('documents-quote-row');
 
   const quoteDocument = await openDocument(page, description);
@@ -128,14 +131,9 @@ defineScreenshots('quote document', async context => {
 defineScreenshots('PDF files', async ({ page, language }) => {
   const customer = await signInBuyer(language);
   const operator = await signInAccount('operator');
-  const shopOrder = await placeShopOrder(
-    customer,
-    await findProduct(customer, 'Mug'),
-  );
-  await payShopOrder(customer, shopOrder, 'card');
   const orders = {
     car: await createOrder(customer, operator, 'delivered'),
-    shop: shopOrder,
+    shop: await createShippedShopOrder(customer, operator),
   };
   for (const [orderName, order] of Object.entries(orders)) {
     const summaries = await listDocuments(customer, order.id);

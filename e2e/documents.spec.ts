@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
 import {
+  createShippedShopOrder,
   getDocumentHtml,
   listDocuments,
   openDocument,
@@ -13,7 +14,6 @@ import {
 import { expect, test } from './support/fixtures';
 import { createOrder, signContract, startTransfer } from './support/purchase';
 import { saveDemoQuote } from './support/quotes';
-import { findProduct, payShopOrder, placeShopOrder } from './support/shop';
 
 /** Resolves to the title of the first frame that is printed. */
 async function waitForPrint(page: Page): Promise<string> {
@@ -92,21 +92,18 @@ test('a saved quote shows markup in a name as text', async ({
   await expect(quoteDocument.getByText('<b>Smith</b> & Co')).toBeVisible();
 });
 
-test('a paid shop order has a receipt with its tax', async ({
+test('a shipped shop order has an invoice with its tax', async ({
   page,
   customer,
+  operator,
 }) => {
-  const order = await placeShopOrder(
-    customer,
-    await findProduct(customer, 'Mug'),
-  );
-  await payShopOrder(customer, order, 'card');
+  const order = await createShippedShopOrder(customer, operator);
   await openApp(page, { path: `/shop-orders/${order.id}`, account: customer });
 
-  const receipt = await openDocument(page, /Receipt/);
+  const invoice = await openDocument(page, /Qualified invoice/);
 
   await expect(
-    receipt.getByText('Consumption tax included (10%)'),
+    invoice.getByText('Consumption tax included (10%)'),
   ).toBeVisible();
 });
 

@@ -2,7 +2,11 @@ import sharp from 'sharp';
 
 import { getTokyoDate } from '../src/i18n/format';
 import { signInAccount, type Account } from './support/accounts';
-import { postTransferReceipt, signInBuyer } from './support/documents';
+import {
+  createShippedShopOrder,
+  postTransferReceipt,
+  signInBuyer,
+} from './support/documents';
 import { expect } from './support/fixtures';
 import { listMails, type Mail } from './support/inbox';
 import {
@@ -14,7 +18,7 @@ import {
 import { createOrder, getOrder, startTransfer } from './support/purchase';
 import { defineScreenshots } from './support/screenshots';
 import type { ScreenshotContext } from './support/screenshots';
-import { findProduct, payShopOrder, placeShopOrder } from './support/shop';
+import { findProduct, placeShopOrder } from './support/shop';
 
 const MAILS_PER_ROW = 5;
 const INSPECTION_ITEMS = [
@@ -53,7 +57,11 @@ async function captureMails(
     screenshots.push(await page.locator('html').screenshot());
   }
   await sharp(screenshots, {
-    join: { across: Math.min(MAILS_PER_ROW, subjectCount), shim: 24 },
+    join: {
+      across: Math.min(MAILS_PER_ROW, subjectCount),
+      shim: 24,
+      background: 'slategray',
+    },
   }).toFile(`screenshots/mail-${name}-${language}.png`);
 }
 
@@ -119,15 +127,12 @@ defineScreenshots('shop and sign-in mail', async context => {
   await customer.api.post('/auth/email-link', {
     data: { email: customer.email, language },
   });
-  const product = await findProduct(customer, 'Mug');
-  const order = await placeShopOrder(customer, product);
-  await payShopOrder(customer, order, 'card');
-  const path = `/operator/shop-orders/${order.id}`;
-  const { version } = await (await operator.api.get(path)).json();
-  const shipment = { carrier: '見本運輸', trackingNumber: '1234-5678-9012' };
-  await operator.api.put(`${path}/shipment`, { data: { version, shipment } });
-  await operator.api.post(`${path}/delivery`);
-  const unpaidOrder = await placeShopOrder(customer, product);
+  const { id } = await createShippedShopOrder(customer, operator);
+  await operator.api.post(`/operator/shop-orders/${id}/delivery`);
+  const unpaidOrder = await placeShopOrder(
+    customer,
+    await findProduct(customer, 'Mug'),
+  );
   await customer.api.post(`/shop-orders/${unpaidOrder.id}/cancel`);
   await captureMails(context, 'shop', customer, 5);
 });

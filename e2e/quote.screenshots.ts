@@ -6,7 +6,7 @@ import { openApp, setOffline } from './support/app';
 import { fetchModel } from './support/configurator';
 import { apiBaseUrl } from './support/environment';
 import { captureLoadStates } from './support/loadStates';
-import { getText, scrollIntoView } from './support/locators';
+import { getText, scrollToCenter } from './support/locators';
 import { getButton } from './support/order';
 import { createOrder } from './support/purchase';
 import {
@@ -22,7 +22,7 @@ import {
   holdRequests,
   rewriteResponses,
 } from './support/requests';
-import { defineScreenshots } from './support/screenshots';
+import { defineScreenshots, scrollToTop } from './support/screenshots';
 
 type Schemas = components['schemas'];
 type Quote = Schemas['Quote'];
@@ -83,7 +83,7 @@ defineScreenshots('quotes', async ({ page, text, capture }) => {
 
   await sheet.getByRole('button', { name: text.common.cancel }).click();
   await setOffline(page, true);
-  await scrollIntoView(getText(page, text.quote.delete.hint));
+  await scrollToTop(getText(page, text.quote.delete.hint));
   await capture('quotes-offline');
 });
 
@@ -127,7 +127,7 @@ defineScreenshots('quote link', async context => {
 
   await account.api.delete(path);
   await openApp(page, { path });
-  await getButton(page, text.common.retry).waitFor();
+  await getText(page, text.quote.notFound.title).waitFor();
   await capture('quote-deleted');
 });
 
@@ -137,14 +137,18 @@ defineScreenshots('updated quote', async ({ page, text, capture }) => {
 
   const accessory = page.getByRole('switch').first();
   await accessory.click();
-  await scrollIntoView(getText(page, text.quote.groups.accessories));
+  await scrollToTop(getText(page, text.quote.groups.accessories));
   await capture('quote-accessories');
 
-  await scrollIntoView(getText(page, text.quote.breakdown));
+  await scrollToTop(getText(page, text.quote.breakdown));
   await capture('quote-breakdown');
 
-  await scrollIntoView(getText(page, text.showroom.leadTime.title));
+  await scrollToTop(getText(page, text.showroom.leadTime.title));
   await capture('quote-lead-time');
+
+  await getButton(page, text.common.back).click();
+  await getText(page, text.common.discard.title).waitFor();
+  await capture('quote-discard');
 });
 
 defineScreenshots('expired quote', async ({ page, text, capture }) => {
@@ -192,7 +196,7 @@ defineScreenshots('new quote', async ({ page, text, capture }) => {
   const postcodeField = page.getByRole('textbox');
   await postcodeField.fill('100');
   await getButton(page, text.quote.save).click();
-  await scrollIntoView(getText(page, text.quote.postcode.invalid), 'center');
+  await scrollToCenter(getText(page, text.quote.postcode.invalid));
   await capture('quote-postcode-invalid');
 
   await postcodeField.fill('100-2101');
@@ -200,7 +204,7 @@ defineScreenshots('new quote', async ({ page, text, capture }) => {
   await capture('quote-remote-island');
 
   await postcodeField.fill('498-0000');
-  await scrollIntoView(page.getByRole('radio').last(), 'center');
+  await scrollToCenter(page.getByRole('radio').last());
   await capture('quote-prefecture-choice');
 
   await postcodeField.fill('100-0001');
@@ -213,7 +217,7 @@ defineScreenshots('quote calculation', async ({ page, text, capture }) => {
   await openNewQuote(page);
   const stopHolding = await holdRequests(page, '/quotes/calculate');
   await page.getByRole('textbox').fill('100-0001');
-  await scrollIntoView(getText(page, text.quote.breakdown));
+  await scrollToTop(getText(page, text.quote.breakdown));
   await capture('quote-calculating');
 
   await stopHolding();
@@ -246,10 +250,18 @@ defineScreenshots('shared build', async ({ page, text, capture }) => {
   await page.goto(`${apiBaseUrl}/build`);
   await capture('shared-build-page-unavailable');
 
+  await page.goto(`${apiBaseUrl}/referral?code=ABCD2345`);
+  await capture('app-link-page');
+
   await page.route('**/viewer/**', route => route.abort());
   await openApp(page, { path: `/build?${query}` });
-  await getButton(page, text.common.next).waitFor();
-  await capture('shared-build-link');
+  await getButton(page, text.common.next).click();
+  await scrollToTop(getText(page, text.quote.change));
+  await capture('shared-build-quote');
+
+  await openApp(page, { path: '/build?modelId=withdrawn' });
+  await getButton(page, text.showroom.open).waitFor();
+  await capture('shared-build-unavailable');
 });
 
 defineScreenshots('compare', async context => {
@@ -267,13 +279,11 @@ defineScreenshots('compare', async context => {
 
   await page.getByRole('radio', { name: /Takane Plus/ }).click();
   await page.getByRole('switch').click();
-  await scrollIntoView(getText(page, text.showroom.specifications));
+  await scrollToTop(getText(page, text.showroom.specifications));
   await capture('compare-differences');
 
   await setOffline(page, true);
-  await scrollIntoView(
-    getText(page, text.showroom.equipmentCategories.comfort),
-  );
+  await scrollToTop(getText(page, text.showroom.equipmentCategories.comfort));
   await capture('compare-equipment-offline');
 
   await setOffline(page, false);

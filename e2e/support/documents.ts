@@ -4,6 +4,12 @@ import type { FrameLocator, Page } from '@playwright/test';
 
 import type { components } from '../../src/services/generated/api';
 import { signInAccount, type Account } from './accounts';
+import {
+  findProduct,
+  payShopOrder,
+  placeShopOrder,
+  type ShopOrder,
+} from './shop';
 
 export const RARE_KANJI_NAME = '𠮷田 髙志';
 
@@ -75,4 +81,21 @@ export async function postTransferReceipt(
     },
   );
   return (await response.json()).id;
+}
+
+/** Orders a mug, pays by card and ships it, which issues the receipt and the invoice. */
+export async function createShippedShopOrder(
+  customer: Account,
+  operator: Account,
+): Promise<ShopOrder> {
+  const order = await placeShopOrder(
+    customer,
+    await findProduct(customer, 'Mug'),
+  );
+  await payShopOrder(customer, order, 'card');
+  const path = `/operator/shop-orders/${order.id}`;
+  const { version } = await (await operator.api.get(path)).json();
+  const shipment = { carrier: '見本運輸', trackingNumber: '123456789012' };
+  await operator.api.put(`${path}/shipment`, { data: { version, shipment } });
+  return order;
 }

@@ -8,12 +8,8 @@ export function getText(page: Page, text: string | RegExp): Locator {
     .first();
 }
 
-export function scrollIntoView(
-  locator: Locator,
-  block: ScrollLogicalPosition = 'start',
-): Promise<void> {
-  return locator.evaluate(
-    (element, position) => element.scrollIntoView({ block: position }),
-    block,
+export function scrollToCenter(locator: Locator): Promise<void> {
+  return locator.evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
   );
 }

@@ -12,7 +12,7 @@ type Quote = Schemas['Quote'];
 type QuoteRequest = Schemas['QuoteRequest'];
 type Pricing = Pick<Quote, 'lines' | 'totalJpy'>;
 
-export type QuoteFormValues = Required<
+type QuoteFormValues = Required<
   Pick<QuoteRequest, 'accessoryIds' | 'deliveryPostcode' | 'deliveryPrefecture'>
 >;
 

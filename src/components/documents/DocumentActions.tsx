@@ -7,38 +7,50 @@ import type { RenderedDocument } from '../../hooks/useDocuments';
 import { useFailureReporter } from '../../hooks/useFailureReporter';
 import { useI18n } from '../../i18n';
 import { Button, Notice, Row } from '../ui';
+import type { ButtonProps } from '../ui';
 
-type DocumentAction = 'print' | 'share';
+interface DocumentRequest {
+  action: 'print' | 'share';
+  source: RenderedDocument;
+}
 
 export function DocumentActions({
   document,
 }: {
-  document: RenderedDocument;
+  /** `undefined` disables the actions until the document has loaded. */
+  document: RenderedDocument | undefined;
 }): ReactNode {
   const { t } = useI18n();
   const { printHtml, sharePdf } = useDependencies();
   const { mutate, variables, isPending, isError } = useMutation({
-    mutationFn: (action: DocumentAction) =>
-      action === 'print' ? printHtml(document.html) : sharePdf(document),
+    mutationFn: ({ action, source }: DocumentRequest) =>
+      action === 'print' ? printHtml(source.html) : sharePdf(source),
     onError: useFailureReporter('exportDocument'),
   });
+  const runningAction = isPending ? variables.action : null;
+
+  function getButtonProps(action: DocumentRequest['action']): ButtonProps {
+    return {
+      label: t(`documents.${action}`),
+      isLoading: runningAction === action,
+      disabled: !document || (isPending && runningAction !== action),
+      onPress: () => document && mutate({ action, source: document }),
+    };
+  }
+
   return (
     <>
       {isError && (
-        <Notice tone="error" message={t(`documents.${variables}Failed`)} />
+        <Notice
+          tone="error"
+          message={t(`documents.${variables.action}Failed`)}
+        />
       )}
       <Row gap="sm">
+        <Button {...getButtonProps('print')} variant="secondary" />
         <Button
-          label={t('documents.print')}
-          variant="secondary"
-          disabled={isPending}
-          onPress={() => mutate('print')}
-        />
-        <Button
-          label={t('documents.share')}
+          {...getButtonProps('share')}
           icon="share-outline"
-          isLoading={isPending}
-          onPress={() => mutate('share')}
           style={styles.shareButton}
         />
       </Row>

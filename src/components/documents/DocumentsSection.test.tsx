@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { DocumentSummary } from '../../hooks/useDocuments';
 import {
@@ -9,6 +9,7 @@ import {
   mockOrders,
   pressButton,
   renderApp,
+  setOnline,
 } from '../../testing';
 
 const receipt: DocumentSummary = {
@@ -41,7 +42,7 @@ test('lists a receipt with its date and amount', async () => {
 test('marks a void receipt', async () => {
   await renderOrder(200, { documents: [{ ...receipt, isVoid: true }] });
 
-  expect(await screen.findByText('Void')).toBeVisible();
+  expect(await screen.findByText('Void · ¥50,000')).toBeVisible();
 });
 
 test('opens the pressed document', async () => {
@@ -67,4 +68,16 @@ test('retries a failed list', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Deposit receipt')).toBeVisible();
+});
+
+test('says that the list loads on reconnection', async () => {
+  await renderOrder(...createProblem(500, 'internal_error'));
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await setOnline(false);
+
+  fireEvent.press(retryButton);
+
+  expect(
+    await screen.findByText('This will load when you are back online.'),
+  ).toBeVisible();
 });

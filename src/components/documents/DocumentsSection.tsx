@@ -6,12 +6,14 @@ import { formatYen, useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import { radii } from '../../theme';
 import {
-  Badge,
   ErrorNotice,
+  IconTile,
   ListRow,
+  Notice,
   RowGroup,
   Section,
   Skeleton,
+  SkeletonGroup,
   Text,
 } from '../ui';
 import type { IconName } from '../ui';
@@ -37,7 +39,10 @@ export function DocumentsSection({
   isInvoicePending = false,
 }: DocumentsSectionProps): ReactNode {
   const { t } = useI18n();
-  const { data, error, refetch } = useDocumentsQuery(orderId, orderKey);
+  const { data, error, isPaused, isLoading, refetch } = useDocumentsQuery(
+    orderId,
+    orderKey,
+  );
 
   if (data?.length === 0) {
     return null;
@@ -51,7 +56,18 @@ export function DocumentsSection({
           ))}
         </RowGroup>
       )}
-      {!data && !error && <Skeleton height={72} radius={radii.card} />}
+      {isLoading && (
+        <SkeletonGroup>
+          <Skeleton height={136} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+      {!data && isPaused && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline"
+          message={t('common.offline.message')}
+        />
+      )}
       <ErrorNotice error={error} onRetry={() => refetch()} />
       {isInvoicePending && (
         <Text variant="caption" color="textSecondary">
@@ -68,16 +84,19 @@ function DocumentRow({ summary }: { summary: DocumentSummary }): ReactNode {
   const { id, kind, paymentKind, amountJpy, issuedAt, isVoid } = summary;
   return (
     <ListRow
-      icon={ICONS[kind]}
+      leading={
+        isVoid ? (
+          <IconTile name="close-circle-outline" tone="error" />
+        ) : (
+          <IconTile name={ICONS[kind]} />
+        )
+      }
       title={t(
         paymentKind
           ? `documents.receipts.${paymentKind}`
           : `documents.kinds.${kind}`,
       )}
-      description={`${formatDate(issuedAt, 'date')} · ${formatYen(amountJpy)}`}
-      trailing={
-        isVoid ? <Badge tone="error" label={t('documents.void')} /> : undefined
-      }
+      description={`${isVoid ? t('documents.void') : formatDate(issuedAt, 'date')} · ${formatYen(amountJpy)}`}
       onPress={() =>
         navigation.navigate('Document', { kind, source: { documentId: id } })
       }

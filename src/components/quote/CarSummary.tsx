@@ -13,6 +13,8 @@ type Car = Pick<
   'modelName' | 'gradeName' | 'bodyColour' | 'interiorColour' | 'imageKey'
 >;
 
+export const CAR_THUMBNAIL_WIDTH = '44%';
+
 export function useCarName({
   modelName,
   gradeName,
@@ -81,5 +83,5 @@ export function CarRow({
 const styles = StyleSheet.create({
   details: { padding: spacing.md },
   colourName: { flexShrink: 1 },
-  thumbnail: { width: '44%', borderRadius: radii.input },
+  thumbnail: { width: CAR_THUMBNAIL_WIDTH, borderRadius: radii.input },
 });

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { useMonthlyEstimateQuery } from '../../hooks/useQuotes';
 import { formatNumber, formatYen, useI18n } from '../../i18n';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 import { extractDigits } from '../../utils/digits';
 import {
   AmountRow,
@@ -52,23 +59,19 @@ export function MonthlyEstimateSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title={t('quote.monthly.title')}>
       <Column
         gap="xs"
-        style={[styles.result, estimateQuery.isPlaceholderData && styles.stale]}
+        style={[
+          styles.result,
+          estimate && estimateQuery.isPlaceholderData && styles.stale,
+        ]}
       >
         <Column accessible align="center">
           <Text variant="label" color="textSecondary">
             {t('quote.monthly.payment')}
           </Text>
-          {estimate ? (
-            <Price
-              amountJpy={estimate.monthlyPaymentJpy}
-              variant="display"
-              color="primaryText"
-            />
-          ) : (
-            <Text variant="display" color="textSecondary">
-              —
-            </Text>
-          )}
+          <MonthlyPayment
+            amountJpy={estimate?.monthlyPaymentJpy}
+            isLoading={estimateQuery.isFetching}
+          />
         </Column>
         <AmountRow
           label={t('quote.monthly.principal')}
@@ -119,6 +122,36 @@ export function MonthlyEstimateSheet({
   );
 }
 
+interface MonthlyPaymentProps {
+  amountJpy: number | undefined;
+  isLoading: boolean;
+}
+
+function MonthlyPayment({
+  amountJpy,
+  isLoading,
+}: MonthlyPaymentProps): ReactNode {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  if (amountJpy !== undefined) {
+    return (
+      <Price amountJpy={amountJpy} variant="display" color="primaryText" />
+    );
+  }
+  return isLoading ? (
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors.primaryText}
+      style={styles.spinner}
+    />
+  ) : (
+    <Text variant="display" color="textSecondary">
+      —
+    </Text>
+  );
+}
+
 interface DownPaymentFieldProps {
   initialAmountJpy: number;
   onChange: (amountJpy: number) => void;
@@ -161,5 +194,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.primarySurface,
   },
+  spinner: { height: typography.display.lineHeight },
   stale: { opacity: 0.6 },
 }));

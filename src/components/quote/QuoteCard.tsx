@@ -18,6 +18,13 @@ const STATUS_TONES = {
   ordered: 'success',
 } as const;
 
+const DATE_KEYS = {
+  valid: 'quote.validUntil',
+  expired: 'quote.expiredOn',
+  unavailable: 'quote.savedOn',
+  ordered: 'quote.savedOn',
+} as const;
+
 function QuoteBadge({ quote }: { quote: Quote }): ReactNode {
   const { t } = useI18n();
   return quote.status === 'valid' ? (
@@ -48,8 +55,8 @@ export function QuoteCard({
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
+  const { status, createdAt, expiresAt } = quote;
   const name = useCarName(quote.car);
-  const isExpired = quote.status === 'expired';
 
   // The release that ends a swipe, or the tap that closes it, must not open the quote.
   function handlePress(): void {
@@ -100,11 +107,7 @@ export function QuoteCard({
         <Divider />
         <Row gap="xs" justify="space-between" wrap>
           <Text variant="caption" color="textSecondary">
-            {quote.status === 'ordered'
-              ? t('quote.savedOn', { createdAt: quote.createdAt })
-              : t(isExpired ? 'quote.expiredOn' : 'quote.validUntil', {
-                  expiresAt: quote.expiresAt,
-                })}
+            {t(DATE_KEYS[status], { createdAt, expiresAt })}
           </Text>
           <Price amountJpy={quote.totalJpy} variant="heading" />
         </Row>

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
@@ -9,11 +10,20 @@ import { useRecalculateQuoteMutation } from '../../hooks/useQuotes';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
+import { hasErrorCode } from '../../services/ApiError';
 import type { CarConfiguration } from '../../utils/carConfiguration';
 import type { Build } from '../../utils/catalogue';
 import { QuoteDocumentRow } from '../documents/QuoteDocumentRow';
 import { PurchaseFacts } from '../showroom/PurchaseFacts';
-import { Button, ConfirmSheet, ErrorNotice, Screen, useToast } from '../ui';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  DiscardChangesGuard,
+  ErrorNotice,
+  Screen,
+  useToast,
+} from '../ui';
 import { AccessoryList } from './AccessoryList';
 import { CarSummary } from './CarSummary';
 import { PostcodeField } from './PostcodeField';
@@ -71,10 +81,19 @@ export function QuoteEditor({
 
   /** Drops accessories that are no longer offered, which have no switch to turn off. */
   function selectAccessories(ids: readonly string[]): void {
-    form.setValue(
-      'accessoryIds',
-      accessories.map(({ id }) => id).filter(id => ids.includes(id)),
-    );
+    const offeredIds = accessories
+      .map(({ id }) => id)
+      .filter(id => ids.includes(id));
+    form.setValue('accessoryIds', offeredIds);
+
+    // After Back, the Configurator passes its `accessoryIds` to the next quote.
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.name === 'Configurator') {
+      navigation.dispatch({
+        ...CommonActions.setParams({ accessoryIds: offeredIds }),
+        source: previousRoute.key,
+      });
+    }
   }
 
   function renewQuote(quoteId: string): void {
@@ -152,24 +171,38 @@ export function QuoteEditor({
       <CarSummary
         car={car}
         action={
-          <Button
-            label={t('quote.change')}
-            variant="secondary"
-            size="small"
-            onPress={openConfigurator}
-          />
+          status !== 'ordered' && (
+            <Button
+              label={t('quote.change')}
+              variant="secondary"
+              size="small"
+              onPress={openConfigurator}
+            />
+          )
         }
       />
-      <PostcodeField
-        form={form}
-        name="deliveryPostcode"
-        prefectureName="deliveryPrefecture"
-        label={t('quote.postcode.deliveryLabel')}
-        hint={t('quote.postcode.hint')}
-        error={draft.inputError ? getErrorMessage(draft.inputError) : undefined}
-        editable={isEditable}
-        onChange={() => form.setValue('deliveryPrefecture', null)}
-      />
+      <Column gap="xs">
+        <PostcodeField
+          form={form}
+          name="deliveryPostcode"
+          prefectureName="deliveryPrefecture"
+          label={t('quote.postcode.deliveryLabel')}
+          hint={t('quote.postcode.hint')}
+          error={
+            draft.inputError ? getErrorMessage(draft.inputError) : undefined
+          }
+          editable={isEditable}
+          onChange={() => form.setValue('deliveryPrefecture', null)}
+        />
+        {hasErrorCode(draft.inputError, 'delivery_not_available') && (
+          <Button
+            label={t('order.information.support')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Support')}
+          />
+        )}
+      </Column>
       <AccessoryList
         accessories={accessories}
         selectedIds={accessoryIds}
@@ -187,6 +220,9 @@ export function QuoteEditor({
         />
       )}
       <PurchaseFacts leadTime={car.leadTime} subsidyJpy={car.subsidyJpy} />
+      <DiscardChangesGuard
+        hasChanges={Boolean(savedQuote) && hasUnsavedChanges}
+      />
       {savedQuote && (
         <ConfirmSheet
           isOpen={isExpiredSheetOpen}

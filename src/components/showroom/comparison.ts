@@ -9,7 +9,7 @@ type Grade = Schemas['Grade'];
 /** Text, `true` for fitted equipment, or `null` for what the grade does not have. */
 export type ComparisonValue = string | true | null;
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   values: ComparisonValue[];
 }

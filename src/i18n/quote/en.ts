@@ -4,6 +4,11 @@ export const en = {
   empty: 'No quotes yet — build one in the Showroom',
   signInToSee: 'Sign in to see saved quotes',
   signInToOpen: 'Sign in to open this quote',
+  notFound: {
+    title: 'We could not find this quote',
+    message: 'It was deleted, or it belongs to another account.',
+    open: 'See your quotes',
+  },
   listSeparator: ', ',
   change: 'Change',
   accessoryPrices: 'Prices include fitting and tax',

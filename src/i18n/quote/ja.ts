@@ -6,10 +6,15 @@ export const ja: typeof en = {
   empty: '見積もりはまだありません\nショールームで作成できます',
   signInToSee: 'ログインして見積もりを見る',
   signInToOpen: 'この見積もりを見るには\nログインしてください',
+  notFound: {
+    title: '見積もりが見つかりません',
+    message: '削除されたか、\n別のアカウントの見積もりです。',
+    open: '見積もり一覧へ',
+  },
   listSeparator: '、',
   change: '変更',
   accessoryPrices: '取付費・消費税込みの価格です',
-  breakdown: 'お見積もり明細',
+  breakdown: '見積もり明細',
   enterPostcode:
     '納車先の郵便番号を入力すると、輸送費・諸費用・税金を含めた総額を表示します。',
   groups: {
@@ -39,19 +44,19 @@ export const ja: typeof en = {
   },
   expired: {
     title: '有効期限が切れています',
-    message: 'この見積もりの有効期限は{{expiresAt, date}}でした。',
+    message: '{{expiresAt, date}}まで有効でした。',
     prompt:
-      'ご注文には、現在の価格での再計算が必要です。再計算すると、さらに30日間有効になります。',
+      '現在の価格で再計算すると、ご注文いただけます。新しい有効期限は30日後です。',
   },
   unavailable: {
-    title: 'この見積もりではご注文いただけません',
-    message: '販売を終了しました：{{names}}',
+    title: 'このままではご注文いただけません',
+    message: '販売終了：{{names}}',
     remove: '見積もりから外す',
   },
   ordered: { message: 'この見積もりはご注文済みです。', open: '注文を見る' },
   priceUpdate: {
     message:
-      '総額が{{previousTotalJpy, yen}}から{{totalJpy, yen}}に変わりました。',
+      '総額が{{previousTotalJpy, yen}}から\n{{totalJpy, yen}}に変わりました。',
     acknowledge: '確認しました',
   },
   postcode: {
@@ -82,7 +87,7 @@ export const ja: typeof en = {
   delete: {
     label: '{{name}}の見積もりを削除',
     hint: '左にスワイプすると削除できます',
-    title: 'この見積もりを削除しますか？',
+    title: '見積もりを削除しますか？',
     orderKept: 'ご注文には影響しません。',
     done: '見積もりを削除しました',
   },
@@ -90,10 +95,10 @@ export const ja: typeof en = {
     postcode_not_found: 'この郵便番号は見つかりませんでした',
     postcodes_not_imported:
       '郵便番号を確認できません。時間をおいてお試しください。',
-    prefecture_required: 'この郵便番号は複数の都道府県にまたがっています',
+    prefecture_required: '複数の都道府県にまたがる郵便番号です',
     prefecture_mismatch: '郵便番号と都道府県が一致しません',
     delivery_not_available:
-      'この地域には納車できません。サポートへお問い合わせください',
+      'この地域には納車できません。\nサポートへお問い合わせください',
     item_unavailable: '現在お選びいただけない項目が含まれています',
     price_table_not_published:
       'ただいま価格を準備中です。時間をおいてお試しください。',

@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Dependencies } from '../../platform/dependencies';
-import { createProblem, mockApi, pressButton, renderApp } from '../../testing';
+import {
+  createDeferredResponse,
+  createProblem,
+  mockApi,
+  pressButton,
+  renderApp,
+} from '../../testing';
 
 const englishReceipt = {
   fileName: 'Receipt_R100001-3',
@@ -74,6 +80,16 @@ test('prints the document', async () => {
   await waitFor(() => expect(printHtml).toHaveBeenCalledWith('<p>Receipt</p>'));
 });
 
+test('marks Print, not Share PDF, as busy while printing', async () => {
+  await renderReceipt({ printHtml: () => new Promise(() => {}) });
+
+  await pressButton('Print');
+
+  expect(
+    await screen.findByRole('button', { busy: true }),
+  ).toHaveAccessibleName('Print');
+});
+
 test('reports a PDF that could not be created', async () => {
   await renderReceipt({
     sharePdf: () => Promise.reject(new Error('Disk full')),
@@ -90,6 +106,15 @@ test('invites sign-in when the session has ended', async () => {
   await renderApp({ route });
 
   expect(await screen.findByText('Sign in to see this document')).toBeVisible();
+});
+
+test('disables sharing until the document has loaded', async () => {
+  mockApi.onGet('/documents/document-1').reply(createDeferredResponse().reply);
+  await renderApp({ route, isSignedIn: true });
+
+  expect(
+    await screen.findByRole('button', { name: 'Share PDF' }),
+  ).toBeDisabled();
 });
 
 test('retries a failed load', async () => {

@@ -26,7 +26,6 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const styles = useStyles();
   const [language, setLanguage] = useState(appLanguage);
   const documentQuery = useRenderedDocumentQuery(source, language);
-  const { data } = documentQuery;
   const title = t(`documents.kinds.${kind}`);
 
   if (!isSignedIn) {
@@ -43,7 +42,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
     <Screen
       title={title}
       isScrollable={false}
-      footer={data && <DocumentActions document={data} />}
+      footer={<DocumentActions document={documentQuery.data} />}
     >
       <View style={styles.content}>
         {/* A contract exists only in the language in which it was signed. */}
@@ -58,7 +57,14 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
             onChange={setLanguage}
           />
         )}
-        <QueryState query={documentQuery} skeleton={<DocumentSkeleton />}>
+        <QueryState
+          query={documentQuery}
+          skeleton={
+            <View style={[styles.page, styles.loadingPage]}>
+              <DocumentSkeleton />
+            </View>
+          }
+        >
           {({ html }) => <DocumentPage title={title} html={html} />}
         </QueryState>
       </View>
@@ -91,6 +97,7 @@ const useStyles = createThemedStyles(colors => ({
   content: {
     flex: 1,
     gap: spacing.xs,
+    paddingTop: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
@@ -103,4 +110,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.input,
     backgroundColor: lightColors.surface,
   },
+  loadingPage: { padding: spacing.lg, backgroundColor: colors.surface },
 }));

@@ -2,12 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '../../services/api';
 import {
+  createDeferredResponse,
+  createProblem,
   createQuote,
   createText,
   getCurrentRoute,
   getRequestBodies,
   mockApi,
   mockCatalogue,
+  pressButton,
   renderApp,
 } from '../../testing';
 
@@ -97,31 +100,71 @@ test('shows which lines a price update changed', async () => {
   expect(screen.getByText('¥40,000 → ¥50,000')).toBeOnTheScreen();
 });
 
-test('a withdrawn accessory blocks Order until it is removed', async () => {
-  mockApi
-    .onPost('/quotes/calculate')
-    .reply(200, createQuote({ totalJpy: 4_500_000 }));
-  await renderSavedQuote({
-    status: 'unavailable',
-    accessoryIds: ['roof-box'],
-    unavailableItems: [{ id: 'roof-box', name: createText('Roof box') }],
-  });
-  expect(screen.getByText('No longer available: Roof box')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Order' })).toBeDisabled();
-
-  fireEvent.press(
-    screen.getByRole('button', { name: 'Remove from this quote' }),
+describe('a quote with a withdrawn accessory', () => {
+  beforeEach(() =>
+    renderSavedQuote({
+      status: 'unavailable',
+      accessoryIds: ['roof-box'],
+      unavailableItems: [{ id: 'roof-box', name: createText('Roof box') }],
+    }),
   );
 
-  await screen.findAllByText('¥4,500,000');
-  expect(screen.getByRole('button', { name: 'Order' })).toBeEnabled();
+  test('names the accessory', () => {
+    expect(screen.getByText('No longer available: Roof box')).toBeOnTheScreen();
+  });
+
+  test('cannot be ordered', () => {
+    expect(screen.getByRole('button', { name: 'Order' })).toBeDisabled();
+  });
+
+  test('can be ordered once the accessory is removed', async () => {
+    mockApi
+      .onPost('/quotes/calculate')
+      .reply(200, createQuote({ totalJpy: 4_500_000 }));
+
+    await pressButton('Remove from this quote');
+
+    await screen.findAllByText('¥4,500,000');
+    expect(screen.getByRole('button', { name: 'Order' })).toBeEnabled();
+  });
 });
 
-test('an ordered quote is read-only and links to its order', async () => {
-  await renderSavedQuote({ status: 'ordered', orderId: 'order-1' });
+describe('an ordered quote', () => {
+  beforeEach(() => renderSavedQuote({ status: 'ordered', orderId: 'order-1' }));
 
-  expect(screen.getByRole('switch', { name: /Floor mats/ })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'View order' })).toBeOnTheScreen();
+  test('is read-only', () => {
+    expect(screen.getByRole('switch', { name: /Floor mats/ })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Change' })).toBeNull();
+  });
+
+  test('opens its order', async () => {
+    await pressButton('View order');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'OrderDetail',
+      params: { orderId: 'order-1' },
+    });
+  });
+});
+
+test('asks before discarding a change', async () => {
+  mockApi.onPost('/quotes/calculate').reply(200, createQuote());
+  await renderSavedQuote();
+  fireEvent.press(screen.getByRole('switch', { name: /Floor mats/ }));
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a link to a deleted quote leads to the list', async () => {
+  mockCatalogue();
+  mockApi.onGet('/quotes/quote-1').reply(...createProblem(404, 'not_found'));
+  await renderApp({ route, isSignedIn: true });
+
+  await pressButton('See your quotes');
+
+  expect(getCurrentRoute().name).toBe('Quotes');
 });
 
 test('a link to a quote asks a signed-out user to sign in', async () => {
@@ -155,6 +198,15 @@ describe('monthly estimate', () => {
 
     expect(await screen.findByText('¥53,906')).toBeOnTheScreen();
     expect(screen.getByText('Total interest (3% a year)')).toBeOnTheScreen();
+  });
+
+  test('shows a spinner until the first estimate arrives', async () => {
+    mockApi.onGet('/monthly-estimate').reply(createDeferredResponse().reply);
+    await renderSavedQuote();
+
+    await pressButton('Monthly estimate');
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
 
   test('refuses a down payment that covers the total', async () => {

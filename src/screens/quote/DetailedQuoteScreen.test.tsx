@@ -9,6 +9,7 @@ import {
   getRequestBodies,
   mockApi,
   mockCatalogue,
+  pressButton,
   renderApp,
   setOnline,
 } from '../../testing';
@@ -29,10 +30,6 @@ async function renderNewQuote(options = {}) {
 
 function enterPostcode(text: string) {
   fireEvent.changeText(screen.getByLabelText('Delivery postcode'), text);
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function toggleFloorMats() {
@@ -120,17 +117,40 @@ test('an older response never replaces a newer one', async () => {
   await waitForTotal('¥4,578,190');
 });
 
-test('refuses a remote island beside the field and does not order', async () => {
-  mockApi
-    .onPost('/quotes/calculate')
-    .reply(...createProblem(422, 'delivery_not_available'));
-  await renderNewQuote({ isSignedIn: true });
-  enterPostcode('100-2101');
-  await screen.findByHintText('Delivery not available; contact support');
+describe('a remote island', () => {
+  beforeEach(async () => {
+    mockApi
+      .onPost('/quotes/calculate')
+      .reply(...createProblem(422, 'delivery_not_available'));
+    await renderNewQuote({ isSignedIn: true });
+    enterPostcode('100-2101');
+    await screen.findByHintText('Delivery not available; contact support');
+  });
 
-  await act(async () => pressButton('Order'));
+  test('is not ordered', async () => {
+    await pressButton('Order');
 
-  expect(getRequestBodies('post', '/quotes')).toEqual([]);
+    expect(getRequestBodies('post', '/quotes')).toEqual([]);
+  });
+
+  test('offers the support contact', async () => {
+    await pressButton('Contact support');
+
+    expect(getCurrentRoute().name).toBe('Support');
+  });
+});
+
+test('keeps the accessories after going back to the Configurator', async () => {
+  await renderApp({
+    route: { name: 'Configurator', params: { modelId: 'minamo' } },
+  });
+  await pressButton('Next');
+  toggleFloorMats();
+
+  await pressButton('Back');
+  await pressButton('Next');
+
+  expect(screen.getByRole('switch', { name: /Floor mats/ })).toBeChecked();
 });
 
 test('asks which prefecture a shared postcode is in', async () => {
@@ -163,7 +183,7 @@ test('Save asks for the postcode when it is incomplete', async () => {
   await renderNewQuote();
   enterPostcode('100');
 
-  pressButton('Save quote');
+  await pressButton('Save quote');
 
   expect(await screen.findByText('Enter a 7-digit postcode')).toBeOnTheScreen();
 });
@@ -175,7 +195,7 @@ test('offers Retry when the calculation fails', async () => {
   await screen.findByText(/Could not reach Ruri/);
 
   mockApi.onPost('/quotes/calculate').reply(200, createQuote());
-  pressButton('Retry');
+  await pressButton('Retry');
 
   await waitForTotal('¥4,539,690');
 });
@@ -208,7 +228,7 @@ test('Order saves the quote and opens Order Review', async () => {
   enterPostcode('1000001');
   await waitForTotal('¥4,539,690');
 
-  pressButton('Order');
+  await pressButton('Order');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({
@@ -224,7 +244,7 @@ test('a failed save shows its cause and keeps the input', async () => {
   enterPostcode('1000001');
   await waitForTotal('¥4,539,690');
 
-  pressButton('Save quote');
+  await pressButton('Save quote');
 
   expect(await screen.findByText(/This is taking too long/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Delivery postcode')).toHaveDisplayValue(
@@ -238,7 +258,7 @@ test('shares a link to the build without the postcode', async () => {
   toggleFloorMats();
   await waitForTotal('¥4,539,690');
 
-  pressButton('Share this build');
+  await pressButton('Share this build');
 
   expect(shareContent).toHaveBeenCalledWith({
     title: 'Ruri Minamo Core',

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 
 import { QuoteEditor } from '../../components/quote/QuoteEditor';
-import { ModelCardSkeleton } from '../../components/showroom/ModelCard';
+import { DetailedQuoteSkeleton } from '../../components/quote/QuoteSkeletons';
 import { UnavailableModel } from '../../components/showroom/UnavailableModel';
 import {
+  EmptyState,
   QueryState,
   Screen,
   SignedOutState,
-  SkeletonGroup,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { quoteKeys, useQuoteQuery } from '../../hooks/useQuotes';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useI18n } from '../../i18n';
+import { openTab } from '../../navigation/rootNavigation';
 import type { ScreenProps } from '../../navigation/types';
+import { hasErrorCode } from '../../services/ApiError';
 import { findBuild, omitUnofferedAccessories } from '../../utils/catalogue';
 
 export function DetailedQuoteScreen({
@@ -34,6 +36,21 @@ export function DetailedQuoteScreen({
     models && configuration ? findBuild(models, configuration) : null;
   const car = savedQuote?.car ?? build?.car;
 
+  if (hasErrorCode(quoteQuery.error, 'not_found')) {
+    return (
+      <Screen title={t('quote.title')}>
+        <EmptyState
+          icon="calculator-outline"
+          title={t('quote.notFound.title')}
+          message={t('quote.notFound.message')}
+          action={{
+            label: t('quote.notFound.open'),
+            onPress: () => openTab('Quotes'),
+          }}
+        />
+      </Screen>
+    );
+  }
   if (models && configuration && car) {
     return (
       <QuoteEditor
@@ -57,11 +74,7 @@ export function DetailedQuoteScreen({
       ) : (
         <QueryState<unknown>
           query={configuration ? catalogueQuery : quoteQuery}
-          skeleton={
-            <SkeletonGroup>
-              <ModelCardSkeleton />
-            </SkeletonGroup>
-          }
+          skeleton={<DetailedQuoteSkeleton />}
         >
           {() => <UnavailableModel />}
         </QueryState>

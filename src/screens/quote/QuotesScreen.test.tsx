@@ -46,6 +46,13 @@ test.each<[string, Partial<Schemas['Quote']>]>([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
+test('shows no validity for a quote that cannot be ordered', async () => {
+  await renderQuotes([createQuote({ status: 'unavailable' })]);
+  await screen.findByText('Unavailable');
+
+  expect(screen.queryByText(/Valid until/)).toBeNull();
+});
+
 test('deletes a quote after confirmation', async () => {
   mockApi.onDelete('/quotes/quote-1').reply(204);
   await renderQuotes([createQuote()]);

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { CarRow } from '../../components/quote/CarSummary';
 import { QuoteCard } from '../../components/quote/QuoteCard';
+import { QuoteListSkeleton } from '../../components/quote/QuoteSkeletons';
 import {
   Button,
   ConfirmSheet,
@@ -73,6 +74,7 @@ function SavedQuotes(): ReactNode {
       <ListScreen
         title={t('quote.listTitle')}
         query={quotesQuery}
+        skeleton={<QuoteListSkeleton />}
         empty={<NoQuotes />}
         renderItem={({ item, index }) => (
           <FadeUp index={index}>

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { mockCatalogue, renderApp } from '../../testing';
+import {
+  getCurrentRoute,
+  mockCatalogue,
+  pressButton,
+  renderApp,
+} from '../../testing';
 
 beforeEach(async () => {
   mockCatalogue();
@@ -46,4 +51,13 @@ test('says so when there are no differences', () => {
   fireEvent.press(screen.getByRole('switch', { name: 'Differences only' }));
 
   expect(screen.getByText(/These two are the same/)).toBeOnTheScreen();
+});
+
+test('Build quote opens the Configurator with that column’s grade', async () => {
+  await pressButton('Build quote: Minamo Plus');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'Configurator',
+    params: { modelId: 'minamo', gradeId: 'plus' },
+  });
 });

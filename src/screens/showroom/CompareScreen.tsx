@@ -2,7 +2,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CarImage } from '../../components/showroom/CarImage';
+import {
+  CAR_IMAGE_ASPECT_RATIO,
+  CarImage,
+} from '../../components/showroom/CarImage';
 import { compareGrades } from '../../components/showroom/comparison';
 import { ComparisonTable } from '../../components/showroom/ComparisonTable';
 import { GradePicker } from '../../components/showroom/GradePicker';
@@ -11,16 +14,20 @@ import {
   Button,
   Column,
   Notice,
+  Price,
   QueryState,
   Row,
   RowGroup,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   SwitchRow,
+  Text,
 } from '../../components/ui';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useI18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { radii, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { findExteriorImageKey, listGrades } from '../../utils/catalogue';
 import type { ModelGrade } from '../../utils/catalogue';
 
@@ -39,6 +46,26 @@ function selectColumns(
   return first && second ? [first, second] : [];
 }
 
+function CompareSkeleton(): ReactNode {
+  const column = (
+    <Column fill gap="md">
+      <Skeleton height={sizes.touchTarget} radius={radii.input} />
+      <Skeleton aspectRatio={CAR_IMAGE_ASPECT_RATIO} radius={radii.button} />
+    </Column>
+  );
+  return (
+    <SkeletonGroup>
+      <Row gap="sm">
+        {column}
+        {column}
+      </Row>
+      <Skeleton height={sizes.control} radius={radii.card} />
+      <Skeleton width="30%" />
+      <Skeleton height={216} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
 export function CompareScreen({
   route,
   navigation,
@@ -54,7 +81,7 @@ export function CompareScreen({
   if (columns.length === 0) {
     return (
       <Screen title={t('showroom.compare.title')}>
-        <QueryState query={catalogueQuery}>
+        <QueryState query={catalogueQuery} skeleton={<CompareSkeleton />}>
           {() => <UnavailableModel />}
         </QueryState>
       </Screen>
@@ -96,7 +123,13 @@ export function CompareScreen({
       footer={
         <Row gap="sm">
           {columns.map(({ model, grade }, index) => (
-            <Column key={index} fill>
+            <Column key={index} fill gap="xs">
+              <Row gap="xxs" align="baseline" justify="center" wrap>
+                <Price amountJpy={grade.priceWithTaxJpy} variant="bodyStrong" />
+                <Text variant="caption" color="textSecondary">
+                  {t('common.taxIncluded')}
+                </Text>
+              </Row>
               <Button
                 size="small"
                 label={t('showroom.buildQuote')}
@@ -151,6 +184,6 @@ export function CompareScreen({
 }
 
 const styles = StyleSheet.create({
-  pickers: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  pickers: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   image: { borderRadius: radii.button },
 });
