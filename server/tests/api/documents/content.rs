@@ -111,9 +111,5 @@ async fn escapes_markup_in_name() {
 #[tokio::test]
 async fn does_not_turn_name_into_contract_heading() {
     let pages = render_documents_for_name("# 特約").await;
-    assert!(
-        pages[1].contains("<td># 特約 (ヨシダ タロウ)</td>"),
-        "{}",
-        pages[1]
-    );
+    assert!(pages[1].contains("<td># 特約</td>"), "{}", pages[1]);
 }
