@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { signInAccount, type Account } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import { captureLoadStates } from './support/loadStates';
@@ -13,6 +11,7 @@ import {
 } from './support/requests';
 import {
   defineScreenshots,
+  scrollToHeading,
   type ScreenshotContext,
 } from './support/screenshots';
 import {
@@ -23,12 +22,6 @@ import {
   type Product,
   type ShopOrder,
 } from './support/shop';
-
-function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate(element => element.scrollIntoView());
-}
 
 function signInSeededCustomer(): Promise<Account> {
   return signInAccount('customer', 'shop@example.com');

@@ -87,11 +87,15 @@ defineScreenshots('test drive sheet', async context => {
   await captureLoadStates(context, 'test-drive-sheet', SLOTS_PATTERN, () =>
     clickButton(page, TOKYO_ADDRESS),
   );
+  await getButton(page, text.common.close).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  await clickButton(page, TOKYO_ADDRESS);
   await selectSlot(context);
-  await capture('test-drive-sheet-signed-out');
   await setOffline(page, true);
   await capture('test-drive-sheet-offline');
   await setOffline(page, false);
+  await capture('test-drive-sheet-signed-out');
 
   // The selected date falls between the only two slots, which are full.
   await selectDate(context, 3);
@@ -126,20 +130,20 @@ defineScreenshots('test drive booking', async context => {
 
   await clickButton(page, TOKYO_ADDRESS);
   await selectSlot(context);
-  await capture('test-drive-sheet');
-
   const pattern = 'POST /test-drive-bookings';
   const problem = { status: 409, code: 'slot_full' };
   const stopFailing = await failRequests(page, pattern, problem);
+  await getButton(page, sheet.confirm).click();
+  await page.getByText(errors.slot_full).waitFor();
+  await capture('test-drive-sheet-refused');
+  await stopFailing();
+
+  await selectSlot(context);
+  await capture('test-drive-sheet');
   const stopHolding = await holdRequests(page, pattern);
   await getButton(page, sheet.confirm).click();
   await capture('test-drive-sheet-busy');
   await stopHolding();
-  await page.getByText(errors.slot_full).waitFor();
-  await capture('test-drive-sheet-refused');
-
-  await stopFailing();
-  await getButton(page, sheet.confirm).click();
   await page.getByText(booking.confirmed).waitFor();
   await capture('test-drive-confirmation');
 
