@@ -36,7 +36,7 @@ export function ShopOrderStatusCard({
     status => status === order.status,
   );
   return (
-    <Card isFlush>
+    <Card isFlush style={styles.card}>
       <Column accessible gap="xs" align="center" style={styles.summary}>
         <IconTile name={icon} tone={tone} size={56} />
         <Text variant="heading" align="center">
@@ -65,4 +65,7 @@ export function ShopOrderStatusCard({
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  summary: { padding: spacing.lg, paddingBottom: spacing.sm },
+});
