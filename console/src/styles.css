@@ -5,8 +5,14 @@ body {
   text-wrap-style: pretty;
 }
 
-:lang(ja) {
+html:lang(ja) {
   word-break: auto-phrase;
+}
+
+/* In edited text, a break between phrases would look like a typed one. */
+textarea {
+  word-break: normal;
+  text-wrap-style: stable;
 }
 
 .nowrap {

@@ -5,3 +5,8 @@
   padding-inline: 24px;
   overflow-y: auto;
 }
+
+/* In the footer, so that it is visible at any scroll position. */
+.error {
+  text-align: start;
+}

@@ -62,13 +62,18 @@ export function FormModal<Values>({
         htmlType: 'submit',
         form: formProps.name,
       }}
+      footer={buttons => (
+        <>
+          <div className={styles.error}>{errorAlert}</div>
+          {buttons}
+        </>
+      )}
       confirmLoading={isSubmitting}
       onCancel={requestClose}
     >
       <Typography.Paragraph type="secondary">
         {description}
       </Typography.Paragraph>
-      {errorAlert}
       <Form {...formProps}>{children}</Form>
     </Modal>
   );

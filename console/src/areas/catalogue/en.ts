@@ -5,7 +5,7 @@ export const en = {
   sortOrder: 'Display order',
   sortOrderHint: 'Lower numbers come first.',
   priceWithTax: 'Price (incl. tax)',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete “{{name}}”?',
   deleteDescription: 'This cannot be undone.',
   usedBy: {
     price_tables:

@@ -21,7 +21,7 @@ export const ja: typeof en = {
   bankAccount: {
     title: '振込先口座',
     description:
-      'お客様のお振込先です。変更は、入金待ちの振込にも反映されます。',
+      'お客様にお振り込みいただく口座です。変更は、入金待ちの振込にも反映されます。',
     bankName: '金融機関名',
     branchName: '支店名',
     accountType: '預金種目',

@@ -43,7 +43,7 @@ export const en = {
   orders: {
     title: 'Shop orders',
     description: 'Ship paid orders, and follow them to delivery.',
-    search: 'Whole order number, name, phone or email',
+    search: 'Order number, name, phone or email (exact match)',
     empty: 'No shop orders yet',
     items: 'Items',
     destination: 'Ship to',

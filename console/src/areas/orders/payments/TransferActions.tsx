@@ -39,12 +39,12 @@ export function TransferActions({
   const { t } = useTranslation();
   const params = { path: { id: payment.id } };
   const summary = (
-    <Typography.Text strong>
+    <Typography.Paragraph strong>
       {t('orders.transfers.summary', {
         referenceNumber: payment.referenceNumber,
         amount: formatYen(payment.remainingJpy),
       })}
-    </Typography.Text>
+    </Typography.Paragraph>
   );
   return (
     <Flex gap={8} justify="end">
