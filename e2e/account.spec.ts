@@ -1,5 +1,9 @@
+import type { Page } from '@playwright/test';
+
+import type { Account } from './support/accounts';
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
+import { SHIPPING_ADDRESS } from './support/shop';
 
 test('edits the profile', async ({ page, customer }) => {
   await openApp(page, { path: '/my-page', account: customer });
@@ -11,25 +15,41 @@ test('edits the profile', async ({ page, customer }) => {
   await expect(page.getByText('𠮷田 太郎')).toBeVisible();
 });
 
-test('adds, edits and deletes an address', async ({ page, customer }) => {
-  await openApp(page, { path: '/my-page', account: customer });
+async function openAddresses(page: Page, account: Account): Promise<void> {
+  await openApp(page, { path: '/my-page', account });
   await page.getByRole('button', { name: 'Addresses' }).click();
+}
+
+test('adds an address', async ({ page, customer }) => {
+  await openAddresses(page, customer);
   await page.getByRole('button', { name: 'Add address' }).click();
+
   await page.getByLabel(/postcode/i).fill('〒１００ー０００１');
   await expect(page.getByLabel('City')).toHaveValue('千代田区');
   await page.getByLabel('Street').fill('千代田1-1');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await page
-    .getByRole('button', { name: 'Edit address: 東京都千代田区千代田1-1' })
-    .click();
+  await expect(page.getByText('東京都千代田区千代田1-1')).toBeVisible();
+});
+
+test('edits an address', async ({ page, customer }) => {
+  await customer.api.post('/addresses', { data: SHIPPING_ADDRESS });
+  await openAddresses(page, customer);
+  await page.getByRole('button', { name: 'Edit address' }).click();
+
   await page.getByLabel('Street').fill('千代田2-2');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await page
-    .getByRole('button', { name: 'Delete address: 東京都千代田区千代田2-2' })
-    .click();
+  await expect(page.getByText('東京都千代田区千代田2-2')).toBeVisible();
+});
+
+test('deletes an address', async ({ page, customer }) => {
+  await customer.api.post('/addresses', { data: SHIPPING_ADDRESS });
+  await openAddresses(page, customer);
+
+  await page.getByRole('button', { name: 'Delete address' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
   await expect(page.getByText('No addresses yet')).toBeVisible();
 });
 

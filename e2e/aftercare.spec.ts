@@ -96,7 +96,7 @@ test('the console warns before a registration without documents', async ({
   await getButton(consolePage, 'Register vehicle').click();
 
   await expect(consolePage.getByRole('dialog')).toContainText(
-    'Not received: Seal certificate · Power of attorney · Parking space certificate',
+    'Not received: Seal certificate, Power of attorney, and Parking space certificate',
   );
 });
 

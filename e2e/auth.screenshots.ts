@@ -87,6 +87,7 @@ defineScreenshots('Sign-in code', async context => {
   await getButton(page, text.auth.code.resend).click({ timeout: 60_000 });
   await page.getByText(text.auth.code.resent).waitFor();
   await capture('auth-code-resent');
+  await page.getByText(text.auth.code.resent).waitFor({ state: 'hidden' });
 
   await setOffline(page, true);
   await capture('auth-code-offline');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueEmail } from './support/accounts';
-import { openApp } from './support/app';
+import { createUniqueEmail, type Account } from './support/accounts';
+import { openApp, setOffline } from './support/app';
 import {
   completeProfile,
   requestSignInMail,
@@ -20,6 +20,14 @@ async function signOut(page: Page): Promise<void> {
   await expect(page.getByText('Sign out of Ruri?')).toBeVisible();
   await page.getByRole('button', { name: 'Sign out' }).last().click();
   await expect(page.getByText('Get more from Ruri')).toBeVisible();
+}
+
+async function expectSessionRevoked({ api }: Account): Promise<void> {
+  await expect
+    .poll(async () =>
+      (await api.get('/me', { failOnStatusCode: false })).status(),
+    )
+    .toBe(401);
 }
 
 test('creates an account from the mailed link on a cold start', async ({
@@ -91,11 +99,21 @@ test('revokes the session at sign-out', async ({ page, customer }) => {
 
   await signOut(page);
 
-  await expect
-    .poll(async () =>
-      (await customer.api.get('/me', { failOnStatusCode: false })).status(),
-    )
-    .toBe(401);
+  await expectSessionRevoked(customer);
+});
+
+test('revokes the session on reconnection after an offline sign-out', async ({
+  page,
+  customer,
+}) => {
+  await openApp(page, { path: '/my-page', account: customer });
+  await page.getByText(customer.email).waitFor();
+  await setOffline(page, true);
+  await signOut(page);
+
+  await setOffline(page, false);
+
+  await expectSessionRevoked(customer);
 });
 
 test('opens Sign-in when the session is revoked elsewhere', async ({

@@ -124,6 +124,17 @@ for (const { language, locale, text } of CONSOLE_LANGUAGES) {
       await captureDialog(page, 'decide-refund', orders.refunds.decide);
     });
 
+    test(`console delivery scheduling (${language})`, async ({
+      customer,
+      operator,
+      openConsole,
+    }) => {
+      const order = await createOrder(customer, operator, 'paid_in_full');
+      await setUpDelivery(customer, order);
+      const page = await openConsole(`/orders/${order.id}`);
+      await captureDialog(page, 'order-schedule', orders.schedule.schedule);
+    });
+
     test(`console shop (${language})`, async ({ openConsole }) => {
       const page = await openConsole('/products');
       await capturePage(page, 'products');

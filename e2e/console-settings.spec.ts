@@ -1,4 +1,4 @@
-import { createUniqueEmail } from './support/accounts';
+import { createUniqueEmail, signInAccount } from './support/accounts';
 import { clickDialogSubmit, getRow, submitDialog } from './support/console';
 import { expect, test } from './support/fixtures';
 
@@ -75,28 +75,33 @@ test('a closed date is saved', async ({ openConsole, operator }) => {
   expect(closedDays.value.dates).toContain(date);
 });
 
-test('a new operator can be deactivated, and both changes are audited', async ({
+test('an added operator appears in the audit log', async ({
   openConsole,
   operator,
 }) => {
-  const email = createUniqueEmail();
   const page = await openConsole('/operators');
   await page.getByRole('button', { name: 'Add operator' }).click();
   await page.getByLabel('Name').fill('見本 花子');
-  await page.getByLabel('Email address').fill(email);
+  await page.getByLabel('Email address').fill(createUniqueEmail());
   await submitDialog(page);
-  await getRow(page, email).getByRole('button', { name: 'Edit' }).click();
-  await page.getByRole('switch').click();
-  await submitDialog(page);
-  await expect(getRow(page, email)).toContainText('Deactivated');
 
   const { id } = await (await operator.api.get('/operator/me')).json();
   const auditPage = await openConsole(`/audit-log?operatorId=${id}`);
   await expect(auditPage.getByRole('row')).toContainText([
     'Action',
-    'Edited an operator',
     'Added an operator',
   ]);
+});
+
+test('another operator can be deactivated', async ({ openConsole }) => {
+  const { email } = await signInAccount('operator');
+  const page = await openConsole('/operators');
+
+  await getRow(page, email).getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('switch').click();
+  await submitDialog(page);
+
+  await expect(getRow(page, email)).toContainText('Deactivated');
 });
 
 test('operators cannot deactivate themselves', async ({

@@ -39,7 +39,10 @@ export async function openConsolePage(
 }
 
 export async function clickDialogSubmit(page: Page): Promise<void> {
-  await page.getByRole('dialog').locator('button[type=submit]').click();
+  const dialog = page.getByRole('dialog');
+  // The opening animation can start between the press and the release, which loses the click.
+  await expect(dialog).not.toHaveClass(/ant-zoom/);
+  await dialog.locator('button[type=submit]').click();
 }
 
 /** Submits the open form, and waits until it has succeeded. */

@@ -7,7 +7,7 @@ export const ja: typeof en = {
   myPage: {
     invitationTitle: 'Ruriをもっと便利に',
     invitationMessage: '見積もりの保存やご注文の確認、\n試乗の予約ができます。',
-    completeProfile: 'お客様情報を登録',
+    completeProfile: 'お名前を登録',
     editProfile: 'プロフィールを編集',
     activity: 'ご利用履歴',
     shopOrders: 'ショップの注文',
@@ -147,7 +147,7 @@ export const ja: typeof en = {
   deletion: {
     title: 'アカウントを削除',
     removedTitle: '削除されるもの',
-    removedProfile: 'プロフィール、住所、受取口座',
+    removedProfile: '登録情報、住所、受取口座',
     removedQuotes: '保存した見積もり',
     removedBookings: '今後の試乗の予約',
     removedReferrals: '紹介コードと未確定の特典',

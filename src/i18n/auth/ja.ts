@@ -14,7 +14,7 @@ export const ja: typeof en = {
     google: 'Googleでログイン',
     providerFailed:
       'ログインできませんでした。もう一度お試しいただくか、メールアドレスをご利用ください。',
-    consent: '続行すると、以下に同意したものとみなします。',
+    consent: '続行すると、以下に同意したことになります。',
   },
   code: {
     title: 'メールをご確認ください',
