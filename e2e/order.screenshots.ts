@@ -230,8 +230,8 @@ defineScreenshots('delivery setup', async context => {
   await page.getByRole('dialog').getByRole('radio').click();
 
   await postcodeField.fill('001-0010');
-  await getButton(page, addresses.prefecture).click();
-  await page.getByRole('radio', { name: /Hokkaido|北海道/ }).click();
+  await page.getByText(/^(Hokkaido|北海道)$/).waitFor();
+  await page.getByLabel(addresses.street).fill('北十条西1-1');
   await saveButton.click();
   await page.getByRole('alert').waitFor();
   await capture('delivery-setup-refused');

@@ -1,6 +1,6 @@
 import { openApp, setOffline } from './support/app';
-import { apiBaseUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { failRequests } from './support/requests';
 
 test('a shopper opens a model and sees the price of each grade', async ({
   page,
@@ -52,7 +52,7 @@ test('a cold start without a connection shows the cached catalogue', async ({
   );
 
   // The preview itself must still load, so the API is cut off before the browser goes offline.
-  await page.route(`${apiBaseUrl}/catalogue`, route => route.abort());
+  await failRequests(page, '/catalogue');
   await openApp(page);
   await setOffline(page, true);
   await page.getByRole('button', { name: /^Minamo, Sedan/ }).click();

@@ -26,7 +26,7 @@ interface CarStageProps {
 
 export function useStageHeight(): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.min(0.8 * width, 0.38 * height));
+  return Math.round(Math.min(0.8 * width, 0.42 * height));
 }
 
 /** The car on its backdrop: a still at once, then the 3D view where it works. */

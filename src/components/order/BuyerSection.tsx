@@ -26,7 +26,7 @@ export function BuyerSection({
           <Button
             size="small"
             variant="secondary"
-            label={t('order.review.correctBuyer')}
+            label={t('common.edit')}
             onPress={() => navigation.navigate('ProfileForm')}
           />
         </Row>

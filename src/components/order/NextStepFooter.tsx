@@ -13,13 +13,18 @@ export function NextStepFooter({
   action: ButtonProps;
 }): ReactNode {
   const { t } = useI18n();
+  const paymentKind = order.canPayDeposit ? 'deposit' : 'balance';
   return (
     <>
       <OfflineHint />
-      {order.canPayBalance ? (
+      {order.canPayDeposit || order.canPayBalance ? (
         <PriceFooter
-          label={t('order.paymentKinds.balance')}
-          amountJpy={order.dueJpy}
+          label={t(`order.paymentKinds.${paymentKind}`)}
+          amountJpy={
+            order.canPayDeposit
+              ? order.depositJpy - order.paidJpy
+              : order.dueJpy
+          }
           action={action}
         />
       ) : (

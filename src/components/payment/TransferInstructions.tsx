@@ -91,11 +91,11 @@ export function TransferInstructions({
           value={bankAccount.holderName}
         />
       </RowGroup>
-      <Text variant="caption" color="textSecondary">
-        {t('payment.transfer.note')}
-      </Text>
-      <Column gap="xxs">
+      <Column gap="sm">
         <Button label={t('payment.dismiss')} onPress={onClose} />
+        <Text variant="caption" color="textSecondary">
+          {t('payment.transfer.note')}
+        </Text>
         {payment.canAbandon && (
           <Button
             variant="dangerGhost"

@@ -6,7 +6,6 @@ export const checkoutEn = {
     title: 'Review your order',
     buyer: 'Buyer',
     buyerHint: 'The contract and the registration use this name.',
-    correctBuyer: 'Correct',
     saleTerms: 'Terms of sale',
     agreement:
       'Place order sends your order on these terms and fixes the price. You sign the contract next. To change the car, go back to the quote.',

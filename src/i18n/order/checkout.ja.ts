@@ -8,7 +8,6 @@ export const checkoutJa: typeof checkoutEn = {
     title: 'ご注文内容の確認',
     buyer: 'ご契約者',
     buyerHint: '契約書と車両登録に使用するお名前です。',
-    correctBuyer: '修正',
     saleTerms: '販売条件',
     agreement:
       '「注文を確定」を押すと、上記の条件でのお申し込みとなり、価格が確定します。続いて契約書にご署名いただきます。内容を変更する場合は、お見積もりにお戻りください。',

@@ -81,7 +81,7 @@ export const en = {
     phone: 'Contact phone',
     phoneHint: 'The driver calls this number on the day.',
     saved: 'Delivery details saved',
-    locked: 'Delivery cannot be changed here now',
+    locked: 'Delivery changes are closed',
     lockedMessage: 'Contact us if you need a different date or address.',
     map: {
       label: 'Delivery map',

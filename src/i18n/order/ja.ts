@@ -23,7 +23,7 @@ export const ja: typeof en = {
     signedOut: 'ログインしてご注文を確認',
     introduction: 'ご署名から納車までの状況を\nこちらでご確認いただけます。',
   },
-  payments: { title: 'お支払い', paid: 'お支払い済み', due: '未払い額' },
+  payments: { title: 'お支払い', paid: 'お支払い済み', due: 'お支払い残額' },
   information: {
     title: 'ご注文情報',
     orderNumber: '注文番号',

@@ -15,7 +15,7 @@ export const en = {
   safeToRetry: 'Trying again never charges you twice.',
   transfer: {
     title: 'Bank transfer',
-    description: 'From your bank’s app or an ATM',
+    description: 'From a bank app or an ATM',
     amount: 'Amount to transfer',
     referenceNumber: 'Reference number',
     deadline: 'Transfer by',

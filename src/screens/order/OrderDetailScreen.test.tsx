@@ -63,6 +63,14 @@ test('acceptance check 8: ¥4,750,000 of ¥4,800,000 is due, and Pay Balance is 
   expect(screen.getByRole('button', { name: 'Pay Balance' })).toBeEnabled();
 });
 
+test('the footer shows the rest of a partly received deposit', async () => {
+  await renderOrder(createOrder('awaiting_deposit', { paidJpy: 20_000 }));
+
+  expect(screen.getByTestId('price-footer')).toHaveTextContent(
+    'Deposit¥30,000',
+  );
+});
+
 test('Pay Balance starts a balance payment', async () => {
   mockApi.onPost('/payments').reply(200, createPayment({ kind: 'balance' }));
   await renderOrder(createOrder('balance_due'));

@@ -143,10 +143,10 @@ test('a failed order shows its cause and goes to the crash reporter', async () =
   });
 });
 
-test('Correct opens the profile form', async () => {
+test('Edit opens the profile form', async () => {
   await renderReview();
 
-  await pressButton('Correct');
+  await pressButton('Edit');
 
   expect(getCurrentRoute().name).toBe('ProfileForm');
 });
