@@ -26,7 +26,7 @@ export const ja: typeof en = {
     loading: '3Dを読み込み中',
     ready: '3D表示の準備ができました',
     offline: '3D表示にはインターネット接続が必要です。',
-    unsupported: 'この端末は3D表示に対応していません',
+    unsupported: 'この端末は3D表示に非対応です',
     download_failed: '3Dデータを取得できませんでした。',
     invalid_model: 'このモデルの3Dデータを開けませんでした。',
     context_lost: '3D表示が中断されました。',

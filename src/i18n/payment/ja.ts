@@ -14,7 +14,7 @@ export const ja: typeof en = {
   startTransfer: '振込先を表示する',
   dismiss: '閉じる',
   chooseMethod: 'お支払い方法を選ぶ',
-  safeToRetry: '再試行しても二重には請求されません。',
+  safeToRetry: '二重のご請求は発生しません。',
   transfer: {
     title: '銀行振込',
     description: '銀行アプリやATMから',

@@ -79,7 +79,7 @@ export const ja: typeof en = {
     drivetrain: '駆動方式',
     rangeKm: '航続距離',
     fuelEconomyKmPerLitre: '燃費',
-    batteryCapacityKwh: 'バッテリー容量',
+    batteryCapacityKwh: 'バッテリー',
     engineDisplacementCc: '総排気量',
     accelerationSec: '0–100 km/h',
     powerKw: '最高出力',
