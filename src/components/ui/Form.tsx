@@ -102,15 +102,7 @@ export function FormSelectField<Values extends FieldValues>({
   ...props
 }: FormControlProps<Values> &
   Omit<SelectFieldProps<string>, 'value' | 'onChange'>): ReactNode {
-  const { t } = useI18n();
-  const { value, onChange, error } = useFormField({
-    form,
-    name,
-    rules:
-      rules?.required === true
-        ? { ...rules, required: t('common.selectionRequired') }
-        : rules,
-  });
+  const { value, onChange, error } = useFormField({ form, name, rules });
   return (
     <SelectField {...props} value={value} onChange={onChange} error={error} />
   );

@@ -23,7 +23,6 @@ export const en = {
   loading: 'Loading',
   optional: 'Optional',
   select: 'Select',
-  selectionRequired: 'Please choose one',
   required: 'This field is required',
   total: 'Total',
   taxIncluded: 'incl. tax',

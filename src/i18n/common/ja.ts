@@ -25,7 +25,6 @@ export const ja: typeof en = {
   loading: '読み込み中',
   optional: '任意',
   select: '選択してください',
-  selectionRequired: '一覧からお選びください',
   required: '入力してください',
   total: '合計',
   taxIncluded: '税込',
