@@ -17,3 +17,7 @@ CREATE TABLE quotes (
 );
 CREATE INDEX ON quotes (user_id, id);
 CREATE INDEX ON quotes (expires_at) WHERE reminded_at IS NULL;
+-- Deleting a grade or a colour would otherwise scan every quote to check these foreign keys.
+CREATE INDEX ON quotes (grade_id);
+CREATE INDEX ON quotes (body_colour_id);
+CREATE INDEX ON quotes (interior_colour_id);
