@@ -40,12 +40,7 @@ pub async fn authenticate_request(
     state: &AppState,
     headers: &HeaderMap,
 ) -> ApiResult<SessionOwner> {
-    let authorization = headers
-        .typed_get::<Authorization<Bearer>>()
-        .ok_or_else(|| {
-            create_unauthenticated_error("the Authorization header has no bearer token")
-        })?;
-    find_session_owner(state, authorization.token())
+    find_session_owner(state, read_bearer_token(headers)?.token())
         .await?
         .ok_or_else(|| create_unauthenticated_error("the bearer token is unknown or expired"))
 }

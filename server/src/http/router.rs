@@ -60,14 +60,14 @@ pub fn build_router(state: AppState) -> Router {
         .merge(build_page_routes(&state.config))
         .fallback(async |uri: Uri| ApiError::not_found("route", uri.path()))
         .method_not_allowed_fallback(reject_method)
-        .layer(middleware::from_fn_with_state(
-            state.clone(),
-            auth::intercept_record_link,
+        // Outermost first. Each call of `layer` would box every route again.
+        .layer((
+            middleware::from_fn(trace_request),
+            middleware::map_response(set_default_headers),
+            middleware::from_fn(enforce_timeout),
+            DefaultBodyLimit::max(MAX_JSON_BYTES),
+            middleware::from_fn_with_state(state.clone(), auth::intercept_record_link),
         ))
-        .layer(DefaultBodyLimit::max(MAX_JSON_BYTES))
-        .layer(middleware::from_fn(enforce_timeout))
-        .layer(middleware::map_response(set_default_headers))
-        .layer(middleware::from_fn(trace_request))
         .with_state(state)
 }
 

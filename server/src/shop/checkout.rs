@@ -81,18 +81,12 @@ async fn create_shop_order(
 }
 
 /// Returns the order with the request's key, or `None` if the customer may place a new one.
+/// The caller holds the buyer's lock, so the result is valid until the commit.
 async fn find_repeated_order(
     connection: &mut PgConnection,
     user_id: UserId,
     request: &CheckoutRequest,
 ) -> ApiResult<Option<ShopOrderAggregate>> {
-    // One customer's checkouts run one at a time, so both checks hold until the commit.
-    sqlx::query!(
-        "SELECT FROM pg_advisory_xact_lock(hashtextextended('checkout:' || $1::uuid, 0))",
-        user_id.0,
-    )
-    .execute(&mut *connection)
-    .await?;
     let key = &request.idempotency_key;
     let earlier = sqlx::query!(
         r#"SELECT (SELECT id FROM shop_orders WHERE user_id = $1 AND idempotency_key = $2) AS order_id,
