@@ -35,7 +35,7 @@ test('a customer reads the signed contract with its signature', async ({
   const contract = await openDocument(page, /Signed contract/);
 
   await expect(
-    contract.getByRole('cell', { name: '𠮷田 髙志', exact: true }),
+    contract.getByRole('row', { name: '署名者 𠮷田 髙志' }),
   ).toBeVisible();
   await expect(contract.getByRole('img')).toHaveJSProperty('naturalWidth', 600);
 });

@@ -40,7 +40,7 @@ export function DocumentActions({
 
   return (
     <>
-      {isError && (
+      {isError && variables.source === document && (
         <Notice
           tone="error"
           message={t(`documents.${variables.action}Failed`)}

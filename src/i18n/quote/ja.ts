@@ -75,8 +75,7 @@ export const ja: typeof en = {
     interestAtRate: '利息総額（年率{{ratePercent}}%）',
     term: 'お支払い期間（か月）',
     downPayment: '頭金',
-    downPaymentTooLarge:
-      '総額{{totalJpy, yen}}より少ない金額を入力してください',
+    downPaymentTooLarge: '総額{{totalJpy, yen}}未満で入力してください',
     disclaimer:
       '概算であり、ご融資をお約束するものではありません。実際の金利とお支払い額は金融機関により異なります。',
   },

@@ -102,6 +102,19 @@ test('reports a PDF that could not be created', async () => {
   ).toBeVisible();
 });
 
+test('clears a failure when the language changes', async () => {
+  await renderReceipt({
+    sharePdf: () => Promise.reject(new Error('Disk full')),
+  });
+  await pressButton('Share PDF');
+  await screen.findByRole('alert');
+
+  fireEvent.press(screen.getByRole('radio', { name: '日本語' }));
+
+  await screen.findByTestId('web-view');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('invites sign-in when the session has ended', async () => {
   await renderApp({ route });
 
