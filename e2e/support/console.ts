@@ -70,21 +70,3 @@ export async function readDownload(
   ]);
   return readFile(await download.path(), 'utf8');
 }
-
-/** Writes the loaded page to `screenshots/console-<name>.png`. */
-export async function captureConsolePage(
-  page: Page,
-  name: string,
-  { fullPage = false } = {},
-): Promise<void> {
-  await page.getByRole('heading', { level: 1 }).waitFor();
-  await expect(page.locator('.ant-skeleton, .ant-btn-loading')).toHaveCount(0);
-  await page.evaluate(() =>
-    Promise.allSettled([...document.images].map(image => image.decode())),
-  );
-  await page.screenshot({
-    path: `screenshots/console-${name}.png`,
-    animations: 'disabled',
-    fullPage,
-  });
-}
