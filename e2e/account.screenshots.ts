@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { components } from '../src/services/generated/api';
 import { signInAccount, type Account } from './support/accounts';
@@ -13,6 +13,7 @@ import {
 } from './support/requests';
 import {
   defineScreenshots,
+  scrollToTop,
   type ScreenshotContext,
 } from './support/screenshots';
 import { SHIPPING_ADDRESS } from './support/shop';
@@ -24,10 +25,6 @@ const UNAUTHENTICATED = { status: 401, code: 'unauthenticated' };
 /** Matches a part of the name, because a row's name includes its value. */
 function pressRow(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate(element => element.scrollIntoView());
 }
 
 async function openMyPage(page: Page, account?: Account): Promise<void> {

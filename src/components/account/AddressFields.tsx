@@ -84,7 +84,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
           label: getPrefectureName(value, language),
         }))}
         rules={{
-          required: t('account.addresses.prefectureRequired'),
+          required: true,
           validate: validatePrefecture,
         }}
       />
