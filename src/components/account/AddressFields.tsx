@@ -84,7 +84,7 @@ export function AddressFields<Values extends AddressFormValues>(props: {
           label: getPrefectureName(value, language),
         }))}
         rules={{
-          required: true,
+          required: t('account.addresses.prefectureRequired'),
           validate: validatePrefecture,
         }}
       />

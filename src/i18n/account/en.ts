@@ -45,6 +45,7 @@ export const en = {
     deleteMessage: 'Existing orders keep this address.',
     deleted: 'Address deleted',
     prefecture: 'Prefecture',
+    prefectureRequired: 'Select a prefecture',
     city: 'City',
     cityPlaceholder: 'e.g. 千代田区',
     street: 'Street',

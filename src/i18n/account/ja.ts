@@ -45,6 +45,7 @@ export const ja: typeof en = {
     deleteMessage: '注文済みのお届け先はそのままです。',
     deleted: '住所を削除しました',
     prefecture: '都道府県',
+    prefectureRequired: '都道府県を選択してください',
     city: '市区町村',
     cityPlaceholder: '例：千代田区',
     street: '町名・番地',
