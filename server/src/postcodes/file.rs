@@ -13,7 +13,7 @@ const BUSINESS_FILE_COLUMN_COUNT: usize = 13;
 /// utf_ken_all.csv has about 125,000 rows.
 const MAX_POSTCODE_ROW_COUNT: usize = 200_000;
 
-#[derive(Debug, PartialEq, Eq)]
+#[derive(Debug, PartialEq, Eq, PartialOrd, Ord)]
 pub struct PostcodeRow {
     pub postcode: String,
     pub municipality_code: String,

@@ -1,3 +1,4 @@
+use std::collections::BTreeSet;
 use std::path::Path;
 
 use anyhow::Context;
@@ -15,6 +16,9 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json};
 use crate::media::{FILE_LIMIT, UploadBody, receive_upload};
 use crate::state::AppState;
+
+/// A pooled connection keeps a buffer of the size of its largest statement.
+const BATCH_ROW_COUNT: usize = 5000;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -35,35 +39,42 @@ pub async fn import_postcode_file(pool: &PgPool, path: &Path) -> anyhow::Result<
 
 /// Replaces only the postcodes that `rows` has, so that a partial file removes no others.
 async fn replace_postcodes(connection: &mut PgConnection, rows: &[PostcodeRow]) -> ApiResult<()> {
-    let list_column =
-        |get_value: fn(&PostcodeRow) -> &str| rows.iter().map(get_value).collect::<Vec<_>>();
-    let postcodes = list_column(|row| &row.postcode);
     // Concurrent imports would each miss the other's rows. The lock does not block lookups.
     sqlx::query!("LOCK TABLE postcodes IN SHARE ROW EXCLUSIVE MODE")
         .execute(&mut *connection)
         .await?;
-    sqlx::query!(
-        "DELETE FROM postcodes WHERE postcode IN (SELECT unnest($1::text[]))",
-        &postcodes as &[&str]
-    )
-    .execute(&mut *connection)
-    .await?;
-    sqlx::query!(
-        "INSERT INTO postcodes (postcode, municipality_code, prefecture, city, town, is_business)
-         SELECT DISTINCT * FROM unnest($1::text[], $2::text[], $3::text[], $4::text[], $5::text[], $6::boolean[])",
-        &postcodes as &[&str],
-        &list_column(|row| &row.municipality_code) as &[&str],
-        &list_column(|row| row.prefecture) as &[&str],
-        &list_column(|row| &row.city) as &[&str],
-        &list_column(|row| &row.town) as &[&str],
-        &rows.iter().map(|row| row.is_business).collect::<Vec<_>>(),
-    )
-    .execute(&mut *connection)
-    .await?;
+    let distinct_rows = Vec::from_iter(BTreeSet::from_iter(rows));
+    // Every deletion precedes the insertions, because one postcode's rows can span two batches.
+    for batch in distinct_rows.chunks(BATCH_ROW_COUNT) {
+        sqlx::query!(
+            "DELETE FROM postcodes WHERE postcode IN (SELECT unnest($1::text[]))",
+            &list_column(batch, |row| &row.postcode) as &[&str]
+        )
+        .execute(&mut *connection)
+        .await?;
+    }
+    for batch in distinct_rows.chunks(BATCH_ROW_COUNT) {
+        sqlx::query!(
+            "INSERT INTO postcodes (postcode, municipality_code, prefecture, city, town, is_business)
+             SELECT * FROM unnest($1::text[], $2::text[], $3::text[], $4::text[], $5::text[], $6::boolean[])",
+            &list_column(batch, |row| &row.postcode) as &[&str],
+            &list_column(batch, |row| &row.municipality_code) as &[&str],
+            &list_column(batch, |row| row.prefecture) as &[&str],
+            &list_column(batch, |row| &row.city) as &[&str],
+            &list_column(batch, |row| &row.town) as &[&str],
+            &Vec::from_iter(batch.iter().map(|row| row.is_business)),
+        )
+        .execute(&mut *connection)
+        .await?;
+    }
     sqlx::query!("ANALYZE postcodes")
         .execute(connection)
         .await?;
     Ok(())
+}
+
+fn list_column<'a>(rows: &[&'a PostcodeRow], get_value: fn(&PostcodeRow) -> &str) -> Vec<&'a str> {
+    rows.iter().map(|row| get_value(row)).collect()
 }
 
 #[derive(Serialize, ToSchema)]

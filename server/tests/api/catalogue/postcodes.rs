@@ -128,6 +128,25 @@ async fn replaces_rows_of_reimported_postcode() {
 }
 
 #[tokio::test]
+async fn keeps_every_town_of_postcode_that_spans_two_batches() {
+    let server = TestServer::start().await;
+    let rows =
+        (0..5001).map(|index| format!("13101,,1000001,,,,東京都,千代田区,町{index},,,,,,\n"));
+    let operator = server.sign_in_default_operator().await;
+    operator
+        .post_file(IMPORT_PATH, String::from_iter(rows))
+        .await
+        .expect_success();
+
+    let result = server
+        .anonymous
+        .get("/postcodes/1000001")
+        .await
+        .expect_success();
+    assert_eq!(result["candidates"].as_array().unwrap().len(), 5001);
+}
+
+#[tokio::test]
 async fn refuses_whole_file_and_names_its_bad_row() {
     let server = TestServer::start().await;
     let operator = server.sign_in_default_operator().await;
