@@ -11,6 +11,7 @@ import {
   getReferralCode,
   startTransfer,
 } from './support/purchase';
+import { SMALL_VIEWPORT } from './support/screenshots';
 import { saveDemoQuote } from './support/quotes';
 
 const CONFIRM_URL = '**/payments/*/confirm';
@@ -150,6 +151,21 @@ test('a payment interrupted by a restart resumes and ends in one charge', async 
   expect(await getOrder(customer, id)).toMatchObject({
     paidJpy: 50_000,
     payments: [{ status: 'succeeded' }],
+  });
+});
+
+test('on a small phone, the payment sheet’s button needs no scroll', async ({
+  page,
+  customer,
+  operator,
+}) => {
+  const { id } = await createOrder(customer, operator, 'awaiting_deposit');
+  await page.setViewportSize(SMALL_VIEWPORT);
+
+  await openDepositSheet(page, customer, id);
+
+  await expect(getButton(page, 'Get transfer details')).toBeInViewport({
+    ratio: 1,
   });
 });
 

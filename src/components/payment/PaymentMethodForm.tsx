@@ -13,6 +13,7 @@ import {
   OfflineHint,
   Price,
   RadioCard,
+  SheetFooter,
   Text,
 } from '../ui';
 
@@ -69,20 +70,22 @@ export function PaymentMethodForm({
           />
         ))}
       </Column>
-      {confirmation.error && (
-        <Notice
-          tone="error"
-          title={getErrorMessage(confirmation.error)}
-          message={t('payment.safeToRetry')}
+      <SheetFooter>
+        {confirmation.error && (
+          <Notice
+            tone="error"
+            title={getErrorMessage(confirmation.error)}
+            message={t('payment.safeToRetry')}
+          />
+        )}
+        <OfflineHint />
+        <Button
+          label={confirmation.error ? t('common.retry') : submitLabel}
+          isLoading={confirmation.isPending}
+          disabled={!isOnline}
+          onPress={() => confirmation.mutate(selectedCard)}
         />
-      )}
-      <OfflineHint />
-      <Button
-        label={confirmation.error ? t('common.retry') : submitLabel}
-        isLoading={confirmation.isPending}
-        disabled={!isOnline}
-        onPress={() => confirmation.mutate(selectedCard)}
-      />
+      </SheetFooter>
     </>
   );
 }

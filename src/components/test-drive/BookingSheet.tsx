@@ -23,6 +23,7 @@ import {
   OfflineHint,
   QueryState,
   Sheet,
+  SheetFooter,
 } from '../ui';
 import { DateStrip } from './DateStrip';
 import { DayHeading } from './DayHeading';
@@ -105,8 +106,8 @@ export function BookingSheet({
             onSelect={slotId => changeDraft({ storeId, modelId, date, slotId })}
           />
         </Column>
-        <ErrorNotice error={flow.error} />
-        <Column gap="xs">
+        <SheetFooter>
+          <ErrorNotice error={flow.error} />
           <OfflineHint />
           <Button
             label={t(
@@ -118,7 +119,7 @@ export function BookingSheet({
             isLoading={flow.isSubmitting}
             onPress={submitSelection}
           />
-        </Column>
+        </SheetFooter>
       </>
     );
   }

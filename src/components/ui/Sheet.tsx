@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../../i18n';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import {
   SheetBackdrop,
   SheetBackground,
@@ -22,7 +23,6 @@ import {
   SheetHandle,
 } from './SheetChrome';
 import { useSheetRegistration } from './SheetProvider';
-import { SheetScrollView } from './SheetScrollView';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -127,11 +127,10 @@ function OpenSheet({
       }}
       onDismiss={handleDismiss}
     >
-      <SheetScrollView
+      <SheetBody
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={isDismissible ? onClose : undefined}
-        style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <Row gap="xs">
           <Text role="heading" variant="heading" style={styles.title}>
@@ -146,12 +145,9 @@ function OpenSheet({
           />
         </Row>
         {children}
-      </SheetScrollView>
+      </SheetBody>
     </BottomSheetModal>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ title: { flex: 1 } });

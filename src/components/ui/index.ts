@@ -39,6 +39,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './SelectSheet';
 export * from './Sheet';
+export { SheetFooter } from './SheetBody';
 export { SheetProvider } from './SheetProvider';
 export * from './Skeleton';
 export * from './Stack';
