@@ -96,7 +96,6 @@ test('a new customer buys a car, from the Showroom to delivered', async ({
       .nth(1)
       .click();
     await page.getByRole('radio', { name: 'Afternoon' }).click();
-    await page.getByLabel('Postcode').last().fill('1000001');
     await expect(page.getByLabel('City')).toHaveValue('千代田区');
     await page.getByLabel('Street').fill('千代田1-1');
     await getButton(page, 'Save').click();

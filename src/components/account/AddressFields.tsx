@@ -41,17 +41,25 @@ export function AddressFields<Values extends AddressFormValues>(props: {
     );
   }
 
-  function setField(
-    name: 'prefecture' | 'city' | 'street',
-    value: string,
-  ): void {
-    form.setValue(name, value, {
-      shouldDirty: true,
-      shouldValidate: form.getFieldState(name).invalid,
-    });
-  }
-
   function fillArea({ prefecture, city, town }: PostcodeArea): void {
+    // The area of a prefilled postcode is not a change that the user could lose.
+    const isPrefilled =
+      !form.getFieldState('postcode').isDirty && !form.getValues('prefecture');
+
+    function setField(
+      name: 'prefecture' | 'city' | 'street',
+      value: string,
+    ): void {
+      if (isPrefilled) {
+        form.resetField(name, { defaultValue: value });
+      } else {
+        form.setValue(name, value, {
+          shouldDirty: true,
+          shouldValidate: form.getFieldState(name).invalid,
+        });
+      }
+    }
+
     setField('prefecture', prefecture);
     // A postcode that covers several cities has no `city`, and the entered one may be among them.
     if (

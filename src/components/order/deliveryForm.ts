@@ -5,6 +5,7 @@ import type { Coordinate } from '../../platform/types';
 import type { Schemas } from '../../services/api';
 import { toAddressFormValues, toPostalAddress } from '../../utils/address';
 import type { AddressFormValues } from '../../utils/address';
+import { formatPostcode } from '../../utils/postcode';
 
 type PostalAddress = Schemas['PostalAddress'];
 
@@ -44,6 +45,9 @@ export function toDeliveryFormValues(order: Order): DeliveryFormValues {
   const { delivery, deliveryDate, offeredDeliveryDates } = order;
   return {
     ...toDestinationValues(delivery?.address),
+    postcode: formatPostcode(
+      delivery?.address.postcode ?? order.quotedPostcode,
+    ),
     preferredDate:
       offeredDeliveryDates.find(date => date === deliveryDate) ??
       offeredDeliveryDates[0] ??

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import type { FieldPath, FieldValues, PathValue } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native';
 
@@ -52,7 +52,7 @@ interface PostcodeFieldProps<Values extends FieldValues> extends Pick<
   prefectureName: FieldPath<Values>;
   label?: string;
   onChange?: () => void;
-  /** Called once per postcode that the user enters, when its prefecture is known. */
+  /** Called once per postcode when its prefecture is known, except for an initial postcode that has one. */
   onResolve?: (area: PostcodeArea) => void;
 }
 
@@ -92,8 +92,12 @@ export function PostcodeField<Values extends FieldValues>({
       : prefectures.find(value => value === chosenPrefecture);
   const area = prefecture && findArea(candidates, prefecture);
 
+  // `isDirty` is false again when the user goes back to the initial postcode.
+  const wasEditedRef = useRef(false);
   const reportArea = useEffectEvent(() => {
-    if (area && isDirty) {
+    wasEditedRef.current ||= isDirty;
+    const initialPrefecture = get(form.formState.defaultValues, prefectureName);
+    if (area && (wasEditedRef.current || !initialPrefecture)) {
       onResolve?.(area);
     }
   });

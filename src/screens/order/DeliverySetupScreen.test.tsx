@@ -37,7 +37,6 @@ function renderSetup(dependencies: Partial<Dependencies> = {}) {
 }
 
 async function enterStreet() {
-  fireEvent.changeText(await screen.findByLabelText('Postcode'), '1000001');
   await screen.findByDisplayValue('千代田区');
   fireEvent.changeText(screen.getByLabelText(/^Street/), '千代田1-1');
 }
@@ -83,6 +82,36 @@ test('saves the address, the tapped point, the date, the band and the phone', as
     band: 'evening',
     phone: '090-1234-5678',
   });
+});
+
+test('the quoted postcode and its area are prefilled', async () => {
+  await renderSetup();
+
+  expect(await screen.findByDisplayValue('千代田区')).toBeVisible();
+  expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('100-0001');
+});
+
+test('leaving the prefilled form does not ask about discarding it', async () => {
+  await renderSetup();
+  await screen.findByDisplayValue('千代田区');
+
+  await pressButton('Back');
+
+  expect(getCurrentRoute().name).not.toBe('DeliverySetup');
+});
+
+test('entering the quoted postcode again restores its area', async () => {
+  mockApi.onGet('/postcodes/1040061').reply(200, {
+    candidates: [{ prefecture: '東京都', city: '中央区', town: '銀座' }],
+  });
+  await renderSetup();
+  await screen.findByDisplayValue('千代田区');
+  fireEvent.changeText(screen.getByLabelText('Postcode'), '1040061');
+  await screen.findByDisplayValue('中央区');
+
+  fireEvent.changeText(screen.getByLabelText('Postcode'), '1000001');
+
+  expect(await screen.findByDisplayValue('千代田区')).toBeVisible();
 });
 
 test('a saved address fills the form with its point', async () => {
