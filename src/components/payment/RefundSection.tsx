@@ -50,7 +50,8 @@ export function RefundSection({
 function RefundCard({ refund }: { refund: Refund }): ReactNode {
   const { t } = useI18n();
   const { status, amountJpy, paidDate, reason } = refund;
-  const refundJpy = refund.approvedJpy ?? amountJpy;
+  const refundJpy =
+    status === 'declined' ? 0 : (refund.approvedJpy ?? amountJpy);
   return (
     <Card>
       <Row gap="xs" justify="space-between" align="flex-start" wrap>

@@ -50,8 +50,7 @@ export const ja: typeof en = {
   },
   recovery: {
     title: '問題が発生しました',
-    message:
-      '保存済みの見積もりやご注文に影響はありません。再起動してお進みください。',
+    message: '見積もりやご注文に影響はありません。\n再起動してお進みください。',
     restart: '再起動',
   },
   errors: {

@@ -57,8 +57,8 @@ export const en = {
   delivery: {
     title: 'Delivery',
     setupTitle: 'Delivery setup',
-    choose: 'Choose where and when',
-    chooseHint: 'We bring the car to the place you choose',
+    choose: 'Plan your delivery',
+    chooseHint: 'Choose where and when',
     edit: 'Edit delivery',
     when: 'When',
     where: 'Where',

@@ -50,9 +50,8 @@ export const ja: typeof en = {
     givenReason: '理由：{{reason}}',
     actors: {
       customer: '{{cancelledAt, date}}にキャンセルを承りました。',
-      operator: '{{cancelledAt, date}}にRuriがこのご注文をキャンセルしました。',
-      system:
-        'お手続きの期限を過ぎたため、{{cancelledAt, date}}にキャンセルされました。',
+      operator: '{{cancelledAt, date}}にRuriにて\nキャンセルいたしました。',
+      system: '{{cancelledAt, date}}に期限切れで\nキャンセルとなりました。',
     },
   },
   delivery: {
@@ -69,7 +68,7 @@ export const ja: typeof en = {
     datesLater:
       'ご希望日は全額のお支払い後にお選びいただけます。最短でお支払いの14日後です。',
     closed:
-      '{{closedDate, monthDayWithWeekday}}は納車をお休みしています。別の日をお選びください。',
+      '{{closedDate, monthDayWithWeekday}}は納車をお休みしています。\n別の日をお選びください。',
     band: '時間帯',
     bands: { am: '午前', pm: '午後', evening: '夕方' },
     dateNotes: {

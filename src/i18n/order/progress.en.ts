@@ -12,7 +12,7 @@ export const progressEn = {
   actors: { customer: 'Your next step', ruri: 'Ruri’s next step' },
   dueDates: {
     deadline: 'By {{dueDate, dateWithWeekday}}',
-    estimate: 'Expected by {{dueDate, dateWithWeekday}}',
+    estimate: 'Expected by {{dueDate, date}}',
     exact: 'On {{dueDate, dateWithWeekday}}',
     past: 'Was due {{dueDate, dateWithWeekday}}',
   },
@@ -57,7 +57,7 @@ export const progressEn = {
       message: 'We will email you once we have them all.',
     },
     register_vehicle: {
-      title: 'Preparing and registering your car',
+      title: 'Preparing your car',
       message:
         'We will email you when it is registered and the balance is due.',
     },
@@ -66,7 +66,7 @@ export const progressEn = {
       message: 'Tell us where and when you would like to receive your car.',
     },
     schedule_delivery: {
-      title: 'Confirming your delivery date',
+      title: 'Scheduling your delivery',
       message: 'You can change your preferences until we confirm the date.',
     },
     deliver_vehicle: {

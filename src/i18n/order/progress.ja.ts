@@ -123,7 +123,7 @@ export const progressJa: typeof progressEn = {
   celebrations: {
     confirmed: {
       title: '{{modelName, localized}}のご成約\nありがとうございます',
-      message: '申込金を確認しました。お車の準備を始めます。',
+      message: '申込金を確認しました。\nお車の準備を始めます。',
     },
     delivered: {
       title: '{{modelName, localized}}のご納車\nおめでとうございます',

@@ -24,7 +24,7 @@ export const ja: typeof en = {
     account: 'お振込先',
     holderName: '口座名義',
     payerName: '振込依頼人名には、お名前の前に照会番号をご入力ください。',
-    partlyReceived: '{{receivedJpy, yen}}のご入金を確認済みです。',
+    partlyReceived: '{{receivedJpy, yen}}を受領しました。',
     note: '複数回に分けてお振り込みいただけます。振込手数料はお客様のご負担となります。ご入金を確認しましたら、メールでお知らせします。',
   },
   abandon: {
@@ -80,7 +80,7 @@ export const ja: typeof en = {
       declined: 'このお支払いはご返金の対象外です。',
       paid: 'お振込日：{{paidDate, date}}',
     },
-    partOf: 'ご入金額{{amountJpy, yen}}のうち',
+    partOf: 'ご入金額：{{amountJpy, yen}}',
     accountNeeded: 'ご返金のお振り込み先をご登録ください。',
     addAccount: '受取口座を登録',
   },

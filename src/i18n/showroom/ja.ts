@@ -66,7 +66,7 @@ export const ja: typeof en = {
     exterior: 'エクステリア',
   },
   units: { seconds: '秒', seats: '名' },
-  keyFiguresNote: '数値は全グレードの中の最高値です',
+  keyFiguresNote: '数値は全グレード中の最良値です',
   keyFigures: {
     rangeKm: '最大航続距離',
     fuelEconomyKmPerLitre: '最高燃費',

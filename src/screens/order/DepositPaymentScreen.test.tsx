@@ -63,6 +63,16 @@ test('a deposit that is being confirmed cannot be paid again', async () => {
   expect(screen.queryByText('Pay deposit')).toBeNull();
 });
 
+test('the footer shows the rest of a partly received deposit', async () => {
+  mockOrders(createOrder('awaiting_deposit', { paidJpy: 20_000 }));
+
+  await renderDeposit();
+
+  expect(await screen.findByTestId('price-footer')).toHaveTextContent(
+    'Deposit¥30,000',
+  );
+});
+
 test('closing the transfer details leads to Order Detail', async () => {
   mockApi.onPost('/payments').reply(() => {
     mockOrders(

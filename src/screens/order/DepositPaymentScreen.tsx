@@ -4,18 +4,13 @@ import type { ReactNode } from 'react';
 import { CheckoutRedirect } from '../../components/order/CheckoutRedirect';
 import { CheckoutSteps } from '../../components/order/CheckoutSteps';
 import { NextStepCard } from '../../components/order/NextStep';
+import { NextStepFooter } from '../../components/order/NextStepFooter';
 import { OrderQueryScreen } from '../../components/order/OrderQueryScreen';
 import { DepositSkeleton } from '../../components/order/OrderSkeletons';
 import { PaymentPlan } from '../../components/order/PaymentPlan';
 import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { CarRow } from '../../components/quote/CarSummary';
-import {
-  Badge,
-  Card,
-  OfflineHint,
-  PriceFooter,
-  Screen,
-} from '../../components/ui';
+import { Badge, Card, Screen } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOrderQuery } from '../../hooks/useOrders';
 import type { Order } from '../../hooks/useOrders';
@@ -55,18 +50,14 @@ function DepositPayment({ order }: { order: Order }): ReactNode {
       title={t('order.deposit.title')}
       top={<CheckoutSteps step="deposit" />}
       footer={
-        <>
-          <OfflineHint />
-          <PriceFooter
-            label={t('order.paymentKinds.deposit')}
-            amountJpy={order.depositJpy}
-            action={{
-              label: t('order.actions.pay_deposit'),
-              disabled: !isOnline,
-              onPress: () => setIsSheetOpen(true),
-            }}
-          />
-        </>
+        <NextStepFooter
+          order={order}
+          action={{
+            label: t('order.actions.pay_deposit'),
+            disabled: !isOnline,
+            onPress: () => setIsSheetOpen(true),
+          }}
+        />
       }
     >
       <Card>

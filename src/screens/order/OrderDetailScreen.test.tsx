@@ -93,7 +93,7 @@ test('Pay Balance is disabled offline', async () => {
 
 test.each([
   ['balance_due', 'Your next step', 'By Mon, 2 Mar 2099'],
-  ['confirmed', 'Ruri’s next step', 'Expected by Mon, 2 Mar 2099'],
+  ['confirmed', 'Ruri’s next step', 'Expected by 2 Mar 2099'],
   ['delivery_scheduled', 'Ruri’s next step', 'On Mon, 2 Mar 2099'],
 ] as const)('%s says who acts and by when', async (status, actor, date) => {
   await renderOrder(createOrder(status));
@@ -183,6 +183,14 @@ test('a partial refund shows its amount, reason and date', async () => {
   expect(screen.getByText('¥30,000')).toBeVisible();
   expect(screen.getByText('Registration costs deducted')).toBeVisible();
   expect(screen.getByText('Transferred on 25 Jan 2027.')).toBeVisible();
+});
+
+test('a declined refund shows ¥0, not the amount paid', async () => {
+  await renderOrder(
+    createCancelledOrder({ refunds: [{ ...refund, status: 'declined' }] }),
+  );
+
+  expect(screen.getByText('¥0')).toBeVisible();
 });
 
 test('another customer’s order leads to the user’s own orders', async () => {
