@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { openApp, setOffline } from './support/app';
 import {
   getOption,
+  loseContext,
   openConfigurator,
   waitForViewer,
 } from './support/configurator';
@@ -19,6 +20,25 @@ defineScreenshots('configurator in 3D', async ({ page, capture }) => {
 
   await getOption(page, /^(Tan|タン),/).click();
   await capture('configurator-interior');
+});
+
+defineScreenshots('configurator 3D errors', async ({ page, text, capture }) => {
+  const { viewer } = text.configurator;
+  await openConfigurator(page, 'Nagi');
+  await waitForViewer(page);
+  // The first failure only restarts the viewer.
+  const restart = page.waitForEvent('frameattached');
+  await loseContext(page);
+  await restart;
+  await waitForViewer(page);
+  await loseContext(page);
+  await page.getByText(viewer.context_lost).waitFor();
+  await capture('configurator-context-lost');
+
+  await page.route(GLB_URL, route => route.fulfill({ body: 'not a GLB' }));
+  await openConfigurator(page, 'Nagi');
+  await page.getByText(viewer.invalid_model).waitFor();
+  await capture('configurator-invalid-model');
 });
 
 defineScreenshots('configurator without 3D', async context => {

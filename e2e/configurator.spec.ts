@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   getOption,
   getViewerCanvas,
+  loseContext,
   openConfigurator,
   waitForViewer,
 } from './support/configurator';
@@ -38,15 +39,6 @@ function readDominantHue(page: Page): Promise<'red' | 'blue' | 'none'> {
 function readCanvas(page: Page): Promise<string> {
   return getViewerCanvas(page).evaluate((canvas: HTMLCanvasElement) =>
     canvas.toDataURL(),
-  );
-}
-
-async function loseContext(page: Page): Promise<void> {
-  await getViewerCanvas(page).evaluate((canvas: HTMLCanvasElement) =>
-    canvas
-      .getContext('webgl2')
-      ?.getExtension('WEBGL_lose_context')
-      ?.loseContext(),
   );
 }
 

@@ -5,7 +5,11 @@ import { signInAccount } from './support/accounts';
 import { openApp, setOffline } from './support/app';
 import { captureLoadStates } from './support/loadStates';
 import { getButton } from './support/order';
-import { markDocumentsSent } from './support/orderProgress';
+import {
+  addDays,
+  markDocumentsSent,
+  receiveDocuments,
+} from './support/orderProgress';
 import {
   advanceOrder,
   confirmPayment,
@@ -17,7 +21,7 @@ import {
   startTransfer,
   type Order,
 } from './support/purchase';
-import { failRequests } from './support/requests';
+import { failRequests, rewriteResponses } from './support/requests';
 import {
   defineScreenshots,
   scrollToHeading,
@@ -136,11 +140,7 @@ defineScreenshots('order detail steps', async context => {
   const confirmedOrder = await getOrder(account, id);
   await markDocumentsSent(account, confirmedOrder);
   await captureNextStep(context, 'check_documents');
-  for (const { kind } of confirmedOrder.registrationDocuments) {
-    await operator.api.post(
-      `/operator/orders/${id}/registration-documents/${kind}/receipt`,
-    );
-  }
+  await receiveDocuments(operator, confirmedOrder);
   await captureNextStep(context, 'register_vehicle');
 
   await advanceStatus();
@@ -201,6 +201,61 @@ defineScreenshots('order detail refund', async context => {
   await capture('order-detail-refunded');
 });
 
+defineScreenshots('order cancelled by Ruri', async context => {
+  const { page, text, capture } = context;
+  const { refunds } = text.payment;
+  const account = await signInAccount('customer');
+  const operator = await signInAccount('operator');
+  const { id } = await createOrder(account, operator, 'confirmed');
+  const reason = 'お電話でのご依頼のため';
+  await operator.api.post(`/operator/orders/${id}/cancellation`, {
+    data: { reason },
+  });
+  await openApp(page, { path: `/orders/${id}`, account });
+  await page.getByText(reason).waitFor();
+  await capture('order-detail-cancelled-by-operator');
+
+  const [refund] = (await getOrder(account, id)).refunds;
+  await operator.api.post(`/operator/refunds/${refund?.id}/decision`, {
+    data: {
+      expectedAmountJpy: 50_000,
+      approvedJpy: 0,
+      reason: '登録の実費に充当しました。',
+    },
+  });
+  await page.getByText(refunds.messages.declined).waitFor();
+  await scrollToHeading(page, refunds.title);
+  await capture('order-detail-refund-declined');
+});
+
+defineScreenshots('expired order', async ({ page, text, capture }) => {
+  const account = await signInAccount('customer');
+  const operator = await signInAccount('operator');
+  const { id } = await createOrder(account, operator, 'awaiting_signature');
+  await account.api.post(`/orders/${id}/cancel`, { data: {} });
+  // Advancing the server's clock would expire the orders of every other test.
+  await rewriteResponses<Order>(page, '/orders/*', order => ({
+    ...order,
+    events: order.events.map(event => ({ ...event, actor: 'system' })),
+  }));
+  await openApp(page, { path: `/orders/${id}`, account });
+  await page
+    .getByText(text.order.statuses.cancelled, { exact: true })
+    .waitFor();
+  await capture('order-detail-expired');
+});
+
+defineScreenshots('crash', async ({ page, text, capture }) => {
+  const account = await signInAccount('customer');
+  // Order Detail throws when it renders an order without fields.
+  await rewriteResponses<object>(page, '/orders/*', () => ({}));
+  const operator = await signInAccount('operator');
+  const { id } = await createOrder(account, operator, 'awaiting_signature');
+  await openApp(page, { path: `/orders/${id}`, account });
+  await page.getByText(text.common.recovery.title).waitFor();
+  await capture('crash');
+});
+
 defineScreenshots('delivery setup', async context => {
   const { page, text, capture } = context;
   const { delivery, actions } = text.order;
@@ -219,9 +274,26 @@ defineScreenshots('delivery setup', async context => {
   await saveButton.waitFor();
   await capture('delivery-setup');
 
+  const { offeredDeliveryDates } = await getOrder(account, order.id);
+  const closedDate = offeredDeliveryDates
+    .map(date => addDays(date, 1))
+    .find(date => !offeredDeliveryDates.includes(date))!;
+  await getButton(page, delivery.date).click();
+  await page.locator('input[type=date]').fill(closedDate);
+  await getButton(page, text.common.done).click();
+  await page.getByRole('alert').waitFor();
+  await capture('delivery-setup-closed-date');
+  await page.getByRole('radio').nth(1).click();
+
+  await getButton(page, text.common.back).click();
+  await page.getByText(text.common.discard.title).waitFor();
+  await capture('delivery-setup-discard');
+  await getButton(page, text.common.discard.cancel).click();
+
   await saveButton.click();
+  await page.getByText(addresses.streetNumberMissing).waitFor();
   const postcodeField = page.getByLabel(text.quote.postcode.label);
-  await scrollToTop(page.getByText(delivery.map.hint));
+  await scrollToTop(postcodeField);
   await capture('delivery-setup-invalid');
 
   await page.getByText(delivery.useSavedAddress).click();

@@ -40,6 +40,15 @@ export function getViewerCanvas(page: Page): Locator {
   return page.frameLocator('iframe').locator('canvas');
 }
 
+export async function loseContext(page: Page): Promise<void> {
+  await getViewerCanvas(page).evaluate((canvas: HTMLCanvasElement) =>
+    canvas
+      .getContext('webgl2')
+      ?.getExtension('WEBGL_lose_context')
+      ?.loseContext(),
+  );
+}
+
 export function getOption(page: Page, name: string | RegExp): Locator {
   return page.getByRole('radio', { name });
 }
