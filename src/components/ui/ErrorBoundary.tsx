@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import type { CrashReporter } from '../../platform/types';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { EmptyState } from './EmptyState';
 
 type ErrorBoundaryProps = PropsWithChildren<{ crashReporter: CrashReporter }>;
@@ -49,5 +49,9 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    padding: spacing.screen,
+    backgroundColor: colors.background,
+  },
 }));

@@ -75,7 +75,7 @@ export const en = {
       declined: 'This payment will not be refunded.',
       paid: 'Transferred on {{paidDate, date}}.',
     },
-    partOf: 'Of the {{amountJpy, yen}} we received',
+    partOf: 'You paid {{amountJpy, yen}}',
     accountNeeded: 'Tell us which bank account to send your refund to.',
     addAccount: 'Add bank account',
   },
