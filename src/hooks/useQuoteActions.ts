@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useToast } from '../components/ui';
 import { useSession } from '../context/SessionContext';
@@ -9,26 +9,22 @@ import type { Schemas } from '../services/api';
 import { hasErrorCode } from '../services/ApiError';
 import type { QuoteDraft } from './useQuoteDraft';
 import { useSaveQuoteMutation } from './useQuotes';
-
-export type QuoteAction = 'save' | 'order';
-
-/** An action that sent the user to Sign-in, with the input that it applies to. */
-export interface PendingQuoteAction {
-  action: QuoteAction;
-  request: Schemas['QuoteRequest'];
-}
+import type { QuoteAction, QuoteSubmission } from './useQuotes';
 
 interface QuoteActionOptions {
   draft: QuoteDraft;
   savedQuote: Schemas['Quote'] | undefined;
-  /** Runs once there is a session. */
-  pendingAction: PendingQuoteAction | undefined;
+  /** The action that sent the user to Sign-in. Runs once there is a session. */
+  pendingAction: QuoteSubmission | undefined;
   onExpired: () => void;
 }
 
 interface QuoteActions {
   runAction: (action: QuoteAction) => void;
   runningAction: QuoteAction | null;
+  saveError: Error | null;
+  /** Repeats the failed action with the current input. */
+  retrySave: () => void;
 }
 
 /** Save and Order. Both validate, ask for sign-in and save; Order then opens Order Review. */
@@ -38,12 +34,12 @@ export function useQuoteActions({
   pendingAction,
   onExpired,
 }: QuoteActionOptions): QuoteActions {
-  const { t, getErrorMessage } = useI18n();
+  const { t } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { isSignedIn } = useSession();
   const saveMutation = useSaveQuoteMutation(savedQuote?.id);
-  const [lastAction, setLastAction] = useState<QuoteAction | null>(null);
+  const lastAction = saveMutation.variables?.action ?? 'save';
 
   function finishAction(action: QuoteAction, quoteId: string): void {
     navigation.replaceParams({ quoteId });
@@ -54,24 +50,15 @@ export function useQuoteActions({
     }
   }
 
-  function saveQuote(
-    action: QuoteAction,
-    request: Schemas['QuoteRequest'],
-  ): void {
-    setLastAction(action);
-    saveMutation.mutate(request, {
-      onSuccess: quote => finishAction(action, quote.id),
-      onError: error =>
-        hasErrorCode(error, 'quote_expired')
-          ? onExpired()
-          : showToast({
-              tone: 'error',
-              message: getErrorMessage(error),
-              action: {
-                label: t('common.retry'),
-                onPress: () => saveQuote(action, request),
-              },
-            }),
+  function saveQuote(submission: QuoteSubmission): void {
+    saveMutation.mutate(submission, {
+      onSuccess: quote => finishAction(submission.action, quote.id),
+      onError: error => {
+        if (hasErrorCode(error, 'quote_expired')) {
+          saveMutation.reset();
+          onExpired();
+        }
+      },
     });
   }
 
@@ -89,16 +76,14 @@ export function useQuoteActions({
     } else if (savedQuote && !draft.hasUnsavedChanges) {
       finishAction(action, savedQuote.id);
     } else {
-      saveQuote(action, request);
+      saveQuote({ action, request });
     }
   }
 
-  const resumeAction = useEffectEvent(
-    ({ action, request }: PendingQuoteAction) => {
-      navigation.setParams({ pendingAction: undefined });
-      saveQuote(action, request);
-    },
-  );
+  const resumeAction = useEffectEvent((submission: QuoteSubmission) => {
+    navigation.setParams({ pendingAction: undefined });
+    saveQuote(submission);
+  });
   useEffect(() => {
     if (pendingAction && isSignedIn) {
       resumeAction(pendingAction);
@@ -108,5 +93,7 @@ export function useQuoteActions({
   return {
     runAction,
     runningAction: saveMutation.isPending ? lastAction : null,
+    saveError: draft.hasUnsavedChanges ? saveMutation.error : null,
+    retrySave: () => runAction(lastAction),
   };
 }

@@ -119,12 +119,20 @@ function useStoreQuote(): (quote: Quote) => Promise<void> {
   };
 }
 
+export type QuoteAction = 'save' | 'order';
+
+/** The input to save, with the action that asked for it. */
+export interface QuoteSubmission {
+  action: QuoteAction;
+  request: QuoteRequest;
+}
+
 /** Updates the quote `quoteId`, or creates one without it. */
 export function useSaveQuoteMutation(
   quoteId: string | undefined,
-): UseMutationResult<Quote, Error, QuoteRequest> {
+): UseMutationResult<Quote, Error, QuoteSubmission> {
   return useMutation({
-    mutationFn: body =>
+    mutationFn: ({ request: body }) =>
       quoteId
         ? api.put('/quotes/{id}', { path: { id: quoteId }, body })
         : api.post('/quotes', { body }),

@@ -1,4 +1,4 @@
-import type { PendingQuoteAction } from '../hooks/useQuoteActions';
+import type { QuoteSubmission } from '../hooks/useQuotes';
 import { DetailedQuoteScreen } from '../screens/quote/DetailedQuoteScreen';
 import { QuoteLinkScreen } from '../screens/quote/QuoteLinkScreen';
 import { QuotesScreen } from '../screens/quote/QuotesScreen';
@@ -9,7 +9,7 @@ export type QuoteRoutes = {
   DetailedQuote:
     | {
         configuration: CarConfiguration;
-        pendingAction?: PendingQuoteAction;
+        pendingAction?: QuoteSubmission;
         quoteId?: never;
       }
     | { quoteId: string; configuration?: never; pendingAction?: never };

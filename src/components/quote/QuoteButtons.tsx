@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { QuoteAction } from '../../hooks/useQuoteActions';
+import type { QuoteAction } from '../../hooks/useQuotes';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
-import { Button, OfflineHint, Row } from '../ui';
+import { Button, Row } from '../ui';
 
 interface QuoteButtonsProps {
   savedQuote: Schemas['Quote'] | undefined;
@@ -40,29 +40,24 @@ export function QuoteButtons({
     savedQuote?.status === 'unavailable' && !hasUnsavedChanges;
   const isBlocked = !isOnline || isUnavailable;
   return (
-    <>
-      <Row gap="xs" align="stretch">
-        <Button
-          variant="secondary"
-          label={t(hasUnsavedChanges ? 'quote.save' : 'quote.saved')}
-          icon={hasUnsavedChanges ? undefined : 'checkmark'}
-          isLoading={runningAction === 'save'}
-          disabled={
-            isBlocked || !hasUnsavedChanges || runningAction === 'order'
-          }
-          onPress={() => onAction('save')}
-          style={styles.button}
-        />
-        <Button
-          label={t('quote.order')}
-          isLoading={runningAction === 'order'}
-          disabled={isBlocked || runningAction === 'save'}
-          onPress={() => onAction('order')}
-          style={styles.button}
-        />
-      </Row>
-      <OfflineHint />
-    </>
+    <Row gap="xs" align="stretch">
+      <Button
+        variant="secondary"
+        label={t(hasUnsavedChanges ? 'quote.save' : 'quote.saved')}
+        icon={hasUnsavedChanges ? undefined : 'checkmark'}
+        isLoading={runningAction === 'save'}
+        disabled={isBlocked || !hasUnsavedChanges || runningAction === 'order'}
+        onPress={() => onAction('save')}
+        style={styles.button}
+      />
+      <Button
+        label={t('quote.order')}
+        isLoading={runningAction === 'order'}
+        disabled={isBlocked || runningAction === 'save'}
+        onPress={() => onAction('order')}
+        style={styles.button}
+      />
+    </Row>
   );
 }
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQuoteActions } from '../../hooks/useQuoteActions';
-import type { PendingQuoteAction } from '../../hooks/useQuoteActions';
 import { useQuoteDraft } from '../../hooks/useQuoteDraft';
 import { useRecalculateQuoteMutation } from '../../hooks/useQuotes';
+import type { QuoteSubmission } from '../../hooks/useQuotes';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
 import type { Schemas } from '../../services/api';
@@ -21,6 +21,7 @@ import {
   ConfirmSheet,
   DiscardChangesGuard,
   ErrorNotice,
+  OfflineHint,
   Screen,
   useToast,
 } from '../ui';
@@ -39,7 +40,7 @@ interface QuoteEditorProps {
   /** `null` for a saved quote whose grade or colour is no longer offered. */
   build: Build | null;
   savedQuote: Schemas['Quote'] | undefined;
-  pendingAction: PendingQuoteAction | undefined;
+  pendingAction: QuoteSubmission | undefined;
 }
 
 export function QuoteEditor({
@@ -56,7 +57,7 @@ export function QuoteEditor({
   const draft = useQuoteDraft(configuration, savedQuote);
   const { form, accessoryIds, hasUnsavedChanges } = draft;
   const [isExpiredSheetOpen, setIsExpiredSheetOpen] = useState(false);
-  const { runAction, runningAction } = useQuoteActions({
+  const { runAction, runningAction, saveError, retrySave } = useQuoteActions({
     draft,
     savedQuote,
     pendingAction,
@@ -136,9 +137,10 @@ export function QuoteEditor({
       footer={
         <>
           <ErrorNotice
-            error={isOnline && draft.requestError}
-            onRetry={draft.retryCalculation}
+            error={isOnline && (saveError ?? draft.requestError)}
+            onRetry={saveError ? retrySave : draft.retryCalculation}
           />
+          {status !== 'ordered' && <OfflineHint />}
           <QuoteTotal
             totalJpy={draft.pricing?.totalJpy}
             subtotalJpy={subtotalJpy}
@@ -176,6 +178,7 @@ export function QuoteEditor({
               label={t('quote.change')}
               variant="secondary"
               size="small"
+              disabled={runningAction !== null}
               onPress={openConfigurator}
             />
           )

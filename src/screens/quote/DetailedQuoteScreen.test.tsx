@@ -200,6 +200,50 @@ test('offers Retry when the calculation fails', async () => {
   await waitForTotal('¥4,539,690');
 });
 
+test('Change is disabled while the quote is being saved', async () => {
+  mockApi.onPost('/quotes').reply(createDeferredResponse().reply);
+  await renderNewQuote({ isSignedIn: true });
+  enterPostcode('1000001');
+
+  await pressButton('Save quote');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Change' })).toBeDisabled(),
+  );
+});
+
+describe('a failed save', () => {
+  beforeEach(async () => {
+    mockApi.onPost('/quotes').networkError();
+    await renderNewQuote({ isSignedIn: true });
+    enterPostcode('1000001');
+    await waitForTotal('¥4,539,690');
+    await pressButton('Save quote');
+    await screen.findByText(/Could not reach Ruri/);
+    mockApi.onPost('/quotes').reply(201, createQuote());
+    mockApi.onGet('/quotes/quote-1').reply(200, createQuote());
+  });
+
+  test('Retry includes the changes made since the failure', async () => {
+    toggleFloorMats();
+
+    await pressButton('Retry');
+
+    await screen.findByText('Quote saved');
+    expect(getRequestBodies('post', '/quotes')).toMatchObject([
+      { accessoryIds: [] },
+      { accessoryIds: [expect.any(String)] },
+    ]);
+  });
+
+  test('the error is cleared by a successful save', async () => {
+    await pressButton('Save quote');
+
+    await screen.findByText('Quote saved');
+    expect(screen.queryByText(/Could not reach Ruri/)).toBeNull();
+  });
+});
+
 test('neither calculates nor orders offline', async () => {
   await renderNewQuote();
   await setOnline(false);
