@@ -26,14 +26,15 @@ interface VideoCardProps {
   video: Schemas['Video'];
   /** A row, for the list under the player. */
   isCompact: boolean;
-  isPlaying: boolean;
+  /** The player holds this video, which may be loading, paused or failed. */
+  isSelected: boolean;
   onPress: () => void;
 }
 
 export function VideoCard({
   video,
   isCompact,
-  isPlaying,
+  isSelected,
   onPress,
 }: VideoCardProps): ReactNode {
   const { t, localize } = useI18n();
@@ -65,9 +66,9 @@ export function VideoCard({
             <Text variant={isCompact ? 'label' : 'heading'}>{title}</Text>
             <Text
               variant="caption"
-              color={isPlaying ? 'primaryText' : 'textSecondary'}
+              color={isSelected ? 'primaryText' : 'textSecondary'}
             >
-              {isPlaying ? t('videos.nowPlaying') : duration}
+              {isSelected ? t('videos.selected') : duration}
             </Text>
           </Column>
           {!isCompact && (

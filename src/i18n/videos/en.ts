@@ -1,7 +1,7 @@
 export const en = {
   title: 'Brand Showroom',
   play: 'Play {{title}}, {{duration}}',
-  nowPlaying: 'Now playing',
+  selected: 'Selected',
   closePlayer: 'Close the player',
   empty: 'No videos yet',
   offline: 'Videos need a connection',

@@ -70,6 +70,12 @@ test('shows an error when the resumed stream fails too', async () => {
   expect(screen.getByText('This video could not be played.')).toBeOnTheScreen();
 });
 
+test('the row of a failed video is marked as selected', async () => {
+  await playVideo();
+  fireEvent(getPlayer(), 'error');
+  expect(screen.getByText('Selected')).toBeOnTheScreen();
+});
+
 test('Retry loads a failed video again', async () => {
   await playVideo();
   fireEvent(getPlayer(), 'error');

@@ -17,7 +17,7 @@ export function BrandVideosScreen(): ReactNode {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const query = useVideosQuery();
-  const [playingVideo, setPlayingVideo] = useState<Schemas['Video'] | null>(
+  const [selectedVideo, setSelectedVideo] = useState<Schemas['Video'] | null>(
     null,
   );
 
@@ -25,17 +25,17 @@ export function BrandVideosScreen(): ReactNode {
     <ListScreen
       title={t('videos.title')}
       headerRight={
-        playingVideo && (
+        selectedVideo && (
           <IconButton
             icon="close"
             label={t('videos.closePlayer')}
-            onPress={() => setPlayingVideo(null)}
+            onPress={() => setSelectedVideo(null)}
           />
         )
       }
       top={
-        playingVideo && (
-          <VideoPlayer key={playingVideo.id} video={playingVideo} />
+        selectedVideo && (
+          <VideoPlayer key={selectedVideo.id} video={selectedVideo} />
         )
       }
       // A cached list is of no use offline, because nothing in it can play.
@@ -43,9 +43,9 @@ export function BrandVideosScreen(): ReactNode {
       renderItem={({ item }) => (
         <VideoCard
           video={item}
-          isCompact={playingVideo !== null}
-          isPlaying={item.id === playingVideo?.id}
-          onPress={() => setPlayingVideo(item)}
+          isCompact={selectedVideo !== null}
+          isSelected={item.id === selectedVideo?.id}
+          onPress={() => setSelectedVideo(item)}
         />
       )}
       skeleton={<VideoListSkeleton />}
