@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatSignedYen, useI18n } from '../../i18n';
 import type { Schemas } from '../../services/api';
 import { createThemedStyles, radii, sizes } from '../../theme';
 import { RemoteImage, RowGroup, Section, SwitchRow } from '../ui';
+
+const NARROW_SCREEN_WIDTH = 360;
+/** Leaves a name nine full-width characters on a screen 320 wide. */
+const NARROW_IMAGE_SIZE = 32;
 
 interface AccessoryListProps {
   accessories: readonly Schemas['Accessory'][];
@@ -20,6 +25,7 @@ export function AccessoryList({
 }: AccessoryListProps): ReactNode {
   const { t, localize } = useI18n();
   const styles = useStyles();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     accessories.length > 0 && (
       <Section
@@ -36,7 +42,7 @@ export function AccessoryList({
                 <RemoteImage
                   contentFit="contain"
                   imageKey={imageKey}
-                  style={styles.image}
+                  style={[styles.image, isNarrowScreen && styles.narrowImage]}
                 />
               }
               value={selectedIds.includes(id)}
@@ -62,5 +68,10 @@ const useStyles = createThemedStyles(colors => ({
     height: sizes.control,
     borderRadius: radii.input,
     backgroundColor: colors.thumbnail,
+  },
+  narrowImage: {
+    width: NARROW_IMAGE_SIZE,
+    height: NARROW_IMAGE_SIZE,
+    borderRadius: radii.input / 2,
   },
 }));
