@@ -14,7 +14,11 @@ import {
   createOrder,
   type Order,
 } from './support/purchase';
-import { failRequests, rewriteResponses } from './support/requests';
+import {
+  failRequests,
+  holdRequests,
+  rewriteResponses,
+} from './support/requests';
 import { defineScreenshots, scrollToTop } from './support/screenshots';
 import type { ScreenshotContext } from './support/screenshots';
 import { rejectSession } from './support/sessionRejection';
@@ -107,8 +111,13 @@ defineScreenshots('registration documents', async context => {
   await scrollToCenter(getText(page, registration.summaries.sent.title));
   await capture('registration-sent');
 
-  await failRequests(page, 'PUT /orders/*/registration-documents/*');
+  const pattern = 'PUT /orders/*/registration-documents/*';
+  await failRequests(page, pattern);
+  const stopHolding = await holdRequests(page, pattern);
   await getText(page, registration.markUnsent).click();
+  await capture('registration-mark-busy');
+
+  await stopHolding();
   const toast = getText(page, text.common.errors.network_error);
   await toast.waitFor();
   await capture('registration-mark-error');
@@ -184,8 +193,13 @@ defineScreenshots('passed inspection', async context => {
   const { page, text, capture } = context;
   const { inspection } = text.order;
   await passInspectionItems(context);
-  const stopFailing = await failRequests(page, 'POST /orders/*/inspection');
+  const pattern = 'POST /orders/*/inspection';
+  const stopFailing = await failRequests(page, pattern);
+  const stopHolding = await holdRequests(page, pattern);
   await getButton(page, inspection.submit).click();
+  await capture('inspection-submit-busy');
+
+  await stopHolding();
   await page.getByRole('alert').waitFor();
   await capture('inspection-submit-error');
 
@@ -193,6 +207,15 @@ defineScreenshots('passed inspection', async context => {
   await getButton(page, inspection.submit).click();
   await getText(page, inspection.messages.passed).waitFor();
   await capture('inspection-passed');
+});
+
+defineScreenshots('signed-out inspection', async context => {
+  const { page, text, capture } = context;
+  await passInspectionItems(context);
+  await rejectSession(context, 'POST /orders/*/inspection', () =>
+    getButton(page, text.order.inspection.submit).click(),
+  );
+  await capture('inspection-signed-out');
 });
 
 defineScreenshots('reported defect', async context => {

@@ -69,7 +69,7 @@ defineScreenshots('order documents', async context => {
 
 defineScreenshots('document states', async context => {
   const { page, language, text, capture } = context;
-  const { kinds, share, shareFailed } = text.documents;
+  const { kinds, print, printFailed, share, shareFailed } = text.documents;
   const account = await signInBuyer(language);
   const operator = await signInAccount('operator');
   const order = await createOrder(account, operator, 'delivered');
@@ -93,6 +93,10 @@ defineScreenshots('document states', async context => {
   await getText(page, shareFailed).waitFor();
   await capture('document-share-error');
 
+  await getButton(page, print).click();
+  await getText(page, printFailed).waitFor();
+  await capture('document-print-error');
+
   await setOffline(page, true);
   await page.getByRole('radio', { checked: false }).click();
   await getText(page, text.common.offline.message).waitFor();
@@ -100,6 +104,33 @@ defineScreenshots('document states', async context => {
 
   await rejectSession(context, '/documents/*', () => setOffline(page, false));
   await capture('document-signed-out');
+});
+
+defineScreenshots('shop order documents', async context => {
+  const { page, language, text, capture } = context;
+  const { kinds, title } = text.documents;
+  const account = await signInBuyer(language);
+  const { orderNumber } = await createShippedShopOrder(
+    account,
+    await signInAccount('operator'),
+  );
+  await openApp(page, { path: '/shop-orders', account });
+  const orderButton = getButton(page, new RegExp(orderNumber));
+  await orderButton.waitFor();
+  await setOffline(page, true);
+  await orderButton.click();
+  await scrollToTop(getText(page, title));
+  await capture('documents-list-offline');
+
+  await setOffline(page, false);
+  await getText(page, kinds.invoice).waitFor();
+  await scrollToTop(getText(page, title));
+  await capture('documents-list-shop');
+
+  const invoice = await openDocument(page, kinds.invoice);
+  await capture('document-shop-invoice');
+  await invoice.locator('.totals').scrollIntoViewIfNeeded();
+  await capture('document-shop-invoice-totals');
 });
 
 defineScreenshots('quote document', async context => {

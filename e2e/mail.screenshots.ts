@@ -123,10 +123,11 @@ defineScreenshots('payment mail', async context => {
 defineScreenshots('shop and sign-in mail', async context => {
   const { language } = context;
   const customer = await signInBuyer(language);
-  const operator = await signInAccount('operator');
-  await customer.api.post('/auth/email-link', {
-    data: { email: customer.email, language },
-  });
+  const { email } = customer;
+  const operator = await signInAccount('operator', email);
+  for (const path of ['/auth/email-link', '/auth/operator/email-link']) {
+    await customer.api.post(path, { data: { email, language } });
+  }
   const { id } = await createShippedShopOrder(customer, operator);
   await operator.api.post(`/operator/shop-orders/${id}/delivery`);
   const unpaidOrder = await placeShopOrder(
@@ -134,5 +135,5 @@ defineScreenshots('shop and sign-in mail', async context => {
     await findProduct(customer, 'Mug'),
   );
   await customer.api.post(`/shop-orders/${unpaidOrder.id}/cancel`);
-  await captureMails(context, 'shop', customer, 5);
+  await captureMails(context, 'shop', customer, 6);
 });

@@ -208,9 +208,25 @@ defineScreenshots('new quote', async ({ page, text, capture }) => {
   await capture('quote-prefecture-choice');
 
   await postcodeField.fill('100-0001');
+  const stopFailing = await failRequests(page, 'POST /quotes');
+  const stopHolding = await holdRequests(page, 'POST /quotes');
+  await getButton(page, text.quote.save).click();
+  await capture('quote-save-busy');
+
+  await stopHolding();
+  await getButton(page, text.common.retry).waitFor();
+  await capture('quote-save-error');
+
+  await stopFailing();
   await getButton(page, text.quote.save).click();
   await getText(page, text.quote.savedMessage).waitFor();
   await capture('quote-saved');
+
+  await page.getByRole('switch').first().click();
+  await holdRequests(page, 'PUT /quotes/*');
+  await getButton(page, text.quote.order).click();
+  await getText(page, text.quote.savedMessage).waitFor({ state: 'hidden' });
+  await capture('quote-order-busy');
 });
 
 defineScreenshots('quote calculation', async ({ page, text, capture }) => {

@@ -97,6 +97,10 @@ defineScreenshots('test drive sheet', async context => {
   await setOffline(page, false);
   await capture('test-drive-sheet-signed-out');
 
+  await getButton(page, text.testDrive.sheet.openCalendar).click();
+  await capture('test-drive-date-picker');
+  await getButton(page, text.common.cancel).click();
+
   // The selected date falls between the only two slots, which are full.
   await selectDate(context, 3);
   await rewriteItems<Slot>(page, SLOTS_PATTERN, slots =>
