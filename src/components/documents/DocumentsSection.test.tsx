@@ -11,6 +11,7 @@ import {
   renderApp,
   setOnline,
 } from '../../testing';
+import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
 
 const receipt: DocumentSummary = {
   id: 'document-3',
@@ -58,6 +59,18 @@ test('opens the pressed document', async () => {
     name: 'Document',
     params: { kind: 'receipt', source: { documentId: 'document-3' } },
   });
+});
+
+test('says when a paid shop order gets its invoice', async () => {
+  mockShopOrders(createShopOrder({ status: 'paid' }));
+  mockApi.onGet('/documents').reply(200, { documents: [receipt] });
+
+  await renderApp({
+    route: { name: 'ShopOrderDetail', params: { shopOrderId: 'shop-order-1' } },
+    isSignedIn: true,
+  });
+
+  expect(await screen.findByText(/when your order ships/)).toBeVisible();
 });
 
 test('retries a failed list', async () => {

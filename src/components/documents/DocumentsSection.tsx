@@ -30,13 +30,14 @@ interface DocumentsSectionProps {
   orderId: string;
   /** The query key of that order. */
   orderKey: readonly string[];
-  isInvoicePending?: boolean;
+  /** The event that will issue the qualified invoice, while it is still to come. */
+  invoiceEvent: 'delivery' | 'shipment' | null;
 }
 
 export function DocumentsSection({
   orderId,
   orderKey,
-  isInvoicePending = false,
+  invoiceEvent,
 }: DocumentsSectionProps): ReactNode {
   const { t } = useI18n();
   const { data, error, isPaused, isLoading, refetch } = useDocumentsQuery(
@@ -69,9 +70,9 @@ export function DocumentsSection({
         />
       )}
       <ErrorNotice error={error} onRetry={() => refetch()} />
-      {isInvoicePending && (
+      {invoiceEvent && (
         <Text variant="caption" color="textSecondary">
-          {t('documents.invoiceHint')}
+          {t(`documents.invoiceHints.${invoiceEvent}`)}
         </Text>
       )}
     </Section>

@@ -84,7 +84,7 @@ export function InspectionForm({
     if (submitCount > 0 && uncheckedResults.length > 0) {
       const names = uncheckedResults
         .map(({ item }) => t(`order.inspection.items.${item}.name`))
-        .join(t('quote.listSeparator'));
+        .join(t('common.listSeparator'));
       showToast({
         tone: 'error',
         message: t('order.inspection.unchecked', { names }),

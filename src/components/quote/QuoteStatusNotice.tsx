@@ -30,7 +30,7 @@ export function QuoteStatusNotice({
   if (quote.status === 'unavailable') {
     const names = quote.unavailableItems
       .map(item => localize(item.name))
-      .join(t('quote.listSeparator'));
+      .join(t('common.listSeparator'));
     return (
       <Notice
         tone="error"

@@ -40,7 +40,7 @@ export function CheckoutRefusalNotice({
   if (hasErrorCode(error, 'stock_shortfall')) {
     const productNames = removedLines
       .map(line => localize(line.name))
-      .join(t('shop.listSeparator'));
+      .join(t('common.listSeparator'));
     return (
       <Notice
         tone="warning"

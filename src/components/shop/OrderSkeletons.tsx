@@ -12,17 +12,21 @@ const amountRows = [16, 16, 24].map((height, index) => (
 
 const heading = <Skeleton width="40%" height={24} />;
 
+const itemRow = (
+  <Row gap="sm">
+    <Skeleton width={64} height={64} radius={radii.input} />
+    <Column fill gap="xs">
+      <Skeleton width="60%" />
+      <Skeleton width="35%" height={12} />
+    </Column>
+  </Row>
+);
+
 const itemsSection = (
   <>
     {heading}
     <Card>
-      <Row gap="sm">
-        <Skeleton width={64} height={64} radius={radii.input} />
-        <Column fill gap="xs">
-          <Skeleton width="60%" />
-          <Skeleton width="35%" height={12} />
-        </Column>
-      </Row>
+      {itemRow}
       <Divider />
       {amountRows}
     </Card>
@@ -44,6 +48,22 @@ export function CheckoutSkeleton(): ReactNode {
       {heading}
       <Skeleton height={sizes.control} radius={radii.button} />
       <Skeleton height={sizes.control} radius={radii.button} />
+    </SkeletonGroup>
+  );
+}
+
+export function ShopOrdersSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map(index => (
+        <Card key={index}>
+          <Row justify="space-between">
+            <Skeleton width="35%" height={24} />
+            <Skeleton width="25%" height={12} />
+          </Row>
+          {itemRow}
+        </Card>
+      ))}
     </SkeletonGroup>
   );
 }

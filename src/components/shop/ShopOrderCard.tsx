@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ShopOrder } from '../../hooks/useShopOrders';
 import { useI18n } from '../../i18n';
 import { useAppNavigation } from '../../navigation/rootNavigation';
+import { countUnits } from '../../utils/cart';
 import { Badge, Card, Column, Icon, Price, Row, Text } from '../ui';
 import { ProductThumbnail } from './ProductThumbnail';
 import { getShopOrderState, STATE_APPEARANCES } from './shopOrderState';
@@ -11,7 +12,8 @@ export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
   const { t, localize, formatDate } = useI18n();
   const navigation = useAppNavigation();
   const state = getShopOrderState(order);
-  const productNames = order.items.map(item => localize(item.name));
+  const firstItem = order.items[0]!;
+  const otherItems = order.items.slice(1);
   return (
     <Card
       onPress={() =>
@@ -28,17 +30,22 @@ export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
         </Text>
       </Row>
       <Row gap="sm">
-        <ProductThumbnail imageKey={order.items[0]!.imageKey} size={72} />
+        <ProductThumbnail imageKey={firstItem.imageKey} />
         <Column fill>
           <Text variant="caption" color="textSecondary">
             {order.orderNumber}
           </Text>
           <Text variant="label" numberOfLines={2}>
-            {productNames.join(t('shop.listSeparator'))}
+            {localize(firstItem.name)}
           </Text>
+          {otherItems.length > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {t('shop.orders.otherItems', { count: countUnits(otherItems) })}
+            </Text>
+          )}
           <Price amountJpy={order.totalJpy} />
         </Column>
-        <Icon name="chevron-forward" color="textSecondary" />
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>
     </Card>
   );

@@ -90,7 +90,7 @@ export function InformationSection({ order }: ShopOrderProps): ReactNode {
       </Card>
       <RowGroup>
         <ListRow
-          icon="help-buoy-outline"
+          icon="chatbubble-ellipses-outline"
           title={t('shop.orders.support')}
           onPress={() => navigation.navigate('Support')}
         />

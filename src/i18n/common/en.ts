@@ -26,6 +26,7 @@ export const en = {
   required: 'This field is required',
   total: 'Total',
   taxIncluded: 'incl. tax',
+  listSeparator: ', ',
   copy: 'Copy {{label}}',
   copied: 'Copied',
   step: 'Step {{number}} of {{stepCount}}: {{label}}',

@@ -28,6 +28,7 @@ export const ja: typeof en = {
   required: '入力してください',
   total: '合計',
   taxIncluded: '税込',
+  listSeparator: '、',
   copy: '{{label}}をコピー',
   copied: 'コピーしました',
   step: 'ステップ{{number}}／{{stepCount}}：{{label}}',

@@ -12,7 +12,10 @@ export const en = {
     shop: 'Receipt',
   },
   void: 'Void',
-  invoiceHint: 'We issue the qualified invoice when your car is delivered.',
+  invoiceHints: {
+    delivery: 'We issue the qualified invoice when your car is delivered.',
+    shipment: 'We issue the qualified invoice when your order ships.',
+  },
   savedQuote: {
     title: 'Quote document',
     description: 'View, print or share as a PDF',

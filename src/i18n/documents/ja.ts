@@ -14,7 +14,10 @@ export const ja: typeof en = {
     shop: '領収書',
   },
   void: '無効',
-  invoiceHint: '適格請求書は、納車時に発行します。',
+  invoiceHints: {
+    delivery: '適格請求書は、納車時に発行します。',
+    shipment: '適格請求書は、発送時に発行します。',
+  },
   savedQuote: {
     title: '見積書',
     description: '表示・印刷・PDFで共有',

@@ -120,7 +120,7 @@ export const checklistsEn = {
         name: 'Accessories',
         hint: 'Everything you ordered is there',
       },
-      keys: { name: 'Keys', hint: 'Every key locks and unlocks the car' },
+      keys: { name: 'Keys', hint: 'Every key locks and unlocks' },
       documents: {
         name: 'Documents',
         hint: 'Inspection certificate, insurance, warranty and manual',

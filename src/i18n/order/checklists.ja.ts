@@ -32,7 +32,7 @@ export const checklistsJa: typeof checklistsEn = {
       received: {
         title: '書類がすべてそろいました',
         message:
-          'ありがとうございました。お車の登録が完了しましたら、ご連絡いたします。',
+          'ありがとうございます。お車の登録が完了しましたら、ご連絡いたします。',
       },
     },
     closed: 'ご提出が必要な書類は\nありません',
@@ -51,13 +51,13 @@ export const checklistsJa: typeof checklistsEn = {
     markUnsent: '未送付に戻す',
     postTo: '送付先',
     postingAdvice:
-      'レターパックなど追跡できる方法で、封筒に注文番号をご記入のうえお送りください。',
+      '封筒に注文番号をご記入のうえ、レターパックなど追跡できる方法でお送りください。',
     address: '宛先',
     kinds: {
       seal_certificate: {
         name: '印鑑証明書',
         howToGet:
-          'お住まいの市区町村の窓口で取得できます。マイナンバーカードがあれば、コンビニでも発行できます。',
+          'お住まいの市区町村の窓口で取得できます。マイナンバーカードがあれば、コンビニでも取得できます。',
         validity: '発行日から3か月です。',
       },
       power_of_attorney: {
@@ -71,7 +71,7 @@ export const checklistsJa: typeof checklistsEn = {
         howToGet:
           '駐車場の所在地を管轄する警察署で申請します。交付まで1週間ほどかかります。賃貸の場合は、使用承諾証明書をお持ちください。',
         validity:
-          '発行日から約1か月です。投函期限の2週間ほど前にご申請ください。',
+          '発行日から約1か月です。投函期限の2週間ほど前に申請してください。',
       },
     },
   },
@@ -106,7 +106,7 @@ export const checklistsJa: typeof checklistsEn = {
     outcomeRequired: 'ご確認のうえ、どちらかをお選びください',
     unchecked: '未確認の項目：{{names}}',
     note: '不具合の場所と状態',
-    noteRequired: '不具合の内容をご入力ください',
+    noteRequired: '不具合の内容を入力してください',
     submit: '点検結果を送信',
     submitIncomplete: '送信（{{checkedCount}}/{{itemCount}} 確認済み）',
     submittedAt: '{{createdAt, date}}の点検',
@@ -117,7 +117,7 @@ export const checklistsJa: typeof checklistsEn = {
       wheels: { name: 'ホイール', hint: 'ホイールとタイヤに傷がない' },
       interior: { name: '内装', hint: '汚れや動作の不良がない' },
       accessories: { name: 'アクセサリー', hint: 'ご注文の品がそろっている' },
-      keys: { name: 'キー', hint: 'すべてのキーで施錠・解錠できる' },
+      keys: { name: 'キー', hint: 'どのキーでも施錠・解錠できる' },
       documents: {
         name: '書類',
         hint: '車検証、自賠責保険証明書、保証書、取扱説明書がある',

@@ -9,7 +9,6 @@ export const en = {
     message: 'It was deleted, or it belongs to another account.',
     open: 'See your quotes',
   },
-  listSeparator: ', ',
   change: 'Change',
   accessoryPrices: 'Prices include fitting and tax',
   breakdown: 'Price details',

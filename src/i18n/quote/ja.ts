@@ -11,7 +11,6 @@ export const ja: typeof en = {
     message: '削除されたか、\n別のアカウントの見積もりです。',
     open: '見積もり一覧へ',
   },
-  listSeparator: '、',
   change: '変更',
   accessoryPrices: '取付費・消費税込みの価格です',
   breakdown: '見積もり明細',

@@ -20,7 +20,6 @@ export const en = {
   free: 'Free',
   total: 'Total incl. tax',
   destination: 'Shipping address',
-  listSeparator: ', ',
   quantity: {
     label: 'Quantity',
     value: 'Quantity: {{quantity}}',
@@ -77,6 +76,8 @@ export const en = {
     unpaid:
       'You have an unpaid order. We hold it until {{expiresAt, time}} (Japan time).',
     view: 'View the order',
+    otherItems_one: 'and {{count}} more item',
+    otherItems_other: 'and {{count}} more items',
     pay: 'Pay now',
     reorder: 'Add to cart again',
     trackingNumber: '{{carrier}} tracking number',
@@ -116,7 +117,7 @@ export const en = {
       label: 'Awaiting transfer',
       title: 'Waiting for your transfer',
       message:
-        'Please transfer {{remainingJpy, yen}} by {{dueAt, dateTime}}. We ship once it arrives.',
+        'Please transfer {{remainingJpy, yen}} by {{dueAt, dateTime}} (Japan time). We ship once it arrives.',
       action: 'View transfer details',
     },
     paid: {

@@ -22,7 +22,6 @@ export const ja: typeof en = {
   free: '無料',
   total: '合計（税込）',
   destination: 'お届け先',
-  listSeparator: '、',
   quantity: {
     label: '数量',
     value: '数量：{{quantity}}',
@@ -57,7 +56,7 @@ export const ja: typeof en = {
   },
   checkout: {
     title: 'ご注文内容の確認',
-    signedOut: 'ご注文にはログインが必要です',
+    signedOut: 'ご注文を続けるには\nログインしてください',
     newAddress: '新しい住所に届ける',
     saveAddress: 'この住所を登録する',
     addressNotSaved:
@@ -74,10 +73,12 @@ export const ja: typeof en = {
     title: 'ショップの注文',
     detailTitle: 'ご注文の詳細',
     empty: 'ご注文はまだありません',
-    signedOut: 'ログインすると、\nご注文を確認できます',
+    signedOut: 'ご注文を確認するには\nログインしてください',
     unpaid:
       'お支払い前のご注文があります。\nお取り置きは{{expiresAt, time}}までです。',
     view: 'ご注文を見る',
+    otherItems_one: 'ほか{{count}}点',
+    otherItems_other: 'ほか{{count}}点',
     pay: 'お支払いに進む',
     reorder: 'もう一度カートに入れる',
     trackingNumber: '{{carrier}}のお問い合わせ番号',
@@ -118,7 +119,7 @@ export const ja: typeof en = {
       title: 'お振り込みのお願い',
       message:
         '{{dueAt, dateTime}}までに\n{{remainingJpy, yen}}をお振り込みください。\nご入金の確認後に発送します。',
-      action: 'お振込先を見る',
+      action: '振込先を確認',
     },
     paid: {
       label: '発送準備中',
@@ -139,7 +140,7 @@ export const ja: typeof en = {
     cancelled: {
       label: 'キャンセル済み',
       title: 'キャンセル済みのご注文',
-      message: '商品の発送は行われません。',
+      message: '商品は発送されません。',
     },
     expired: {
       label: '期限切れ',
@@ -151,7 +152,7 @@ export const ja: typeof en = {
     open: 'この注文をキャンセル',
     title: 'キャンセルしますか？',
     refund:
-      'お支払い済みの{{paidJpy, yen}}は、受取口座へのご返金手続きを進めます。',
+      'お支払い済みの{{paidJpy, yen}}について、受取口座へのご返金手続きを進めます。',
     nothingPaid:
       '商品のお取り置きを解除します。ご入金が行き違いになった場合は、ご返金いたします。',
     confirm: '注文をキャンセルする',
@@ -161,7 +162,7 @@ export const ja: typeof en = {
     shop_total_changed:
       '合計金額が{{totalJpy, yen}}に変わりました。ご確認のうえ、もう一度注文を確定してください。',
     too_many_unpaid_shop_orders:
-      'お支払い前のご注文が{{maxCount}}件あります。先にお支払い、またはキャンセルをお願いします。',
+      'お支払い前のご注文が{{maxCount}}件あります。先にお支払いいただくか、キャンセルしてください。',
     invalid_shop_order_status:
       'このご注文は発送済みのため、キャンセルできません。',
   },

@@ -30,7 +30,7 @@ export const ja: typeof en = {
     first: '1台目',
     second: '2台目',
     differencesOnly: '違いのみ表示',
-    noDifferences: '違いはありません。別のグレードをお選びください。',
+    noDifferences: '違いはありません。\n別のグレードをお選びください。',
     purchase: '価格と納期',
     price: '車両本体価格（税込）',
     fitted: 'あり',

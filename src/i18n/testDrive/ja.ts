@@ -22,7 +22,7 @@ export const ja: typeof en = {
       '現在、このモデルに試乗できる店舗はありません。ほかのモデルをお選びください。',
     empty: '開催中の店舗はありません',
     emptyMessage:
-      'ポップアップストアの日程が\n決まり次第、こちらでご案内します。',
+      'ポップアップストアの日程が\n決まりしだい、こちらでご案内します。',
   },
   sheet: {
     date: '日付',
@@ -50,7 +50,7 @@ export const ja: typeof en = {
     empty: '試乗のご予約はありません',
     emptyMessage:
       'お近くのポップアップストアで、\nRuriの走りをお試しください。',
-    signedOut: 'ログインすると、\nご予約を確認できます',
+    signedOut: 'ご予約を確認するには\nログインしてください',
   },
   booking: {
     title: 'ご予約内容',

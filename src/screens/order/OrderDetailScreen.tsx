@@ -117,7 +117,9 @@ function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactNode {
       <DocumentsSection
         orderId={order.id}
         orderKey={orderKeys.details}
-        isInvoicePending={!['delivered', 'cancelled'].includes(order.status)}
+        invoiceEvent={
+          ['delivered', 'cancelled'].includes(order.status) ? null : 'delivery'
+        }
       />
       <OrderInformationSection order={order} />
       {order.canCancel && <CancelOrderButton order={order} />}

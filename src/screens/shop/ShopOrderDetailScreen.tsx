@@ -92,6 +92,7 @@ export function ShopOrderDetailScreen({
             <DocumentsSection
               orderId={order.id}
               orderKey={shopOrderKeys.details}
+              invoiceEvent={order.status === 'paid' ? 'shipment' : null}
             />
             <InformationSection order={order} />
             <ShopOrderCancellation order={order} />

@@ -6,7 +6,13 @@ import {
   pressButton,
   renderApp,
 } from '../../testing';
-import { createShopOrder, mockShopOrders } from '../../testing/shopFixture';
+import {
+  cap,
+  createShopOrder,
+  mockShopOrders,
+  mug,
+} from '../../testing/shopFixture';
+import { createCartLine } from '../../utils/cart';
 
 const route = { name: 'ShopOrders' } as const;
 
@@ -30,6 +36,16 @@ test('shows the error state', async () => {
   await renderApp({ route, isSignedIn: true });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+});
+
+test('names the first product and counts the other items', async () => {
+  const items = [createCartLine(cap, 1), createCartLine(mug, 2)];
+  mockShopOrders(createShopOrder({ items }));
+
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByText('Cap')).toBeOnTheScreen();
+  expect(screen.getByText('and 2 more items')).toBeOnTheScreen();
 });
 
 test('opens a listed order', async () => {

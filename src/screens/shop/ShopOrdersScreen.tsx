@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ShopOrdersSkeleton } from '../../components/shop/OrderSkeletons';
 import { ShopOrderCard } from '../../components/shop/ShopOrderCard';
 import {
   EmptyState,
@@ -24,6 +25,7 @@ export function ShopOrdersScreen(): ReactNode {
     <ListScreen
       title={t('shop.orders.title')}
       query={shopOrdersQuery}
+      skeleton={<ShopOrdersSkeleton />}
       empty={
         <EmptyState
           icon="bag-handle-outline"
