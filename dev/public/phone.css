@@ -79,9 +79,11 @@ body > [style*='safe-area-inset-top'] {
 }
 
 .date-picker {
+  width: 240px;
   padding: 20px;
   border: 0;
   border-radius: 24px;
+  background: light-dark(#fff, #1e293b);
 }
 
 .date-picker::backdrop {
@@ -99,7 +101,13 @@ body > [style*='safe-area-inset-top'] {
   padding: 0 16px;
   border: 0;
   border-radius: 12px;
+  background: light-dark(#f1f5f9, #334155);
   font-size: 16px;
+}
+
+.date-picker [type='submit'] {
+  background: #4f46e5;
+  color: #fff;
 }
 
 .date-picker input {
