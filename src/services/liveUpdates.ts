@@ -43,18 +43,18 @@ export function connectLiveUpdates({
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
   function scheduleReconnect(): void {
-    disconnect();
-    setTimer(connect, calculateReconnectDelay(failureCount++));
+    closeSocket();
+    setTimer(openSocket, calculateReconnectDelay(failureCount++));
   }
 
-  function connect(): void {
+  function openSocket(): void {
     let isAuthenticated = false;
     socket = new WebSocket(`${apiBaseUrl.replace(/^http/, 'ws')}/ws`);
     setTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
@@ -74,7 +74,7 @@ export function connectLiveUpdates({
       // A revocation is reported only by the next attempt: this device's own
       // account deletion closes the socket before its response arrives.
       if (code === UNAUTHENTICATED_CLOSE_CODE && !isAuthenticated) {
-        disconnect();
+        closeSocket();
         onRejected();
       } else {
         scheduleReconnect();
@@ -82,6 +82,6 @@ export function connectLiveUpdates({
     };
   }
 
-  connect();
-  return disconnect;
+  openSocket();
+  return closeSocket;
 }
