@@ -1,9 +1,20 @@
-import { openMenuEntry, openTab, savePage } from './support/consoleCatalogue';
+import type { Page } from '@playwright/test';
+
+import {
+  clickButton,
+  openMenuEntry,
+  openTab,
+  savePage,
+} from './support/consoleCatalogue';
 import {
   CONSOLE_LANGUAGES,
   createCaptureFunctions,
 } from './support/consoleScreenshots';
 import { expect, test } from './support/isolatedServer';
+
+function waitForViewer(page: Page): Promise<void> {
+  return expect(page.getByRole('status')).toHaveCount(0, { timeout: 90_000 });
+}
 
 for (const { language, locale, text } of CONSOLE_LANGUAGES) {
   const { capturePage, captureDialog } = createCaptureFunctions(language);
@@ -44,14 +55,31 @@ for (const { language, locale, text } of CONSOLE_LANGUAGES) {
         'viewer',
       ] as const) {
         await openTab(page, catalogue[tab].title);
-        await expect(page.getByRole('status')).toHaveCount(0, {
-          timeout: 90_000,
-        });
+        await waitForViewer(page);
         await capturePage(page, `model-${tab}`);
         if (tab === 'grades' || tab === 'colours') {
           await captureDialog(page, `model-${tab}-edit`, common.edit);
         }
       }
+    });
+
+    test(`console partly saved 3D model (${language})`, async ({
+      openConsole,
+    }) => {
+      const page = await openConsole('/models');
+      await page.getByRole('link', { name: 'Takane' }).click();
+      await openTab(page, catalogue.viewer.title);
+      await waitForViewer(page);
+      const field = page.getByLabel(
+        catalogue.viewer.gradeNodes.replace('{{name}}', 'Plus'),
+      );
+      await field.fill('tyre');
+      await field.press('Enter');
+      await field.press('Escape');
+      await page.route('**/operator/grades/*', route => route.abort());
+      await clickButton(page, common.save);
+      await page.locator('.ant-alert-warning').waitFor();
+      await capturePage(page, 'model-viewer-partly-saved');
     });
 
     test(`console price tables (${language})`, async ({ openConsole }) => {

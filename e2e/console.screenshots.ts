@@ -45,6 +45,19 @@ for (const { language, locale, text } of CONSOLE_LANGUAGES) {
       await capturePage(page, 'orders-error');
     });
 
+    test(`console crash (${language})`, async ({ openConsole }) => {
+      const page = await openConsole();
+      // A null row makes the table throw while it renders.
+      await page.route('**/operator/operators*', route =>
+        route.fulfill({ json: { items: [null], nextCursor: null } }),
+      );
+      await page.goto(`${consoleUrl}/operators`);
+      await page
+        .getByRole('heading', { name: common.crashPage.title })
+        .waitFor();
+      await capturePage(page, 'crash');
+    });
+
     test(`console finance (${language})`, async ({ openConsole }) => {
       const page = await openConsole('/transfers');
       await capturePage(page, 'transfers');
