@@ -40,3 +40,10 @@ textarea {
   padding-top: 4px;
   font-size: 12px;
 }
+
+/* A validation message replaces the margin below its field, and would touch the next label. */
+.ant-form-item-explain-error,
+.ant-form-item-explain-warning {
+  padding-block: 4px 12px;
+  font-size: 12px;
+}

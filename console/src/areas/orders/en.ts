@@ -9,7 +9,7 @@ export const en = {
   search: 'Order number, name, kana, phone or email',
   allStatuses: 'All statuses',
   empty: 'No orders yet',
-  noMatches: 'No order matches. Change the search or the status.',
+  noMatches: 'No order matches. Change the search or the filters.',
   order: 'Order',
   orderedAt: 'Ordered {{time}}',
   customer: 'Customer',

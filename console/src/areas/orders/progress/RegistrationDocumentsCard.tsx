@@ -98,6 +98,7 @@ function DocumentActions({
           isDestructive
           label={t('orders.registration.return')}
           title={t('orders.registration.returnTitle', { name })}
+          submitLabel={t('orders.registration.returnSubmit')}
           description={t('orders.registration.returnDescription')}
           successMessage={t('orders.registration.returnSuccess')}
           buttonProps={{ size: 'small' }}

@@ -40,6 +40,7 @@ export const en = {
     receiveSuccess: 'Document received',
     return: 'Return',
     returnTitle: 'Return: {{name}}',
+    returnSubmit: 'Return document',
     returnDescription:
       'The customer sees your reason, and has at least 14 days to send the document again.',
     returnSuccess: 'Document returned',

@@ -42,6 +42,7 @@ export const ja: typeof en = {
     receiveSuccess: '書類を受領しました',
     return: '差し戻す',
     returnTitle: '{{name}}を差し戻す',
+    returnSubmit: '書類を差し戻す',
     returnDescription:
       '理由はお客様に表示されます。再提出の期限は、本日から14日以上先になります。',
     returnSuccess: '書類を差し戻しました',
