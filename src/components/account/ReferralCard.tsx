@@ -61,7 +61,7 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
       </Text>
       <Row gap="xs">
         <Button
-          variant="secondary"
+          variant="onPrimary"
           size="small"
           icon="copy-outline"
           label={t('account.referrals.copy')}
@@ -72,7 +72,7 @@ export function ReferralCard({ code }: { code: string }): ReactNode {
           style={styles.button}
         />
         <Button
-          variant="secondary"
+          variant="onPrimary"
           size="small"
           icon="share-outline"
           label={t('common.share')}

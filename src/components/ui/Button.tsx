@@ -13,6 +13,8 @@ import { Text } from './Text';
 const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primaryText', background: 'primarySurface' },
+  /** For a surface filled with `primary`, which is the same in both themes. */
+  onPrimary: { foreground: 'primary', background: 'onPrimary' },
   ghost: { foreground: 'primaryText', background: null },
   danger: { foreground: 'onPrimary', background: 'danger' },
   dangerGhost: { foreground: 'error', background: null },

@@ -37,7 +37,7 @@ export const en = {
   addresses: {
     title: 'Addresses',
     empty: 'No addresses yet',
-    emptyMessage: 'Save an address to use it for deliveries and shop orders.',
+    emptyMessage: 'Save an address to use it for\ndeliveries and shop orders.',
     add: 'Add address',
     edit: 'Edit address',
     delete: 'Delete address',
@@ -49,7 +49,7 @@ export const en = {
     city: 'City',
     cityPlaceholder: 'e.g. 千代田区',
     street: 'Street',
-    streetPlaceholder: 'e.g. 丸の内1-2-3',
+    streetPlaceholder: 'e.g. 千代田1-2-3',
     streetNumberMissing: 'Add the block and house number',
     prefectureMismatch: 'This prefecture does not match the postcode',
     building: 'Building',
@@ -58,7 +58,7 @@ export const en = {
   payout: {
     title: 'Payout account',
     introduction:
-      'We pay refunds and referral rewards to this account. It must be in your own name.',
+      'We pay refunds and rewards to this account. It must be in your name.',
     bankName: 'Bank',
     bankNamePlaceholder: 'Name of your bank',
     branchName: 'Branch',
@@ -104,11 +104,11 @@ export const en = {
     addPayoutAccount: 'Add payout account',
     invitationTitle: 'A friend has invited you',
     invitationMessage:
-      'We will fill in this code on your first order. You each receive {{rewardJpy, yen}} when your car is delivered.',
+      'We add this code to your first order.\nYou each get {{rewardJpy, yen}} on delivery.',
     invitationHeader: 'Invitation',
     invitationInvalid: 'This invitation link is incomplete',
     invitationInvalidMessage:
-      'Ask your friend for their code, and enter it when you order.',
+      'Ask your friend for their code,\nand enter it when you order.',
     browse: 'Explore the cars',
   },
   settings: {

@@ -49,7 +49,7 @@ export const ja: typeof en = {
     city: '市区町村',
     cityPlaceholder: '例：千代田区',
     street: '町名・番地',
-    streetPlaceholder: '例：丸の内1-2-3',
+    streetPlaceholder: '例：千代田1-2-3',
     streetNumberMissing: '番地まで入力してください',
     prefectureMismatch: '郵便番号と都道府県が一致しません',
     building: '建物名・部屋番号',
@@ -156,7 +156,7 @@ export const ja: typeof en = {
     retainedReason: '帳簿保存のために保管します',
     confirmTitle: '本当に削除しますか？',
     confirmMessage:
-      'この操作は取り消せません。\n契約書、署名、入出金の記録は、帳簿保存のため当社が保管します。',
+      'この操作は取り消せません。\n契約書、署名、入出金の記録は、\n帳簿保存のため当社が保管します。',
     confirm: '完全に削除する',
     done: 'アカウントを削除しました',
   },

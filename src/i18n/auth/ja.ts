@@ -40,7 +40,7 @@ export const ja: typeof en = {
   },
   errors: {
     too_many_sign_in_requests:
-      '送信回数の上限に達しました。最新のメールをお使いいただくか、{{retryAfterMinutes}}分後にもう一度お試しください。',
+      '送信の上限に達しました。\n最新のメールを使うか、\n{{retryAfterMinutes}}分後にお試しください。',
     sign_in_link_expired: 'リンクの有効期限は15分です。',
     sign_in_link_used: 'リンクと確認コードは1回のみ有効です。',
     sign_in_link_invalid:

@@ -36,7 +36,7 @@ async function openNewAddressForm() {
   mockPostcode('1000001', '東京都', '千代田区', '千代田');
   mockPostcode('5300001', '大阪府', '大阪市北区', '梅田');
   await renderApp(options);
-  fireEvent.press(screen.getByRole('button', { name: 'Add address' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Add address' }));
 }
 
 async function enterPostcode(postcode: string, expectedCity: string) {
@@ -45,6 +45,15 @@ async function enterPostcode(postcode: string, expectedCity: string) {
     expect(screen.getByLabelText('City')).toHaveDisplayValue(expectedCity),
   );
 }
+
+test('hides Add address when the list fails to load', async () => {
+  mockApi.onGet('/addresses').networkError();
+  await renderApp(options);
+
+  await screen.findByRole('button', { name: 'Retry' });
+
+  expect(screen.queryByRole('button', { name: 'Add address' })).toBeNull();
+});
 
 test('shows the empty state', async () => {
   mockAddresses();

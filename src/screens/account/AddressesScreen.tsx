@@ -74,11 +74,13 @@ function AddressBook(): ReactNode {
           />
         }
         footer={
-          <Button
-            icon="add"
-            label={t('account.addresses.add')}
-            onPress={() => navigation.navigate('AddressForm')}
-          />
+          addressesQuery.data && (
+            <Button
+              icon="add"
+              label={t('account.addresses.add')}
+              onPress={() => navigation.navigate('AddressForm')}
+            />
+          )
         }
       />
       {addressToDelete && (
