@@ -13,7 +13,7 @@ export type LocalizedText = Record<Language, string>;
 export interface I18n {
   t: TFunction;
   language: Language;
-  localize(text: LocalizedText): string;
+  localizeText(text: LocalizedText): string;
   formatDate(value: DateInput, style?: DateStyle): string;
   /** Translates an `ApiError` by its code, with its `parameters`. Anything else gets a general message. */
   getErrorMessage(error: unknown): string;
@@ -41,7 +41,7 @@ export function useI18n(): I18n {
     () => ({
       t,
       language,
-      localize: text => text[language],
+      localizeText: text => text[language],
       formatDate: (value, style) => formatTokyoDate(value, language, style),
       getErrorMessage: error => translateError(t, error),
     }),

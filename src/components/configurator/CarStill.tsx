@@ -15,7 +15,7 @@ interface CarStillProps {
 
 /** The 2D image. It has the 3D view's framing, so fading it out is a cross-fade. */
 export function CarStill({ selection, view }: CarStillProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const isInterior = isInteriorView(view);
   const colour = isInterior ? selection.interiorColour : selection.bodyColour;
   return (
@@ -26,8 +26,8 @@ export function CarStill({ selection, view }: CarStillProps): ReactNode {
       <RemoteImage
         imageKey={findStillKey(selection, view)}
         label={t('configurator.imageLabel', {
-          model: localize(selection.model.name),
-          colour: localize(colour.name),
+          model: localizeText(selection.model.name),
+          colour: localizeText(colour.name),
           view: t(`configurator.views.${getStillName(view)}`),
         })}
         contentFit={isInterior ? 'cover' : 'contain'}

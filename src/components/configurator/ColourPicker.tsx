@@ -26,7 +26,7 @@ export const ColourPicker = memo(function ColourPicker({
   selectedColour,
   onSelect,
 }: ColourPickerProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const styles = useStyles();
   const { kind } = selectedColour;
   const title = t(`configurator.${kind}Colour`);
@@ -40,7 +40,7 @@ export const ColourPicker = memo(function ColourPicker({
   return (
     <Section
       title={title}
-      description={localize(selectedColour.name)}
+      description={localizeText(selectedColour.name)}
       action={<Text variant="label">{formatSurcharge(selectedColour)}</Text>}
     >
       <Row role="radiogroup" aria-label={title} wrap style={styles.swatches}>
@@ -48,7 +48,7 @@ export const ColourPicker = memo(function ColourPicker({
           <PressableScale
             key={colour.id}
             role="radio"
-            aria-label={`${localize(colour.name)}, ${formatSurcharge(colour)}`}
+            aria-label={`${localizeText(colour.name)}, ${formatSurcharge(colour)}`}
             aria-checked={colour === selectedColour}
             onPress={() => onSelect({ [`${kind}ColourId`]: colour.id })}
             pressedScale={0.9}

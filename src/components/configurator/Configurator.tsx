@@ -37,7 +37,7 @@ export function Configurator({
   onChange,
   onNext,
 }: ConfiguratorProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const [view, setView] = useState<View>('front');
   const [viewerStatus, dispatchViewerEvent] = useViewerStatus();
   const { model, grade, bodyColour, interiorColour } = selection;
@@ -55,7 +55,7 @@ export function Configurator({
 
   return (
     <Screen
-      title={localize(model.name)}
+      title={localizeText(model.name)}
       headerRight={shareButton}
       top={
         <CarStage

@@ -19,7 +19,7 @@ export const GradeCards = memo(function GradeCards({
   selectedGrade,
   onSelect,
 }: GradeCardsProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const styles = useStyles();
   return (
     <Section title={t('configurator.grade')}>
@@ -41,7 +41,7 @@ export const GradeCards = memo(function GradeCards({
               grade === selectedGrade && styles.selectedCard,
             ]}
           >
-            <Text variant="bodyStrong">{localize(grade.name)}</Text>
+            <Text variant="bodyStrong">{localizeText(grade.name)}</Text>
             <Price
               amountJpy={grade.priceWithTaxJpy}
               variant="caption"
@@ -51,7 +51,7 @@ export const GradeCards = memo(function GradeCards({
         ))}
       </Row>
       <Text variant="bodySmall" color="textSecondary">
-        {localize(selectedGrade.description)}
+        {localizeText(selectedGrade.description)}
       </Text>
     </Section>
   );

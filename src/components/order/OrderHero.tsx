@@ -15,7 +15,7 @@ import { useCelebration } from './useCelebration';
 /** The ordered car with its status, and the celebration of a paid deposit or a delivery. */
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { car, status } = order;
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const { colors } = useTheme();
   const carName = useCarName(car);
   const celebratedStatus = useCelebration(order);
@@ -56,7 +56,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
           <OrderStatusBadge status={status} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          {`${localize(car.bodyColour.name)} / ${localize(car.interiorColour.name)}`}
+          {`${localizeText(car.bodyColour.name)} / ${localizeText(car.interiorColour.name)}`}
         </Text>
       </Column>
       {celebratedStatus && <Confetti key={celebratedStatus} />}

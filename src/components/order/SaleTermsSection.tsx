@@ -11,16 +11,16 @@ const DOCUMENT_KINDS = ['terms', 'seller_notice'] as const;
 export function SaleTermsSection({
   saleTerms,
 }: Pick<OrderPreview, 'saleTerms'>): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   return (
     <Section title={t('order.review.saleTerms')}>
       <Card>
         {saleTerms.map(({ label, text }) => (
           <Column key={label.en} accessible>
-            <Text variant="label">{localize(label)}</Text>
+            <Text variant="label">{localizeText(label)}</Text>
             <Text variant="bodySmall" color="textSecondary">
-              {localize(text)}
+              {localizeText(text)}
             </Text>
           </Column>
         ))}

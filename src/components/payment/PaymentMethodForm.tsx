@@ -22,7 +22,7 @@ export function PaymentMethodForm({
 }: {
   payment: PaymentDetail;
 }): ReactNode {
-  const { t, localize, getErrorMessage } = useI18n();
+  const { t, localizeText, getErrorMessage } = useI18n();
   const isOnline = useIsOnline();
   const { paymentGateway } = useDependencies();
   const confirmation = useConfirmPaymentMutation(payment.id);
@@ -61,8 +61,8 @@ export function PaymentMethodForm({
         {cards.map(card => (
           <RadioCard
             key={card.paymentToken}
-            label={localize(card.name)}
-            description={localize(card.description)}
+            label={localizeText(card.name)}
+            description={localizeText(card.description)}
             icon="card-outline"
             isSelected={card === selectedCard}
             disabled={confirmation.isPending}

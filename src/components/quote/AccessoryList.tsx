@@ -23,7 +23,7 @@ export function AccessoryList({
   onChange,
   disabled,
 }: AccessoryListProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const styles = useStyles();
   const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
@@ -36,7 +36,7 @@ export function AccessoryList({
           {accessories.map(({ id, name, imageKey, totalWithTaxJpy }) => (
             <SwitchRow
               key={id}
-              title={localize(name)}
+              title={localizeText(name)}
               description={formatSignedYen(totalWithTaxJpy)}
               leading={
                 <RemoteImage

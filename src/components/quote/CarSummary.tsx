@@ -23,12 +23,12 @@ export function useCarName({
 }
 
 function ColourName({ colour }: { colour: Car['bodyColour'] }): ReactNode {
-  const { localize } = useI18n();
+  const { localizeText } = useI18n();
   return (
     <Row gap="xs">
       <ColourSwatch hex={colour.hex} size={16} />
       <Text variant="caption" color="textSecondary" style={styles.colourName}>
-        {localize(colour.name)}
+        {localizeText(colour.name)}
       </Text>
     </Row>
   );

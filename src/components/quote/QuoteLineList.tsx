@@ -33,7 +33,7 @@ export function QuoteLineList({
   totalJpy,
   isStale = false,
 }: QuoteLineListProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const groups = GROUP_NAMES.map(name => ({
     name,
     lines: lines.filter(line => GROUP_BY_KIND[line.kind] === name),
@@ -56,7 +56,7 @@ export function QuoteLineList({
               {group.lines.map(({ key, kind, label, amountJpy }) => (
                 <AmountRow
                   key={key}
-                  label={localize(label)}
+                  label={localizeText(label)}
                   amountJpy={amountJpy}
                   amountText={
                     kind === 'tax' && amountJpy === 0

@@ -22,14 +22,14 @@ export function QuoteStatusNotice({
   onRecalculate,
   onRemoveUnavailable,
 }: QuoteStatusNoticeProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
 
   if (quote.status === 'ordered') {
     return <Notice tone="success" message={t('quote.ordered.message')} />;
   }
   if (quote.status === 'unavailable') {
     const names = quote.unavailableItems
-      .map(item => localize(item.name))
+      .map(item => localizeText(item.name))
       .join(t('common.listSeparator'));
     return (
       <Notice
@@ -79,7 +79,7 @@ export function QuoteStatusNotice({
           ({ key, label, previousAmountJpy, amountJpy }) => (
             <Column key={key} accessible>
               <Text variant="caption" color="textSecondary">
-                {localize(label)}
+                {localizeText(label)}
               </Text>
               <Text variant="label">
                 {formatYen(previousAmountJpy ?? 0)} →{' '}

@@ -26,11 +26,11 @@ export function CartLineCard({
   maxQuantity,
 }: CartEntry): ReactNode {
   const { productId, priceJpy, quantity } = line;
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const cart = useCart();
-  const productName = localize(line.name);
+  const productName = localizeText(line.name);
 
   function removeLine(): void {
     const index = cart.lines.indexOf(storedLine);

@@ -29,7 +29,7 @@ export function CheckoutRefusalNotice({
   removedLines,
   onDismiss,
 }: CheckoutRefusalNoticeProps): ReactNode {
-  const { t, localize, getErrorMessage } = useI18n();
+  const { t, localizeText, getErrorMessage } = useI18n();
   const navigation = useAppNavigation();
 
   function openShopOrders(): void {
@@ -39,7 +39,7 @@ export function CheckoutRefusalNotice({
 
   if (hasErrorCode(error, 'stock_shortfall')) {
     const productNames = removedLines
-      .map(line => localize(line.name))
+      .map(line => localizeText(line.name))
       .join(t('common.listSeparator'));
     return (
       <Notice

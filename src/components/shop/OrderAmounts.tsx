@@ -52,7 +52,7 @@ export function OrderItemsSection({
   items,
   shippingJpy,
 }: OrderAmountsProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   return (
     <Section title={t('shop.items')}>
       <Card>
@@ -60,7 +60,7 @@ export function OrderItemsSection({
           <Row key={productId} accessible gap="sm">
             <ProductThumbnail imageKey={imageKey} />
             <Column fill>
-              <Text variant="label">{localize(name)}</Text>
+              <Text variant="label">{localizeText(name)}</Text>
               <Row gap="xxs" justify="space-between" wrap>
                 <UnitPrice priceJpy={priceJpy} quantity={quantity} />
                 <Price amountJpy={priceJpy * quantity} variant="label" />

@@ -29,7 +29,7 @@ function useCardWidth(): number {
 }
 
 export function ProductCard({ product }: { product: Product }): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const width = useCardWidth();
   return (
@@ -52,7 +52,7 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
         <StockBadge stock={product.stock} style={styles.badge} />
       </StudioBackdrop>
       <Column gap="xxs" justify="space-between" style={styles.content}>
-        <Text variant="label">{localize(product.name)}</Text>
+        <Text variant="label">{localizeText(product.name)}</Text>
         <Row gap="xxs" align="baseline" wrap>
           <Price amountJpy={product.priceJpy} />
           <Text variant="caption" color="textSecondary">

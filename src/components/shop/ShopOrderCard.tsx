@@ -9,7 +9,7 @@ import { ProductThumbnail } from './ProductThumbnail';
 import { getShopOrderState, STATE_APPEARANCES } from './shopOrderState';
 
 export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
-  const { t, localize, formatDate } = useI18n();
+  const { t, localizeText, formatDate } = useI18n();
   const navigation = useAppNavigation();
   const state = getShopOrderState(order);
   const firstItem = order.items[0]!;
@@ -36,7 +36,7 @@ export function ShopOrderCard({ order }: { order: ShopOrder }): ReactNode {
             {order.orderNumber}
           </Text>
           <Text variant="label" numberOfLines={2}>
-            {localize(firstItem.name)}
+            {localizeText(firstItem.name)}
           </Text>
           {otherItems.length > 0 && (
             <Text variant="caption" color="textSecondary">

@@ -63,7 +63,7 @@ export function SpecificationGrid({ grade }: { grade: Grade }): ReactNode {
 }
 
 export function EquipmentList({ grade }: { grade: Grade }): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const groups = EQUIPMENT_CATEGORIES.map(category => ({
     category,
     items: grade.equipment.filter(item => item.category === category),
@@ -89,7 +89,7 @@ export function EquipmentList({ grade }: { grade: Grade }): ReactNode {
                 >
                   <Icon name="checkmark" color="primaryText" />
                   <Text variant="bodySmall" style={styles.itemName}>
-                    {localize(name)}
+                    {localizeText(name)}
                   </Text>
                 </Row>
               ))}

@@ -39,8 +39,8 @@ export function ModelCard({
   model: Model;
   onPress: () => void;
 }): ReactNode {
-  const { t, localize } = useI18n();
-  const name = localize(model.name);
+  const { t, localizeText } = useI18n();
+  const name = localizeText(model.name);
   const category = useModelCategory(model);
   const price = formatYen(model.startingPriceWithTaxJpy);
 

@@ -59,7 +59,7 @@ export function compareGrades(
   isDifferencesOnly: boolean,
   i18n: I18n,
 ): ComparisonGroup[] {
-  const { t, localize } = i18n;
+  const { t, localizeText } = i18n;
   const groups = [
     {
       title: t('showroom.compare.purchase'),
@@ -77,7 +77,7 @@ export function compareGrades(
         grades.map(({ equipment }) =>
           equipment
             .filter(item => item.category === category)
-            .map(item => ({ label: localize(item.name), value: true })),
+            .map(item => ({ label: localizeText(item.name), value: true })),
         ),
       ),
     })),

@@ -15,7 +15,7 @@ export function BookingCard({
 }: {
   booking: Schemas['TestDriveBooking'];
 }): ReactNode {
-  const { t, localize, formatDate } = useI18n();
+  const { t, localizeText, formatDate } = useI18n();
   const navigation = useAppNavigation();
   const { startsAt, endsAt, cancellationClosesAt } = booking;
   return (
@@ -45,7 +45,7 @@ export function BookingCard({
       <Column gap="xxs">
         <IconLine
           icon="location-outline"
-          text={`${localize(booking.storeName)} · ${localize(booking.modelName)}`}
+          text={`${localizeText(booking.storeName)} · ${localizeText(booking.modelName)}`}
         />
         {booking.isUpcoming && (
           <IconLine

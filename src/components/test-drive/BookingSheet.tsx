@@ -41,7 +41,7 @@ export function BookingSheet({
   models,
   flow,
 }: BookingSheetProps): ReactNode {
-  const { t, language, localize } = useI18n();
+  const { t, language, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const { DatePicker } = useDependencies();
   const { colorScheme } = useTheme();
@@ -137,7 +137,7 @@ export function BookingSheet({
             title={t('testDrive.sheet.alreadyBooked')}
             message={t('testDrive.sheet.alreadyBookedMessage', {
               startsAt: bookingOnDay.startsAt,
-              storeName: localize(bookingOnDay.storeName),
+              storeName: localizeText(bookingOnDay.storeName),
             })}
             action={{
               label: t('testDrive.sheet.viewBooking'),
@@ -155,7 +155,7 @@ export function BookingSheet({
     <>
       <Sheet
         isOpen
-        title={localize(store.name)}
+        title={localizeText(store.name)}
         isDismissible={!flow.isSubmitting}
         onClose={() => changeDraft(null)}
       >
@@ -163,7 +163,7 @@ export function BookingSheet({
           label={t('testDrive.model')}
           options={models.map(({ id, name }) => ({
             value: id,
-            label: localize(name),
+            label: localizeText(name),
           }))}
           value={modelId}
           onChange={id =>

@@ -18,14 +18,14 @@ export function BookingTicket({
 }: {
   booking: Schemas['TestDriveBooking'];
 }): ReactNode {
-  const { t, localize, formatDate } = useI18n();
+  const { t, localizeText, formatDate } = useI18n();
   const styles = useStyles();
   const { startsAt, endsAt } = booking;
   return (
     <Card isFlush>
       <CarImage imageKey={booking.modelImageKey} style={styles.image} />
       <Row gap="xs" justify="space-between" wrap style={styles.heading}>
-        <Text variant="title">{localize(booking.modelName)}</Text>
+        <Text variant="title">{localizeText(booking.modelName)}</Text>
         <View>
           <BookingBadge booking={booking} />
         </View>
@@ -53,8 +53,8 @@ export function BookingTicket({
         </Row>
         <TicketField
           label={t('testDrive.booking.store')}
-          value={localize(booking.storeName)}
-          description={localize(booking.storeAddress)}
+          value={localizeText(booking.storeName)}
+          description={localizeText(booking.storeAddress)}
         />
       </Column>
     </Card>

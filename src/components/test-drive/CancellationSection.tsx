@@ -21,7 +21,7 @@ export function CancellationSection({
 }: {
   booking: Schemas['TestDriveBooking'];
 }): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -85,7 +85,7 @@ export function CancellationSection({
         title={t('testDrive.booking.cancelTitle')}
         message={t('testDrive.booking.cancelMessage', {
           startsAt,
-          storeName: localize(booking.storeName),
+          storeName: localizeText(booking.storeName),
         })}
         confirmLabel={t('testDrive.booking.cancelConfirm')}
         cancelLabel={t('testDrive.booking.keep')}

@@ -42,7 +42,7 @@ export function StoreBrowser({
   onOpen,
   onRefresh,
 }: StoreBrowserProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const paddingBottom = useBottomPadding(false);
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlatList>(null);
@@ -98,7 +98,7 @@ export function StoreBrowser({
                 { value: ALL_MODELS, label: t('testDrive.stores.allModels') },
                 ...models.map(({ id, name }) => ({
                   value: id,
-                  label: localize(name),
+                  label: localizeText(name),
                 })),
               ]}
               value={modelId ?? ALL_MODELS}

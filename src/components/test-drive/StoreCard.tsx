@@ -23,7 +23,7 @@ export function StoreCard({
   isSelected,
   onPress,
 }: StoreCardProps): ReactNode {
-  const { t, language, localize } = useI18n();
+  const { t, language, localizeText } = useI18n();
   const styles = useStyles();
   return (
     <PressableScale
@@ -35,7 +35,7 @@ export function StoreCard({
       <Column gap="xxs">
         <Row gap="xs" align="flex-start">
           <Text variant="bodyStrong" style={styles.name}>
-            {localize(store.name)}
+            {localizeText(store.name)}
           </Text>
           {distanceKm === null ? (
             <Badge
@@ -51,7 +51,7 @@ export function StoreCard({
           )}
         </Row>
         <Text variant="caption" color="textSecondary">
-          {localize(store.address)}
+          {localizeText(store.address)}
         </Text>
       </Column>
       <Row gap="xs">
@@ -65,7 +65,7 @@ export function StoreCard({
           />
           <IconLine
             icon="car-sport-outline"
-            text={models.map(model => localize(model.name)).join(' · ')}
+            text={models.map(model => localizeText(model.name)).join(' · ')}
           />
         </Column>
         <Icon

@@ -28,7 +28,7 @@ export function StoreMap({
   userCoordinate,
   onSelect,
 }: StoreMapProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const { MapView } = useDependencies();
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
@@ -55,7 +55,7 @@ export function StoreMap({
             markerColor={colors.primary}
             markers={stores.map(({ id, name, lat, lng }) => ({
               id,
-              title: localize(name),
+              title: localizeText(name),
               coordinate: { lat, lng },
             }))}
             selectedMarkerId={selectedStoreId}

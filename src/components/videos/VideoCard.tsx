@@ -37,9 +37,9 @@ export function VideoCard({
   isSelected,
   onPress,
 }: VideoCardProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const styles = useStyles();
-  const title = localize(video.title);
+  const title = localizeText(video.title);
   const duration = formatDuration(video.durationSec);
   const Layout = isCompact ? Row : Column;
 

@@ -17,7 +17,7 @@ export function LegalDocumentScreen({
   route,
 }: ScreenProps<'LegalDocument'>): ReactNode {
   const { kind } = route.params;
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const documentQuery = useLegalDocumentQuery(kind);
 
   return (
@@ -30,7 +30,7 @@ export function LegalDocumentScreen({
               <Text variant="caption" color="textSecondary">
                 {t('account.legal.updatedAt', { updatedAt })}
               </Text>
-              <DocumentText text={localize(text)} />
+              <DocumentText text={localizeText(text)} />
             </Column>
           </>
         )}
@@ -40,19 +40,19 @@ export function LegalDocumentScreen({
 }
 
 function SellerDetails(): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const sellerQuery = useSellerQuery();
   return (
     <QueryState query={sellerQuery} skeleton={<DocumentSkeleton />}>
       {seller => (
         <Card>
           {[
-            [t('account.legal.seller'), localize(seller.name)],
+            [t('account.legal.seller'), localizeText(seller.name)],
             [t('account.legal.representative'), seller.representative],
-            [t('account.legal.address'), localize(seller.address)],
+            [t('account.legal.address'), localizeText(seller.address)],
             [t('account.support.phone'), seller.phone],
             [t('account.support.email'), seller.supportEmail],
-            [t('account.support.hours'), localize(seller.supportHours)],
+            [t('account.support.hours'), localizeText(seller.supportHours)],
             [
               t('account.legal.registrationNumber'),
               seller.invoiceRegistrationNumber,

@@ -21,7 +21,7 @@ const ICON_SIZE = 72;
 const CONTACT_CARD_HEIGHT = 204;
 
 export function SupportScreen(): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const sellerQuery = useSellerQuery();
   const copyText = useCopyText();
 
@@ -56,7 +56,7 @@ export function SupportScreen(): ReactNode {
               />
               <ListRow
                 icon="time-outline"
-                title={localize(supportHours)}
+                title={localizeText(supportHours)}
                 description={t('account.support.hours')}
               />
             </RowGroup>

@@ -49,7 +49,7 @@ async function openConfigurator({
   await screen.findByRole('button', { name: 'Next' });
 }
 
-function choose(name: string | RegExp) {
+function chooseOption(name: string | RegExp) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
 
@@ -72,7 +72,7 @@ describe('selection', () => {
     expect(renderSwatch).toHaveBeenCalled();
     renderSwatch.mockClear();
 
-    choose(/^Plus/);
+    chooseOption(/^Plus/);
 
     expect(screen.getByRole('radio', { name: /^Plus/ })).toBeChecked();
     expect(renderSwatch).not.toHaveBeenCalled();
@@ -81,15 +81,15 @@ describe('selection', () => {
   test('acceptance check 2: a ¥55,000 colour on a ¥4,000,000 grade shows ¥4,055,000', async () => {
     await openConfigurator();
     expect(screen.getByText('¥4,000,000 before tax')).toBeOnTheScreen();
-    choose('Blue, +¥60,500');
+    chooseOption('Blue, +¥60,500');
     expect(screen.getByText('¥4,055,000 before tax')).toBeOnTheScreen();
     expect(screen.getByText('¥4,460,500')).toBeOnTheScreen();
   });
 
   test("Next opens the Detailed Quote with the selection and a link's accessories", async () => {
     await openConfigurator({ params: { accessoryIds: ['floor-mats'] } });
-    choose(/Plus/);
-    choose(/Blue/);
+    chooseOption(/Plus/);
+    chooseOption(/Blue/);
     await act(async () =>
       fireEvent.press(screen.getByRole('button', { name: 'Next' })),
     );
@@ -115,7 +115,7 @@ describe('selection', () => {
 
   test('choosing an interior colour turns to the interior', async () => {
     await openConfigurator();
-    choose(/Charcoal/);
+    chooseOption(/Charcoal/);
     expect(screen.getByRole('radio', { name: "Driver's seat" })).toBeChecked();
   });
 
@@ -150,7 +150,7 @@ describe('3D view', () => {
   test('sends each change of the selection', async () => {
     await openConfigurator();
     sendFromViewer({ type: 'ready' });
-    choose(/Blue/);
+    chooseOption(/Blue/);
     expect(getLastState().selection.bodyColour.hex).toBe('#1F3F9E');
   });
 

@@ -115,7 +115,7 @@ function PostalAddressSection({
 }: {
   orderNumber: string;
 }): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   return (
     <Section
       title={t('order.registration.postTo')}
@@ -133,7 +133,7 @@ function PostalAddressSection({
           <RowGroup>
             <CopyableRow
               label={t('order.registration.address')}
-              value={`${localize(address).replace(LEADING_POSTCODE, '$1\n')}\n${localize(name)}`}
+              value={`${localizeText(address).replace(LEADING_POSTCODE, '$1\n')}\n${localizeText(name)}`}
             />
             <CopyableRow
               label={t('order.information.orderNumber')}

@@ -91,12 +91,12 @@ interface ProductDetailProps {
 }
 
 function ProductDetail({ product, terms }: ProductDetailProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const cart = useCart();
   const [chosenQuantity, setChosenQuantity] = useState(1);
-  const name = localize(product.name);
+  const name = localizeText(product.name);
   const maxQuantity = getMaxQuantity(product);
   const quantity = Math.min(chosenQuantity, maxQuantity);
   const isSoldOut = maxQuantity === 0;
@@ -172,7 +172,7 @@ function ProductDetail({ product, terms }: ProductDetailProps): ReactNode {
           </QuantityStepper>
         </Card>
       )}
-      <Text color="textSecondary">{localize(product.description)}</Text>
+      <Text color="textSecondary">{localizeText(product.description)}</Text>
       <ShippingFacts terms={terms} />
     </HeroScreen>
   );
@@ -181,7 +181,7 @@ function ProductDetail({ product, terms }: ProductDetailProps): ReactNode {
 function ShippingFacts({
   terms,
 }: Pick<ProductDetailProps, 'terms'>): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   return (
     <RowGroup>
@@ -194,7 +194,7 @@ function ShippingFacts({
               : 'shop.product.shippingFee',
             { shippingJpy: terms.shippingJpy },
           )}
-          description={localize(terms.deliveryTiming)}
+          description={localizeText(terms.deliveryTiming)}
         />
       )}
       <ListRow

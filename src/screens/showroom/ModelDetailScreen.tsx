@@ -84,10 +84,10 @@ function ModelDetail({
   grade,
   onGradeChange,
 }: ModelDetailProps): ReactNode {
-  const { t, localize } = useI18n();
+  const { t, localizeText } = useI18n();
   const navigation = useAppNavigation();
   const category = useModelCategory(model);
-  const name = localize(model.name);
+  const name = localizeText(model.name);
 
   return (
     <HeroScreen
@@ -99,7 +99,7 @@ function ModelDetail({
               {name}
             </Text>
             <Text color="textSecondary" align="center">
-              {localize(model.tagline)}
+              {localizeText(model.tagline)}
             </Text>
           </Column>
           <Gallery
@@ -111,7 +111,7 @@ function ModelDetail({
       }
       footer={
         <PriceFooter
-          label={t('showroom.gradePrice', { grade: localize(grade.name) })}
+          label={t('showroom.gradePrice', { grade: localizeText(grade.name) })}
           amountJpy={grade.priceWithTaxJpy}
           action={{
             label: t('showroom.buildQuote'),
@@ -137,7 +137,7 @@ function ModelDetail({
             {category}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
-            {localize(model.description)}
+            {localizeText(model.description)}
           </Text>
         </Column>
       </Column>
@@ -146,13 +146,13 @@ function ModelDetail({
           label={t('showroom.grade')}
           options={model.grades.map(({ id, name }) => ({
             value: id,
-            label: localize(name),
+            label: localizeText(name),
           }))}
           value={grade.id}
           onChange={onGradeChange}
         />
         <Text variant="bodySmall" color="textSecondary">
-          {localize(grade.description)}
+          {localizeText(grade.description)}
         </Text>
       </Section>
       <SpecificationGrid grade={grade} />
