@@ -24,7 +24,13 @@ async function waitForContent(page: Page): Promise<void> {
   await page.getByRole('heading', { level: 1 }).waitFor();
   await expect(page.locator('.ant-skeleton, .ant-btn-loading')).toHaveCount(0);
   await page.evaluate(() =>
-    Promise.allSettled([...document.images].map(image => image.decode())),
+    Promise.allSettled(
+      [...document.images].map(image => {
+        // A lazy image outside the viewport would never be decoded.
+        image.loading = 'eager';
+        return image.decode();
+      }),
+    ),
   );
 }
 
